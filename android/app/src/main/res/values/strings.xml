@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Tallyvan</string>
+</resources>
