@@ -1,0 +1,23 @@
+:root {
+  color-scheme: dark;
+  --header: #10304f;
+  --primary: #7dbbf8;
+  --on-primary: #04213d;
+  --background: #0e131a;
+  --card: #1a212b;
+  --text: #eef2f7;
+  --text-muted: #a3aebd;
+  --border: #2c3643;
+  --input-border: #6f7c8d;
+  --info: #8ec5fa;
+  --info-surface: #15324f;
+  --warning: #ffc56b;
+  --warning-surface: #3f2c0c;
+  --success: #7fd99a;
+  --success-surface: #143620;
+  --danger: #ffa199;
+  --danger-surface: #47191a;
+  --neutral: #b4becb;
+  --neutral-surface: #29323e;
+  --shadow: none;
+}
