@@ -1,0 +1,71 @@
+import { formatDay, formatDayAs } from './dateFormat';
+import { getWeekday } from './dates';
+
+export const MAX_RECURRENCE_INTERVAL = 52;
+export const MAX_RECURRENCE_COUNT = 999;
+
+export const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+];
+export const FREQUENCY_UNITS = {
+  weekly: 'week',
+  monthly: 'month',
+  yearly: 'year',
+};
+const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth', 'last'];
+
+/** "the 9th" or "the second Tuesday". A fifth weekday repeats as the month's last. */
+export const describeMonthlyMode = (monthlyMode, firstDay) => {
+  if (monthlyMode !== 'weekday') {
+    return `the ${formatDayAs(firstDay, 'Do')}`;
+  }
+  const weekIndex = Math.floor((Number(firstDay.slice(8)) - 1) / 7);
+  return `the ${WEEK_ORDINALS[weekIndex]} ${WEEKDAY_NAMES[getWeekday(firstDay)]}`;
+};
+
+export const getRecurrenceWeekdays = (recurrence, firstDay) =>
+  recurrence.weekdays?.length ? recurrence.weekdays : [getWeekday(firstDay)];
+
+const describeDays = (recurrence, firstDay) => {
+  if (recurrence.frequency === 'yearly') {
+    return formatDayAs(firstDay, 'MMMM D');
+  }
+  if (recurrence.frequency === 'monthly') {
+    return describeMonthlyMode(recurrence.monthlyMode, firstDay);
+  }
+  const names = getRecurrenceWeekdays(recurrence, firstDay).map(
+    weekday => WEEKDAY_NAMES[weekday],
+  );
+  return names.length === 1
+    ? names[0]
+    : names.map(name => name.slice(0, 3)).join(', ');
+};
+
+const describeEnd = ({ until, count }) => {
+  if (until) {
+    return `, until ${formatDay(until)}`;
+  }
+  return count ? `, ${count} ${count === 1 ? 'visit' : 'visits'}` : '';
+};
+
+/** "Every week" or "Every 2 months" */
+export const describeInterval = ({ frequency, interval }) =>
+  interval > 1
+    ? `Every ${interval} ${FREQUENCY_UNITS[frequency]}s`
+    : `Every ${FREQUENCY_UNITS[frequency]}`;
+
+/** "Every 2 weeks on Mon, Thu, 10 visits", for a series that starts on firstDay. */
+export const describeRecurrence = (recurrence, firstDay) =>
+  `${describeInterval(recurrence)} on ${describeDays(recurrence, firstDay)}${describeEnd(recurrence)}`;
+
+/** Returns the message to show beside the repeat field, or undefined. */
+export const validateRecurrence = (recurrence, firstDay) =>
+  recurrence?.until && recurrence.until <= firstDay
+    ? 'The repeat must end after the first visit.'
+    : undefined;
