@@ -1,0 +1,70 @@
+/** Starts the Go server, the stand-in services, Metro and the browser preview. Ctrl-C stops all. */
+import { randomBytes } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { CREW, EMPTY_BUSINESS_OWNER, UNAFFILIATED_LOGIN } from '../seed/logins';
+import { isDatabaseEmpty, seedDatabase } from '../seed/seedDatabase';
+import { createDatabaseIfMissing, getDatabaseUrl } from '../stack/database';
+import { buildServer, runServerCommand, startServer } from '../stack/goServer';
+import { LOOPBACK_ADDRESS } from '../stack/network';
+import { ROOT_DIRECTORY } from '../stack/paths';
+import { runScript } from '../stack/prerequisites';
+import { startStandInServices } from '../stack/standInServices';
+import {
+  API_PORT,
+  assertPortsAreFree,
+  printSummary,
+  startBundlers,
+  stopOnSignal,
+} from './devSession';
+
+const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.dev-data');
+const LOG_FILE = path.join(DATA_DIRECTORY, 'server.log');
+
+/** The secret is stored so that sessions survive a restart of this script. */
+const loadTokenSecret = () => {
+  const file = path.join(DATA_DIRECTORY, 'jwt-secret');
+  if (!fs.existsSync(file)) {
+    fs.writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600 });
+  }
+  return fs.readFileSync(file, 'utf8');
+};
+
+runScript(async () => {
+  await assertPortsAreFree();
+  const databaseUrl = getDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  console.log('Building the server…');
+  await buildServer();
+
+  fs.mkdirSync(DATA_DIRECTORY, { recursive: true });
+  const standIns = await startStandInServices();
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    JWT_SECRET: loadTokenSecret(),
+    LISTEN_ADDRESS: `${LOOPBACK_ADDRESS}:${API_PORT}`,
+    PUBLIC_URL: `http://${LOOPBACK_ADDRESS}:${API_PORT}`,
+    UPLOAD_DIRECTORY: path.join(DATA_DIRECTORY, 'uploads'),
+    ...standIns.environment,
+  };
+  await runServerCommand(environment, ['migrate']);
+  const server = await startServer(environment, LOG_FILE);
+  if (await isDatabaseEmpty(databaseUrl)) {
+    console.log('Creating the sample business…');
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    await seedDatabase({ url: server.url, environment }, timeZone);
+  }
+
+  const bundlers = await startBundlers(server.url);
+  stopOnSignal([bundlers, server, standIns]);
+  printSummary(
+    {
+      'App preview': bundlers.previewUrl,
+      'API and website': server.url,
+      'Mail sink': standIns.services.mailSink?.url,
+      'Metro, for a phone': bundlers.metroUrl,
+      'Server log': path.relative(ROOT_DIRECTORY, LOG_FILE),
+    },
+    [...Object.values(CREW), EMPTY_BUSINESS_OWNER, UNAFFILIATED_LOGIN],
+  );
+});
