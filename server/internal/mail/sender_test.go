@@ -1,0 +1,80 @@
+package mail_test
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tallyvan/internal/mail"
+	"tallyvan/internal/mail/mailtest"
+)
+
+const recipient = "dana@example.com"
+
+func sendMessage(t *testing.T, config mail.Config, message mail.Message) error {
+	sender, err := mail.NewSender(config)
+	require.NoError(t, err)
+	return sender.Send(t.Context(), uuid.Max, message)
+}
+
+func TestSendDeliversTextWithAStableMessageID(t *testing.T) {
+	server := mailtest.NewServer(t)
+
+	require.NoError(t, sendMessage(t, server.GetConfig(), mail.Message{To: recipient, Subject: "Hóa đơn", Text: "Chào Hường"}))
+
+	received := server.WaitForMessage(t, recipient)
+	assert.Equal(t, "Hóa đơn", received.Subject)
+	assert.Contains(t, received.Text, "Chào Hường")
+	assert.Equal(t, "<"+uuid.Max.String()+"@tallyvan.test>", received.Header.Get("Message-ID"))
+}
+
+func TestUserTextCannotAddHeaders(t *testing.T) {
+	server := mailtest.NewServer(t)
+	text := "Dana \"D\" <d@example.com>\r\nX-Added: yes"
+
+	require.NoError(t, sendMessage(t, server.GetConfig(), mail.Message{To: recipient, ToName: text, FromName: text, Subject: text}))
+
+	received := server.WaitForMessage(t, recipient)
+	assert.Equal(t, []string{recipient}, received.Recipients)
+	assert.Empty(t, received.Header.Get("X-Added"))
+}
+
+func TestInvalidOrRefusedRecipientIsPermanent(t *testing.T) {
+	server := mailtest.NewServer(t)
+
+	for _, address := range []string{mailtest.RejectedRecipient, "not an address"} {
+		assert.ErrorIs(t, sendMessage(t, server.GetConfig(), mail.Message{To: address}), mail.ErrRejected, address)
+	}
+}
+
+func TestUnreachableServerIsNotPermanent(t *testing.T) {
+	server := mailtest.NewServer(t)
+	server.Stop()
+
+	err := sendMessage(t, server.GetConfig(), mail.Message{To: recipient})
+
+	require.Error(t, err)
+	assert.NotErrorIs(t, err, mail.ErrRejected)
+}
+
+func TestStartTLSNeverFallsBackToPlainText(t *testing.T) {
+	server := mailtest.NewServer(t)
+	config := server.GetConfig()
+	config.TLS = "starttls"
+
+	assert.ErrorContains(t, sendMessage(t, config, mail.Message{To: recipient}), "STARTTLS")
+	assert.Empty(t, server.ListMessages(recipient))
+}
+
+func TestNewSenderNamesTheInvalidSetting(t *testing.T) {
+	for expectedName, config := range map[string]mail.Config{
+		"SMTP_FROM": {Host: "localhost", Port: 25, TLS: "none"},
+		"SMTP_TLS":  {Host: "localhost", Port: 25, From: "mail@tallyvan.test", TLS: "yes"},
+	} {
+		_, err := mail.NewSender(config)
+
+		assert.ErrorContains(t, err, expectedName)
+	}
+}
