@@ -1,0 +1,48 @@
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import {
+  AppearanceProvider,
+  PlatformContext,
+  ReducedMotionProvider,
+} from './Context';
+import { ConfirmHost, ToastHost } from './Control';
+
+const AppProviders = ({
+  platform,
+  store,
+  appearance,
+  onAppearanceChange,
+  initialMetrics,
+  children,
+}) => (
+  <GestureHandlerRootView style={styles.root}>
+    <PlatformContext value={platform}>
+      <StoreProvider store={store}>
+        <SafeAreaProvider initialMetrics={initialMetrics}>
+          <KeyboardProvider>
+            <AppearanceProvider
+              appearance={appearance}
+              onChange={onAppearanceChange}
+            >
+              <ReducedMotionProvider>
+                <StatusBar barStyle="light-content" />
+                <ConfirmHost />
+                {children}
+                <ToastHost />
+              </ReducedMotionProvider>
+            </AppearanceProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </StoreProvider>
+    </PlatformContext>
+  </GestureHandlerRootView>
+);
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});
+
+export default AppProviders;

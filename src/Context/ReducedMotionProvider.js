@@ -1,0 +1,22 @@
+import { createContext, useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export const ReducedMotionContext = createContext(false);
+
+/** Follows the system setting while the app runs; Reanimated reads it only at launch. */
+export const ReducedMotionProvider = ({ children }) => {
+  const [isReduced, setIsReduced] = useState(false);
+
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsReduced,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ReducedMotionContext value={isReduced}>{children}</ReducedMotionContext>
+  );
+};

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { useIsLargeText } from '../Hooks';
+import { createStyles, RADIUS, SPACING } from '../Themes';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** actions is [{ icon, label, onPress, disabled? }]; falsy entries are skipped. */
+const ActionTiles = ({ actions, style }) => {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View style={[styles.tiles, style]}>
+      {actions.filter(Boolean).map(({ icon, label, onPress, disabled }) => {
+        const color = disabled ? 'inputBorder' : 'info';
+        return (
+          <Touchable
+            key={label}
+            label={label}
+            disabled={disabled}
+            onPress={onPress}
+            style={[
+              styles.tile,
+              isLargeText && styles.wideTile,
+              disabled && styles.disabled,
+            ]}
+          >
+            <Icon name={icon} color={color} />
+            <AppText variant="chip" color={color} align="center">
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.infoSurface,
+  },
+  wideTile: {
+    flexBasis: 'auto',
+    minWidth: '45%',
+    paddingHorizontal: SPACING.xs,
+  },
+  disabled: { backgroundColor: colors.background },
+}));
+
+export default ActionTiles;

@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useBottomInset } from '../Hooks';
+import { createStyles, FAB_SIZE, RADIUS, SPACING } from '../Themes';
+import Divider from './Divider';
+import SectionHeading from './SectionHeading';
+
+// FlashList would otherwise keep the old first row in view when a filter changes.
+const VISIBLE_POSITION_OPTIONS = { disabled: true };
+
+const flattenSections = sections => {
+  const entries = [];
+  for (const section of sections) {
+    if (section.title && section.data.length > 0) {
+      entries.push({ section, isHeading: true });
+    }
+    section.data.forEach((item, index) => {
+      const isLast = index === section.data.length - 1;
+      entries.push({ section, item, isFirst: index === 0, isLast });
+    });
+  }
+  return entries;
+};
+
+const getEntryType = ({ section, isHeading }) =>
+  isHeading ? 'heading' : (section.itemType ?? 'row');
+
+const getDefaultKey = item => item.id ?? item;
+
+/**
+ * A virtualised list that draws each section as one card of rows. Pass data, or
+ * sections as [{ key, title, data, itemType? }]. With separateCards, renderItem
+ * draws its own Card.
+ */
+const GroupedList = ({
+  data,
+  sections,
+  renderItem,
+  keyExtractor = getDefaultKey,
+  hasFab = false,
+  separateCards = false,
+  contentContainerStyle,
+  ...listProps
+}) => {
+  const styles = useStyles();
+  const paddingBottom =
+    useBottomInset() + SPACING.lg + (hasFab ? FAB_SIZE + SPACING.lg : 0);
+  const entries = useMemo(
+    () => flattenSections(sections ?? [{ key: 'items', data }]),
+    [data, sections],
+  );
+
+  const getEntryKey = ({ section, item, isHeading }) =>
+    `${section.key ?? section.title}:${isHeading ? '' : keyExtractor(item)}`;
+
+  const renderEntry = ({ item: entry, index }) => {
+    if (entry.isHeading) {
+      return (
+        <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+          <SectionHeading title={entry.section.title} />
+        </View>
+      );
+    }
+    const row = renderItem(entry.item, entry.section);
+    if (separateCards) {
+      return <View style={!entry.isFirst && styles.cardGap}>{row}</View>;
+    }
+    return (
+      <View
+        style={[
+          styles.row,
+          entry.isFirst && styles.firstRow,
+          entry.isLast && styles.lastRow,
+        ]}
+      >
+        {!entry.isFirst && <Divider inset />}
+        {row}
+      </View>
+    );
+  };
+
+  return (
+    <FlashList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom },
+        contentContainerStyle,
+      ]}
+      {...listProps}
+    />
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  heading: { paddingBottom: SPACING.md },
+  laterHeading: { paddingTop: SPACING.md },
+  cardGap: { paddingTop: SPACING.md },
+  row: { backgroundColor: colors.card, overflow: 'hidden' },
+  firstRow: {
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+}));
+
+export default GroupedList;

@@ -1,0 +1,112 @@
+import { View } from 'react-native';
+import { useIsLargeText } from '../Hooks';
+import { createStyles, SPACING } from '../Themes';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/**
+ * A row of ListCard or GroupedList. trailing and value move below the title at
+ * large text sizes. label defaults to the row's text as one sentence.
+ */
+const ListRow = ({
+  title,
+  titleVariant = 'bodyStrong',
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  value,
+  tone,
+  hasChevron = false,
+  label = [title, subtitle, value].filter(Boolean).join(', '),
+  onPress,
+  style,
+  children,
+  ...touchableProps
+}) => {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const numberOfLines = isLargeText ? undefined : 2;
+
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} size={24} color={tone ?? 'primary'} />}
+      <View style={isLargeText ? styles.stackedBody : styles.body}>
+        <View style={!isLargeText && styles.text}>
+          <AppText
+            variant={titleVariant}
+            color={tone}
+            numberOfLines={numberOfLines}
+          >
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText
+              variant="caption"
+              color="textMuted"
+              numberOfLines={numberOfLines}
+            >
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        {Boolean(value) && (
+          <AppText color="textMuted" style={!isLargeText && styles.value}>
+            {value}
+          </AppText>
+        )}
+        {trailing && (
+          <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
+            {trailing}
+          </View>
+        )}
+      </View>
+      {hasChevron && (
+        <Icon name="chevron-right" size={22} color="textMuted" maxScale={1} />
+      )}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={[styles.row, style]}>{content}</View>;
+  }
+  return (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.row, style]}
+      pressedStyle={styles.pressed}
+      {...touchableProps}
+    >
+      {content}
+    </Touchable>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  pressed: { backgroundColor: colors.pressed },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  stackedBody: { flex: 1, gap: SPACING.xs },
+  text: { flex: 1 },
+  value: { maxWidth: '60%', textAlign: 'right' },
+  trailing: { alignItems: 'flex-end', gap: 2 },
+  stackedTrailing: { alignItems: 'flex-start', gap: SPACING.xs },
+}));
+
+export default ListRow;

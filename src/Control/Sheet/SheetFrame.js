@@ -1,0 +1,141 @@
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useReducedMotion } from '../../Hooks';
+import { createStyles, RADIUS, SPACING, useColors } from '../../Themes';
+import AppText from '../AppText';
+import ButtonRow from '../ButtonRow';
+import IconButton from '../IconButton';
+
+// The Close button is the accessible way out, so the backdrop takes no focus.
+const BACKDROP_PROPS = { accessible: false, tabIndex: -1, 'aria-hidden': true };
+
+/**
+ * A modal bottom sheet that is open while mounted. onClose runs after the exit
+ * animation. onRequestClose may return false to keep the sheet open; ref.hide()
+ * closes it regardless.
+ */
+const SheetFrame = ({
+  ref,
+  title,
+  subtitle,
+  footer,
+  scrollable = true,
+  draggable = scrollable,
+  contentStyle,
+  onClose,
+  onRequestClose,
+  children,
+}) => {
+  const styles = useStyles();
+  const colors = useColors();
+  const sheetRef = useRef(null);
+  // ActionSheet memoises its gesture with the callbacks of the first render.
+  const callbacksRef = useRef(null);
+
+  useEffect(() => {
+    callbacksRef.current = { onClose, onRequestClose };
+  });
+  useEffect(() => {
+    sheetRef.current.show();
+  }, []);
+  useImperativeHandle(ref, () => ({ hide: () => sheetRef.current.hide() }), []);
+
+  const canClose = () => callbacksRef.current.onRequestClose?.() ?? true;
+  const requestClose = () => canClose() && sheetRef.current.hide();
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      animated={!useReducedMotion()}
+      gestureEnabled={draggable}
+      headerAlwaysVisible
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={0.5}
+      backdropProps={BACKDROP_PROPS}
+      containerStyle={[styles.sheet, !scrollable && styles.tallSheet]}
+      indicatorStyle={styles.indicator}
+      onRequestClose={canClose}
+      onClose={() => callbacksRef.current.onClose()}
+    >
+      <View
+        aria-modal
+        role="dialog"
+        aria-label={title}
+        onAccessibilityEscape={requestClose}
+        style={scrollable ? styles.dialog : styles.fill}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="subtitle"
+              maxScale={1.5}
+            >
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="textMuted" maxScale={1.75}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          <IconButton icon="close" label="Close" onPress={requestClose} />
+        </View>
+        {scrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {Boolean(footer) && (
+          <ButtonRow style={styles.footer}>{footer}</ButtonRow>
+        )}
+      </View>
+    </ActionSheet>
+  );
+};
+
+const useStyles = createStyles(colors => ({
+  sheet: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  tallSheet: { height: '90%' },
+  indicator: {
+    width: 40,
+    height: 4,
+    marginTop: SPACING.sm,
+    marginBottom: 0,
+    backgroundColor: colors.border,
+  },
+  dialog: { flexShrink: 1 },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+  titles: { flex: 1, paddingTop: 10 },
+  content: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+}));
+
+export default SheetFrame;

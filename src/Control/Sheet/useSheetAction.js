@@ -1,0 +1,32 @@
+import { useRef } from 'react';
+
+// iOS drops a modal, camera or share sheet that is presented while another
+// modal is still being dismissed.
+const DISMISSAL_DELAY_MS = 60;
+
+/**
+ * For a SheetFrame whose buttons act after it has closed. Spread frameProps on
+ * the frame; closeWithAction(action) hides it, calls onClose and then action.
+ */
+export const useSheetAction = (onClose, defaultAction) => {
+  const frameRef = useRef(null);
+  const actionRef = useRef(null);
+
+  const closeWithAction = action => {
+    actionRef.current ??= action;
+    frameRef.current.hide();
+  };
+
+  const handleClose = () => {
+    const action = actionRef.current ?? defaultAction;
+    onClose();
+    if (action) {
+      setTimeout(() => action(), DISMISSAL_DELAY_MS);
+    }
+  };
+
+  return {
+    closeWithAction,
+    frameProps: { ref: frameRef, onClose: handleClose },
+  };
+};

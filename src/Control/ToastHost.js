@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { useReducedMotion } from '../Hooks';
+import { createStyles, RADIUS, SPACING, TOUCH_TARGET } from '../Themes';
+import AppText from './AppText';
+import Icon from './Icon';
+import { TONE_ICONS } from './toneIcons';
+import Touchable from './Touchable';
+
+// Clears the tab bar and a screen's action bar, so neither is ever covered.
+const BOTTOM_OFFSET = 88;
+const SLIDE_ANIMATION = { type: 'timing', duration: 200 };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
+
+const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
+  const styles = useStyles();
+
+  const handleAction = () => {
+    Toast.hide();
+    onAction();
+  };
+
+  return (
+    <View style={styles.toast}>
+      <Icon name={TONE_ICONS[tone]} color="onToast" />
+      <AppText
+        variant="label"
+        color="onToast"
+        maxScale={2}
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+      {Boolean(actionLabel) && (
+        <Touchable
+          label={actionLabel}
+          onPress={handleAction}
+          style={styles.action}
+        >
+          <AppText
+            variant="labelStrong"
+            color="onToast"
+            maxScale={2}
+            style={styles.actionLabel}
+          >
+            {actionLabel}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+// A hidden toast stays mounted off screen, where a screen reader would find it.
+const TOAST_CONFIG = {
+  notice: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
+};
+
+const ToastHost = () => (
+  <Toast
+    type="notice"
+    position="bottom"
+    config={TOAST_CONFIG}
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+    animationConfig={useReducedMotion() ? NO_ANIMATION : SLIDE_ANIMATION}
+  />
+);
+
+const useStyles = createStyles(colors => ({
+  toast: {
+    maxWidth: '92%',
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.toast,
+    boxShadow: `0 4px 12px ${colors.shadowStrong}`,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.md },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));
+
+export default ToastHost;

@@ -1,0 +1,21 @@
+import Toast from 'react-native-toast-message';
+import { announce } from '../Hooks';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+
+/** Shows and announces message. Anything but a plain success stays longer. */
+export const showToast = ({
+  message,
+  tone = 'success',
+  actionLabel,
+  onAction,
+}) => {
+  Toast.show({
+    type: 'notice',
+    visibilityTime:
+      tone === 'success' && !onAction ? SHORT_DURATION_MS : LONG_DURATION_MS,
+    props: { message, tone, actionLabel, onAction },
+  });
+  announce(message);
+};

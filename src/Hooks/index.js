@@ -1,0 +1,4 @@
+export * from './accessibility';
+export * from './useBottomInset';
+export * from './usePressGuard';
+export * from './useScaledTextStyle';

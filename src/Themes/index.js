@@ -1,0 +1,3 @@
+export * from './createStyles';
+export * from './palettes';
+export * from './tokens';
