@@ -1,4 +1,7 @@
+import { addDays } from './dates';
 import { calculateTotals } from './totals';
+
+export const DEFAULT_VALIDITY_DAY_COUNT = 30;
 
 /** Returns true for a sent estimate whose expiryDate is before today (YYYY-MM-DD, organisation time zone). */
 export const isEstimateExpired = (estimate, today) =>
@@ -15,3 +18,13 @@ export const deriveEstimate = estimate => {
   const { subtotalCents, taxCents, totalCents } = calculateTotals(estimate);
   return { ...estimate, subtotalCents, taxCents, totalCents };
 };
+
+/** Returns the fields that send the estimate today. A missing or past expiryDate is replaced. */
+export const buildEstimateIssueFields = ({ expiryDate }, today) => ({
+  status: 'sent',
+  issueDate: today,
+  expiryDate:
+    expiryDate && expiryDate >= today
+      ? expiryDate
+      : addDays(today, DEFAULT_VALIDITY_DAY_COUNT),
+});

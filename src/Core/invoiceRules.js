@@ -1,3 +1,4 @@
+import { addDays } from './dates';
 import { sumCents } from './money';
 import { calculateTotals } from './totals';
 
@@ -92,3 +93,10 @@ export const deriveInvoice = (invoice, jobInvoices = []) => {
 
 export const getDefaultTaxRate = (organisation, client) =>
   client?.taxExempt ? 0 : organisation.defaultTaxRate;
+
+/** Returns the fields that issue a draft today. A due date that the draft already has is kept. */
+export const buildIssueFields = (invoice, organisation, today) => ({
+  status: 'sent',
+  issueDate: today,
+  dueDate: invoice.dueDate ?? addDays(today, organisation.paymentTermsDays),
+});

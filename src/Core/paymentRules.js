@@ -1,0 +1,89 @@
+import { getDay } from './dates';
+import {
+  getBalanceCents,
+  isDepositInvoice,
+  isInvoiceIssued,
+  isPaymentSucceeded,
+} from './invoiceRules';
+import { validateAmount } from './lineItemRules';
+import { formatMoney, parseMoney, sumCents } from './money';
+
+export const PAYMENT_METHOD_LABELS = {
+  cash: 'Cash',
+  check: 'Check',
+  other: 'Other',
+  card_present: 'Card',
+};
+
+const isPaymentPending = payment => payment.status === 'pending';
+
+/** "Cash", "Check #1042" or "Other · Bank transfer". */
+export const formatPaymentMethod = ({ method, reference }) => {
+  const label = PAYMENT_METHOD_LABELS[method];
+  if (!reference) {
+    return label;
+  }
+  return method === 'check'
+    ? `${label} #${reference.replace(/^#/, '')}`
+    : `${label} · ${reference}`;
+};
+
+/** Returns the balance less the amount that a live card session reserves. */
+export const getPayableCents = invoice =>
+  getBalanceCents(invoice) -
+  sumCents(
+    invoice.payments.filter(isPaymentPending),
+    payment => payment.amountCents,
+  );
+
+/** Returns the message for an amount that the invoice cannot take, or undefined. */
+export const validatePaymentAmount = (text, invoice, organisation) => {
+  const amountCents = parseMoney(text, organisation);
+  const balanceCents = getBalanceCents(invoice);
+  if (amountCents === null) {
+    return validateAmount(text, organisation);
+  }
+  if (amountCents === 0) {
+    return 'Enter an amount above zero.';
+  }
+  if (amountCents > balanceCents) {
+    return `That's more than the ${formatMoney(balanceCents, organisation)} balance.`;
+  }
+  return amountCents > getPayableCents(invoice)
+    ? 'A card payment is in progress on this invoice. Wait for it to finish.'
+    : undefined;
+};
+
+/** A manager reverses any cash, check or other payment, and a technician their own on the day it was received. */
+export const canReversePayment = (
+  payment,
+  { memberId, isManager, today, timeZone },
+) =>
+  isPaymentSucceeded(payment) &&
+  payment.method !== 'card_present' &&
+  (isManager ||
+    (payment.recordedBy === memberId &&
+      getDay(payment.receivedAt, timeZone) === today));
+
+/** Returns true while the job has no issued standard invoice, which fixes the deposit credit. */
+export const areDepositsOpen = jobInvoices =>
+  !jobInvoices.some(
+    invoice => !isDepositInvoice(invoice) && isInvoiceIssued(invoice),
+  );
+
+/** Returns the message that says why the invoice cannot be voided, or undefined. */
+export const validateVoid = (invoice, jobInvoices) => {
+  if (invoice.payments.some(isPaymentPending)) {
+    return 'A card payment is in progress on this invoice. Wait for it to finish.';
+  }
+  if (invoice.payments.some(isPaymentSucceeded)) {
+    return 'Reverse the payments on this invoice first.';
+  }
+  const isCredited =
+    isDepositInvoice(invoice) &&
+    isInvoiceIssued(invoice) &&
+    !areDepositsOpen(jobInvoices);
+  return isCredited
+    ? "This deposit is credited on the job's invoice. Void that invoice first."
+    : undefined;
+};
