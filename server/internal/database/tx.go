@@ -1,0 +1,130 @@
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+
+	"tallyvan/internal/apperror"
+	"tallyvan/internal/queries"
+)
+
+// The values of Tx.Role.
+const (
+	RoleOwner      = "owner"
+	RoleAdmin      = "admin"
+	RoleTechnician = "technician"
+	RoleSystem     = "system"
+)
+
+// Tx is an open transaction. Every generated query is a method of it.
+type Tx struct {
+	*queries.Queries
+	OrgID uuid.UUID
+	// MemberID is uuid.Nil when Role is RoleSystem.
+	MemberID uuid.UUID
+	Role     string
+	// Now is the transaction's one timestamp.
+	Now time.Time
+
+	connection            *pgx.Conn
+	taskClient            *river.Client[pgx.Tx]
+	isSystem              bool
+	syncedAt              *time.Time
+	disconnectedMemberIDs []uuid.UUID
+}
+
+// Conn returns the transaction's connection, for statements that sqlc cannot express.
+func (tx *Tx) Conn() *pgx.Conn { return tx.connection }
+
+// IsManager reports whether the caller is an owner, an admin or the system.
+func (tx *Tx) IsManager() bool { return tx.Role != RoleTechnician }
+
+// RequireManager refuses a technician. action completes the sentence "Only an owner or admin can ...".
+func (tx *Tx) RequireManager(action string) error {
+	if !tx.IsManager() {
+		return apperror.NewForbidden("Only an owner or admin can " + action + ".")
+	}
+	return nil
+}
+
+// RequireOwner refuses an admin or a technician. action completes the sentence "Only an owner can ...".
+func (tx *Tx) RequireOwner(action string) error {
+	if tx.Role != RoleOwner && tx.Role != RoleSystem {
+		return apperror.NewForbidden("Only an owner can " + action + ".")
+	}
+	return nil
+}
+
+// RunAsSystem runs action with access to every row of the organisation. Role and MemberID keep their values.
+func (tx *Tx) RunAsSystem(ctx context.Context, action func() error) error {
+	if tx.isSystem {
+		return action()
+	}
+	if _, err := tx.connection.Exec(ctx, "SET LOCAL ROLE app_system"); err != nil {
+		return fmt.Errorf("switch to role app_system: %w", err)
+	}
+	tx.isSystem = true
+	actionErr := action()
+	tx.isSystem = false
+	if tx.connection.PgConn().TxStatus() != transactionStatusOpen {
+		return actionErr // The rollback that must follow a failed statement restores the role.
+	}
+	if _, err := tx.connection.Exec(ctx, "SET LOCAL ROLE app_member"); err != nil {
+		return fmt.Errorf("switch back to role app_member: %w", err)
+	}
+	return actionErr
+}
+
+// RunInSavepoint undoes action's writes when it returns an error, and leaves the transaction usable.
+func (tx *Tx) RunInSavepoint(ctx context.Context, action func() error) error {
+	if _, err := tx.connection.Exec(ctx, "SAVEPOINT action"); err != nil {
+		return fmt.Errorf("create savepoint: %w", err)
+	}
+	return tx.finishSavepoint(ctx, action())
+}
+
+// RunEdit is RunInSavepoint for an edit that a user made at editedAt, which becomes the edit time of the changed fields.
+func (tx *Tx) RunEdit(ctx context.Context, editedAt time.Time, action func() error) error {
+	batch := &pgx.Batch{}
+	batch.Queue("SAVEPOINT action")
+	batch.Queue("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
+	if err := tx.connection.SendBatch(ctx, batch).Close(); err != nil {
+		return fmt.Errorf("create savepoint: %w", err)
+	}
+	return tx.finishSavepoint(ctx, action())
+}
+
+func (tx *Tx) finishSavepoint(ctx context.Context, actionErr error) error {
+	statement := "RELEASE action"
+	if actionErr != nil {
+		statement = "ROLLBACK TO action; RELEASE action"
+	}
+	if _, err := tx.connection.Exec(ctx, statement); err != nil {
+		return errors.Join(errSavepointLost, err)
+	}
+	return actionErr
+}
+
+// Enqueue inserts a background task that runs only if the transaction commits. options may be nil.
+func (tx *Tx) Enqueue(ctx context.Context, arguments river.JobArgs, options *river.InsertOpts) error {
+	// River needs a pgx.Tx, and this transaction was begun in a batch, so a savepoint provides one.
+	savepoint, err := tx.connection.BeginTx(ctx, pgx.TxOptions{BeginQuery: "SAVEPOINT enqueue", CommitQuery: "RELEASE enqueue"})
+	if err != nil {
+		return fmt.Errorf("create savepoint for task %s: %w", arguments.Kind(), err)
+	}
+	if _, err := tx.taskClient.InsertTx(ctx, savepoint, arguments, options); err != nil {
+		return fmt.Errorf("insert task %s: %w", arguments.Kind(), err)
+	}
+	return savepoint.Commit(ctx)
+}
+
+// DisconnectMember closes the member's sockets on every instance after the commit.
+func (tx *Tx) DisconnectMember(memberID uuid.UUID) {
+	tx.disconnectedMemberIDs = append(tx.disconnectedMemberIDs, memberID)
+}
