@@ -61,7 +61,7 @@ runScript(async () => {
     {
       'App preview': bundlers.previewUrl,
       'API and website': server.url,
-      'Mail sink': standIns.services.mailSink?.url,
+      'Mail sink': standIns.services.mail.url,
       'Metro, for a phone': bundlers.metroUrl,
       'Server log': path.relative(ROOT_DIRECTORY, LOG_FILE),
     },

@@ -28,7 +28,6 @@ export const EMPTY_BUSINESS_OWNER = {
 };
 
 export const UNAFFILIATED_LOGIN = {
-  name: 'Pat Quinn',
   email: 'pat@nobusiness.example',
   role: 'no business',
 };

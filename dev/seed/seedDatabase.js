@@ -1,6 +1,7 @@
 import { faker } from '@faker-js/faker/locale/en';
 import { createBusiness, createUnaffiliatedLogin } from '../stack/accounts';
 import { buildInsertChange, sendChanges } from '../stack/changes';
+import { withSystemRole } from '../stack/database';
 import { BUSINESS_DETAILS } from './catalogue';
 import { generateBookings } from './generateBookings';
 import { generateClients } from './generateClients';
@@ -9,6 +10,14 @@ import { CREW, EMPTY_BUSINESS_OWNER, UNAFFILIATED_LOGIN } from './logins';
 
 const RANDOM_SEED = 7;
 const CLIENT_COUNT = 60;
+
+export const isDatabaseEmpty = databaseUrl =>
+  withSystemRole(databaseUrl, async client => {
+    const { rowCount } = await client.query(
+      'SELECT FROM organisations LIMIT 1',
+    );
+    return rowCount === 0;
+  });
 
 const createCrew = async (stack, timezone) => {
   const { owner, ...employees } = CREW;
@@ -56,7 +65,7 @@ export const seedDatabase = async (stack, timezone) => {
     timezone,
     owner: EMPTY_BUSINESS_OWNER,
   });
-  await createUnaffiliatedLogin(stack, UNAFFILIATED_LOGIN);
+  await createUnaffiliatedLogin(stack, members.owner, UNAFFILIATED_LOGIN.email);
   return {
     members: { ...members, emptyOwner: emptyBusiness.owner },
     clients,

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { openApiSession } from './apiSession';
+import { withSystemRole } from './database';
 import { runServerCommand } from './goServer';
 
 export const TEST_PASSWORD = 'tallyvan-demo';
@@ -49,4 +50,20 @@ export const createBusiness = async (
     owner: await addMember({ ...owner, role: 'owner' }),
     addMember,
   };
+};
+
+/** Creates a login with `member`'s password and no organisation, which no server command can do. */
+export const createUnaffiliatedLogin = async (
+  stack,
+  member,
+  email = generateEmail(),
+) => {
+  await withSystemRole(stack.environment.DATABASE_URL, client =>
+    client.query(
+      `INSERT INTO users (id, email, password_hash)
+        SELECT gen_random_uuid(), $1, password_hash FROM users WHERE email = $2`,
+      [email, member.email],
+    ),
+  );
+  return { email, password: member.password };
 };

@@ -34,6 +34,13 @@ export const withConnection = async (databaseUrl, callback) => {
   }
 };
 
+/** Like `withConnection`, as the role that row-level security admits to every organisation. */
+export const withSystemRole = (databaseUrl, callback) =>
+  withConnection(databaseUrl, async client => {
+    await client.query('SET ROLE app_system');
+    return callback(client);
+  });
+
 const withMaintenanceConnection = (databaseUrl, callback) =>
   withConnection(replaceDatabaseName(databaseUrl, 'postgres'), callback);
 

@@ -1,4 +1,6 @@
-const SERVICES = {};
+import { startMailSink } from '../services/mailSink';
+
+const SERVICES = { mail: startMailSink };
 
 /**
  * Starts every stand-in service on a free loopback port.
