@@ -1,0 +1,69 @@
+import { selectRecord } from '../Records/recordSelectors';
+import { requireWrite } from '../Storage/StorageError';
+import { queueItemsRemoved, queueItemsSaved } from './queueSlice';
+
+const selectRequiredAccount = state => {
+  if (!state.session.account) {
+    throw new Error('Sign in to continue.');
+  }
+  return state.session.account;
+};
+
+/** Returns a thunk creator that runs a queue storage method, and shows the result only once it is durable. */
+const createDurableUpdate =
+  (storageMethod, createAction) =>
+  items =>
+  async (dispatch, getState, { storage, syncEngine }) => {
+    const account = selectRequiredAccount(getState());
+    const { queue } = storage.getMemberStorage(account);
+    await requireWrite(queue[storageMethod](items));
+    if (getState().session.account === account) {
+      dispatch(createAction(items));
+      syncEngine.sendQueue();
+    }
+  };
+
+export const saveQueueItems = createDurableUpdate('save', queueItemsSaved);
+
+export const removeQueueItems = createDurableUpdate(
+  'remove',
+  queueItemsRemoved,
+);
+
+/** Names the target while it is at hand: the record may have left the cache by the time its change is reviewed. */
+const selectTargetLabel = (state, { target }, changes) => {
+  const record =
+    selectRecord(state, target.collection, target.id) ??
+    changes.find(({ payload }) => payload.id === target.id)?.payload ??
+    {};
+  const name =
+    record.number ?? record.title ?? record.name ?? record.description;
+  const client = selectRecord(state, 'clients', record.clientId);
+  return [name, client?.name].filter(Boolean).join(' · ');
+};
+
+/**
+ * Queues the changes, skipping nulls, in one atomic write. Resolves once they are durable and visible, and rejects
+ * with a StorageError, having queued none, when the write fails.
+ * @param {Array<import('../../Core/changes').Change|null>} optionalChanges
+ */
+export const queueChanges =
+  optionalChanges =>
+  async (dispatch, getState, { storage }) => {
+    const changes = optionalChanges.filter(Boolean);
+    if (changes.length === 0) {
+      return;
+    }
+    const state = getState();
+    const { queue } = storage.getMemberStorage(selectRequiredAccount(state));
+    const pendingChanges = changes.map(change => ({
+      ...change,
+      // The copy is what a restart would read, and the store cannot freeze the caller's objects through it.
+      payload: JSON.parse(JSON.stringify(change.payload)),
+      label: selectTargetLabel(state, change, changes),
+      sequence: queue.allocateSequence(),
+      status: 'pending',
+      attempts: 0,
+    }));
+    await dispatch(saveQueueItems({ changes: pendingChanges }));
+  };

@@ -1,0 +1,98 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { isSameValue } from '../../Core/changes';
+import { mapCollections, updateCollections } from '../../Core/collections';
+import { computeEdits } from '../../Core/overlay/applyChanges';
+import { listEffectiveChanges } from '../../Core/queueRules';
+
+const MANAGER_ROLES = ['owner', 'admin'];
+const NO_SERVICES = { mail: false, cardGateway: false, assistant: false };
+
+// A selector's default cache holds a result for as long as any of its inputs lives; these results are large.
+const createLatestSelector = (inputSelectors, combine) =>
+  createSelector(inputSelectors, combine, {
+    memoize: lruMemoize,
+    argsMemoize: lruMemoize,
+  });
+
+const selectAccount = state => state.session.account;
+
+const selectBaseCollections = createLatestSelector(
+  [state => state.records],
+  ({ confirmed, history }) =>
+    updateCollections(confirmed, {
+      records: mapCollections(collection =>
+        history[collection]
+          .values()
+          .filter(record => !confirmed[collection].has(record.id)),
+      ),
+    }),
+);
+
+const selectEdits = createLatestSelector(
+  [selectBaseCollections, state => state.queue.changes, selectAccount],
+  (collections, changes, account) =>
+    computeEdits(collections, listEffectiveChanges(changes), account ?? {}),
+);
+
+/**
+ * Returns a selector of the collection's RecordMap with the queue applied. The overlay rebuilds every edited record
+ * on each change, so an equal record, or an equal map, is replaced by its previous instance.
+ */
+const createCollectionSelector = collection => {
+  let previousMap;
+  return createLatestSelector(
+    [selectBaseCollections, selectEdits],
+    (collections, { records, removedIds }) => {
+      const recordMap = collections[collection].update(
+        records[collection].map(record => {
+          const previousRecord = previousMap?.get(record.id);
+          return isSameValue(record, previousRecord) ? previousRecord : record;
+        }),
+        removedIds[collection],
+      );
+      if (!previousMap?.hasSameRecords(recordMap)) {
+        previousMap = recordMap;
+      }
+      return previousMap;
+    },
+  );
+};
+
+const collectionSelectors = mapCollections(createCollectionSelector);
+
+export const {
+  clients: selectClients,
+  jobs: selectJobs,
+  invoices: selectInvoices,
+  estimates: selectEstimates,
+  priceBookItems: selectPriceBookItems,
+  unappliedPayments: selectUnappliedPayments,
+  members: selectMembers,
+} = collectionSelectors;
+
+export const selectRecord = (state, collection, id) =>
+  collectionSelectors[collection](state).get(id);
+
+export const selectClientById = (state, id) => selectClients(state).get(id);
+
+export const selectJobById = (state, id) => selectJobs(state).get(id);
+
+export const selectInvoiceById = (state, id) => selectInvoices(state).get(id);
+
+export const selectEstimateById = (state, id) => selectEstimates(state).get(id);
+
+export const selectMemberById = (state, id) => selectMembers(state).get(id);
+
+export const selectOrganisation = state =>
+  selectRecord(state, 'organisations', selectAccount(state)?.orgId);
+
+export const selectCurrentMember = state =>
+  selectMemberById(state, selectAccount(state)?.memberId);
+
+/** Returns true for an owner or an admin. */
+export const selectIsManager = state =>
+  MANAGER_ROLES.includes(selectCurrentMember(state)?.role);
+
+/** Returns which optional services the server has configured. */
+export const selectServices = state =>
+  state.sync.metadata?.services ?? NO_SERVICES;
