@@ -3,7 +3,7 @@ import uuid from 'react-native-uuid';
 
 const { fs } = ReactNativeBlobUtil;
 
-// Android's file_paths.xml exposes this directory to the share sheet.
+// Android's stored_file_paths.xml exposes this directory to the share sheet.
 const DIRECTORY = `${fs.dirs.DocumentDir}/stored`;
 const TRANSFER_TIMEOUT_MS = 120_000;
 
