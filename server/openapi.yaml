@@ -167,6 +167,9 @@ components:
       type: string
       maxLength: 200
     Estimate:
+      x-go-type: jsondocument.Document
+      x-go-type-import:
+        path: tallyvan/internal/jsondocument
       type: object
       additionalProperties: false
       required:
@@ -355,6 +358,9 @@ components:
       type: string
       maxLength: 10000
     Invoice:
+      x-go-type: jsondocument.Document
+      x-go-type-import:
+        path: tallyvan/internal/jsondocument
       type: object
       additionalProperties: false
       required:
@@ -510,6 +516,9 @@ components:
         lineItems:
           $ref: "#/components/schemas/LineItemInputs"
     InvoiceEmail:
+      x-go-type: jsondocument.Document
+      x-go-type-import:
+        path: tallyvan/internal/jsondocument
       type: object
       additionalProperties: false
       required:
@@ -563,7 +572,7 @@ components:
       type: integer
       format: int64
       minimum: 0
-      maximum: 1000000000000000
+      maximum: 9007199254740991
     LineDescription:
       type: string
       minLength: 1
@@ -684,6 +693,9 @@ components:
       minLength: 1
       maxLength: 200
     Payment:
+      x-go-type: jsondocument.Document
+      x-go-type-import:
+        path: tallyvan/internal/jsondocument
       type: object
       additionalProperties: false
       required:

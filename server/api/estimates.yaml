@@ -4,6 +4,8 @@ components:
       type: string
       maxLength: 200
     Estimate:
+      x-go-type: jsondocument.Document
+      x-go-type-import: { path: tallyvan/internal/jsondocument }
       type: object
       additionalProperties: false
       required:

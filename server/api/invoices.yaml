@@ -11,6 +11,8 @@ components:
       type: string
       maxLength: 10000
     Invoice:
+      x-go-type: jsondocument.Document
+      x-go-type-import: { path: tallyvan/internal/jsondocument }
       type: object
       additionalProperties: false
       required:
@@ -102,6 +104,8 @@ components:
         message: { $ref: '#/components/schemas/DocumentMessage' }
         lineItems: { $ref: '#/components/schemas/LineItemInputs' }
     InvoiceEmail:
+      x-go-type: jsondocument.Document
+      x-go-type-import: { path: tallyvan/internal/jsondocument }
       type: object
       additionalProperties: false
       required: [id, invoiceId, kind, recipient, status, createdAt, sentAt]

@@ -5,7 +5,7 @@ components:
       type: integer
       format: int64
       minimum: 0
-      maximum: 1000000000000000
+      maximum: 9007199254740991
     LineDescription:
       type: string
       minLength: 1

@@ -8,6 +8,8 @@ components:
       minLength: 1
       maxLength: 200
     Payment:
+      x-go-type: jsondocument.Document
+      x-go-type-import: { path: tallyvan/internal/jsondocument }
       type: object
       additionalProperties: false
       required:
