@@ -78,6 +78,6 @@ export const formatDuration = durationMs => {
   return minutes === 0 ? `${hours} hr` : `${hours} hr ${minutes} min`;
 };
 
-/** "8 AM" or "Noon", for an hour from 0 to 23. */
-export const formatHour = hour =>
-  hour === 12 ? 'Noon' : moment.utc({ hour }).format('h A');
+/** "9:30 AM", for wall-clock minutes since midnight. */
+export const formatMinuteOfDay = minuteOfDay =>
+  formatTime(minuteOfDay * MINUTE_MS, 'UTC');

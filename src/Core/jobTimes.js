@@ -59,3 +59,6 @@ export const findOverlappingJobs = (job, otherJobs) => {
       isJobWithin(otherJob, bounds),
   );
 };
+
+export const sumJobDurations = jobs =>
+  jobs.reduce((totalMs, job) => totalMs + getJobDuration(job), 0);

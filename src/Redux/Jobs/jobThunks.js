@@ -1,0 +1,86 @@
+import {
+  buildInsert,
+  buildListChanges,
+  buildSeriesUpdate,
+  buildUpdate,
+} from '../../Core/changes';
+import { hasCoordinates } from '../../Core/distance';
+import { buildStatusFields } from '../../Core/jobStatus';
+import { queueChanges } from '../Queue/queueThunks';
+import { selectClientById, selectJobById } from '../Records/recordSelectors';
+
+const buildLineItemChanges = (job, lineItems) =>
+  buildListChanges('line_items', job.lineItems, lineItems, {
+    parentType: 'job',
+    parentId: job.id,
+  });
+
+/** Resolves with the new job's id. */
+export const createJob = fields => async dispatch => {
+  const insert = buildInsert('jobs', fields);
+  await dispatch(queueChanges([insert]));
+  return insert.payload.id;
+};
+
+export const updateJob = (jobId, fields) => (dispatch, getState) =>
+  dispatch(
+    queueChanges([
+      buildUpdate('jobs', selectJobById(getState(), jobId), fields),
+    ]),
+  );
+
+/** Queues the difference from job, which is the record as the editor saw it. Line items belong to one visit. */
+export const saveJobEdit = (
+  job,
+  { lineItems = job.lineItems, ...fields },
+  { includesLaterJobs = false } = {},
+) =>
+  queueChanges([
+    includesLaterJobs
+      ? buildSeriesUpdate(job, fields)
+      : buildUpdate('jobs', job, fields),
+    ...buildLineItemChanges(job, lineItems),
+  ]);
+
+/** @param {'start'|'complete'|'cancel'|'reopen'} action */
+export const changeJobStatus = (job, action) =>
+  saveJobEdit(job, buildStatusFields(job, action, Date.now()));
+
+export const cancelJobAndLaterJobs = job =>
+  saveJobEdit(job, { status: 'cancelled' }, { includesLaterJobs: true });
+
+export const reassignJobs = (jobs, assigneeId) =>
+  queueChanges(jobs.map(job => buildUpdate('jobs', job, { assigneeId })));
+
+export const addJobNote = (jobId, body) =>
+  queueChanges([
+    buildInsert('notes', { jobId, body, createdAt: new Date().toISOString() }),
+  ]);
+
+const buildClientLocationChange = (client, address, position) => {
+  const needsLocation = record =>
+    record.address === address && !hasCoordinates(record);
+  if (needsLocation(client)) {
+    return buildUpdate('clients', client, position);
+  }
+  const clientAddress = client.additionalAddresses.find(needsLocation);
+  return (
+    clientAddress &&
+    buildUpdate(
+      'client_addresses',
+      { ...clientAddress, clientId: client.id },
+      position,
+    )
+  );
+};
+
+/** Sets the coordinates of the job, and of the client's matching address when that has none. */
+export const saveJobLocation = (job, position) => (dispatch, getState) => {
+  const client = selectClientById(getState(), job.clientId);
+  return dispatch(
+    queueChanges([
+      buildUpdate('jobs', job, position),
+      client && buildClientLocationChange(client, job.address, position),
+    ]),
+  );
+};

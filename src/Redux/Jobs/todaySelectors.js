@@ -1,0 +1,71 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { toMilliseconds } from '../../Core/dates';
+import { isPaymentSucceeded } from '../../Core/invoiceRules';
+import { excludeCancelled, sortJobsByStart } from '../../Core/jobList';
+import { sumCents } from '../../Core/money';
+import { calculateSubtotalCents } from '../../Core/totals';
+import { createIndexSelector } from '../Records/createIndexSelector';
+import { selectInvoices } from '../Records/recordSelectors';
+import {
+  getUtcDayNumber,
+  selectDayBounds,
+  selectJobsByDay,
+  selectJobsByStatus,
+} from './jobSelectors';
+
+/** Today's jobs and every job still in progress, in start order. */
+export const selectTodayJobs = createSelector(
+  [selectJobsByDay, state => selectJobsByStatus(state, 'in_progress')],
+  (dayJobs, startedJobs) =>
+    sortJobsByStart([...new Set([...dayJobs, ...startedJobs])]),
+);
+
+const selectInvoicesByUtcPaymentDay = createIndexSelector(
+  selectInvoices,
+  invoice =>
+    invoice.payments.map(({ receivedAt }) => getUtcDayNumber(receivedAt)),
+);
+
+const selectCollectedCents = createSelector(
+  [
+    selectDayBounds,
+    ...['startMs', 'endMs'].map(
+      boundName => (state, day) =>
+        selectInvoicesByUtcPaymentDay(
+          state,
+          getUtcDayNumber(selectDayBounds(state, day)[boundName]),
+        ),
+    ),
+  ],
+  ({ startMs, endMs }, ...invoiceGroups) =>
+    sumCents(
+      [...new Set(invoiceGroups.flat())]
+        .flatMap(invoice => invoice.payments)
+        .filter(payment => {
+          const receivedMs = toMilliseconds(payment.receivedAt);
+          return (
+            isPaymentSucceeded(payment) &&
+            receivedMs >= startMs &&
+            receivedMs < endMs
+          );
+        }),
+      payment => payment.amountCents,
+    ),
+);
+
+/** The header figures. An invoiced job counts at its invoice's lines, which are the ones still edited. */
+export const selectTodaySummary = createSelector(
+  [selectTodayJobs, selectInvoices, selectCollectedCents],
+  (todayJobs, invoices, collectedCents) => {
+    const jobs = excludeCancelled(todayJobs);
+    return {
+      jobCount: jobs.length,
+      completedCount: jobs.filter(job => job.status === 'completed').length,
+      bookedCents: sumCents(jobs, job =>
+        calculateSubtotalCents((invoices.get(job.invoiceId) ?? job).lineItems),
+      ),
+      collectedCents,
+    };
+  },
+);
