@@ -1,6 +1,7 @@
+import { startCardGateway } from '../services/cardGateway';
 import { startMailSink } from '../services/mailSink';
 
-const SERVICES = { mail: startMailSink };
+const SERVICES = { cardGateway: startCardGateway, mail: startMailSink };
 
 /**
  * Starts every stand-in service on a free loopback port.
