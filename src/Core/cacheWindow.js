@@ -1,14 +1,10 @@
 import { DAY_MS } from './dates';
+import { isJobAwaitingInvoice, isJobOpen } from './jobStatus';
 
 // One day longer than the server's 90, so that the phone never evicts a record that a full sync would send.
 const WINDOW_DAY_COUNT = 91;
 
-const OPEN_JOB_STATUSES = ['scheduled', 'in_progress'];
 const OPEN_INVOICE_STATUSES = ['draft', 'sent', 'partially_paid'];
-
-const isJobOpen = job =>
-  OPEN_JOB_STATUSES.includes(job.status) ||
-  (job.status === 'completed' && !job.invoiceId && !job.invoiceWaived);
 
 /** Returns the ids, by collection, of the closed records that are older than the sync window at nowMs. */
 export const findEvictableIds = ({ jobs, invoices }, nowMs) => {
@@ -30,7 +26,11 @@ export const findEvictableIds = ({ jobs, invoices }, nowMs) => {
   const jobIds = jobs
     .values()
     .filter(
-      job => !isJobOpen(job) && !retainedJobIds.has(job.id) && isOld(job.endAt),
+      job =>
+        !isJobOpen(job) &&
+        !isJobAwaitingInvoice(job) &&
+        !retainedJobIds.has(job.id) &&
+        isOld(job.endAt),
     )
     .map(job => job.id);
   return { jobs: jobIds, invoices: invoiceIds };

@@ -1,6 +1,8 @@
 /**
  * @typedef {import('./changes').Change & {
  *   sequence: number,
+ *   label: string,
+ *   jobId?: string,
  *   status: 'pending'|'applied'|'rejected',
  *   attempts: number,
  *   error?: {code: string, message: string, field?: string, existingInvoiceId?: string},

@@ -30,8 +30,8 @@ export const removeQueueItems = createDurableUpdate(
   queueItemsRemoved,
 );
 
-/** Names the target while it is at hand: the record may have left the cache by the time its change is reviewed. */
-const selectTargetLabel = (state, { target }, changes) => {
+/** Names the target and its job while they are at hand: they may have left the cache when the change is reviewed. */
+const selectTargetDetails = (state, { target }, changes) => {
   const record =
     selectRecord(state, target.collection, target.id) ??
     changes.find(({ payload }) => payload.id === target.id)?.payload ??
@@ -39,7 +39,10 @@ const selectTargetLabel = (state, { target }, changes) => {
   const name =
     record.number ?? record.title ?? record.name ?? record.description;
   const client = selectRecord(state, 'clients', record.clientId);
-  return [name, client?.name].filter(Boolean).join(' · ');
+  return {
+    label: [name, client?.name].filter(Boolean).join(' · '),
+    jobId: target.collection === 'jobs' ? target.id : record.jobId,
+  };
 };
 
 /**
@@ -57,10 +60,10 @@ export const queueChanges =
     const state = getState();
     const { queue } = storage.getMemberStorage(selectRequiredAccount(state));
     const pendingChanges = changes.map(change => ({
+      ...selectTargetDetails(state, change, changes),
       ...change,
       // The copy is what a restart would read, and the store cannot freeze the caller's objects through it.
       payload: JSON.parse(JSON.stringify(change.payload)),
-      label: selectTargetLabel(state, change, changes),
       sequence: queue.allocateSequence(),
       status: 'pending',
       attempts: 0,

@@ -1,7 +1,9 @@
 import { postLogin, postLogout } from '../../API/auth';
+import { describeChange } from '../../Core/changeDescription';
 import { savePreference, selectServerUrl } from '../Preferences/preferences';
-import { selectUnsentDescriptions } from '../Queue/queueSelectors';
+import { selectDescriptionContext } from '../Queue/queueSelectors';
 import { requireWrite, StorageError } from '../Storage/StorageError';
+import { selectUnsentChanges } from '../Sync/syncSelectors';
 import { UNSENT_REPORT_KEY } from './sessionSelectors';
 import { sessionClosed, sessionOpened } from './sessionSlice';
 
@@ -74,6 +76,15 @@ export const signIn =
     await dispatch(signInWithTokens(tokens));
   };
 
+const buildUnsentReport = (state, photos) =>
+  selectUnsentChanges(state).map(change => ({
+    id: change.id,
+    ...describeChange(change, selectDescriptionContext(state)),
+    ...(change.table === 'photos' && {
+      fileName: photos.getFileName(change.payload.id, 'full'),
+    }),
+  }));
+
 /** Ends the session for the server's error code, or null for the member's own choice. The queue is always kept. */
 export const closeSession =
   reason =>
@@ -87,14 +98,14 @@ export const closeSession =
     api.setCredentials(null);
 
     const tasks = [];
-    const descriptions = selectUnsentDescriptions(state);
-    if (reason === 'inactive' && descriptions.length > 0) {
-      tasks.push(dispatch(savePreference(UNSENT_REPORT_KEY, descriptions)));
+    const { cache, values, photos } = storage.getMemberStorage(account);
+    if (reason === 'inactive' && selectUnsentChanges(state).length > 0) {
+      const report = buildUnsentReport(state, photos);
+      tasks.push(dispatch(savePreference(UNSENT_REPORT_KEY, report)));
     }
     dispatch(sessionClosed(reason));
 
     if (CACHE_ERASING_REASONS.includes(reason)) {
-      const { cache, values, photos } = storage.getMemberStorage(account);
       const { changes, unreadableCount } = state.queue;
       const isQueued = photoId =>
         unreadableCount > 0 ||
