@@ -4,17 +4,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import {
-  AppearanceProvider,
   PlatformContext,
   ReducedMotionProvider,
+  ThemeProvider,
 } from './Context';
 import { ConfirmHost, ToastHost } from './Control';
 
 const AppProviders = ({
   platform,
   store,
-  appearance,
-  onAppearanceChange,
   initialMetrics,
   children,
 }) => (
@@ -23,17 +21,14 @@ const AppProviders = ({
       <StoreProvider store={store}>
         <SafeAreaProvider initialMetrics={initialMetrics}>
           <KeyboardProvider>
-            <AppearanceProvider
-              appearance={appearance}
-              onChange={onAppearanceChange}
-            >
+            <ThemeProvider>
               <ReducedMotionProvider>
                 <StatusBar barStyle="light-content" />
                 <ConfirmHost />
                 {children}
                 <ToastHost />
               </ReducedMotionProvider>
-            </AppearanceProvider>
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </StoreProvider>

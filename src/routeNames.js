@@ -1,7 +1,7 @@
 /** Every route name. The comment beside a name lists its params. */
 export const ROUTES = Object.freeze({
   SIGN_IN: 'SignIn',
-  HOSTED_SIGN_IN: 'HostedSignIn', // { serverUrl }
+  HOSTED_SIGN_IN: 'HostedSignIn',
 
   TABS: 'Tabs', // { screen?, params? }
   TODAY: 'Today',

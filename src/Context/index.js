@@ -1,4 +1,4 @@
-export * from './AppearanceProvider';
 export * from './PlatformContext';
 export * from './ReducedMotionProvider';
 export * from './ScreenBannerContext';
+export * from './ThemeProvider';

@@ -1,56 +1,27 @@
-import moment from 'moment-timezone';
+import { formatFieldDay } from '../../Core/dateFormat';
+import { getDay, getDayBounds, getNoonDate, getToday } from '../../Core/dates';
 import DateTimeInput from './DateTimeInput';
 import { useField } from './useField';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
-
-const formatDate = (date, today) => {
-  if (date.isSame(today, 'day')) {
-    return date.format('[Today], MMMM D');
-  }
-  return date.format(
-    date.isSame(today, 'year') ? 'ddd, MMMM D' : 'MMMM D, YYYY',
-  );
-};
-
-/** The value, minimumDate and maximumDate are YYYY-MM-DD dates in timeZone. */
-const DateField = ({
-  control,
-  name,
-  rules,
-  onChange,
-  timeZone,
-  minimumDate,
-  maximumDate,
-  ...inputProps
-}) => {
-  const { field, setValue, error } = useField({
-    control,
-    name,
-    rules,
-    onChange,
-  });
-  const parseDate = date => moment.tz(date, DATE_FORMAT, timeZone);
-  const today = moment.tz(timeZone);
-  const selectedDate = field.value ? parseDate(field.value) : today;
+/** The value, minimumDate and maximumDate are YYYY-MM-DD days in timeZone. */
+const DateField = ({ control, name, rules, onChange, timeZone, minimumDate, maximumDate, ...inputProps }) => {
+  const { field, setValue, error } = useField({ control, name, rules, onChange });
+  const today = getToday(timeZone);
+  const pickerProps = {
+    mode: 'date',
+    timeZone,
+    value: getNoonDate(field.value || today, timeZone),
+    ...(minimumDate && { minimumDate: new Date(getDayBounds(minimumDate, timeZone).startMs) }),
+    ...(maximumDate && { maximumDate: new Date(getDayBounds(maximumDate, timeZone).endMs - 1) }),
+  };
 
   return (
     <DateTimeInput
       icon="calendar-outline"
-      text={field.value && formatDate(selectedDate, today)}
+      text={field.value && formatFieldDay(field.value, today)}
       error={error}
-      pickerProps={{
-        mode: 'date',
-        timeZone,
-        value: selectedDate.clone().hour(12).toDate(),
-        minimumDate: minimumDate ? parseDate(minimumDate).toDate() : undefined,
-        maximumDate: maximumDate
-          ? parseDate(maximumDate).endOf('day').toDate()
-          : undefined,
-      }}
-      onConfirm={date =>
-        setValue(moment.tz(date, timeZone).format(DATE_FORMAT))
-      }
+      pickerProps={pickerProps}
+      onConfirm={date => setValue(getDay(date, timeZone))}
       {...inputProps}
     />
   );

@@ -1,0 +1,82 @@
+import { buildMatcher, createSearchIndex, isSamePhone, normalizePhone, normalizeText } from './search';
+
+const LETTER_PATTERN = /^\p{L}/u;
+
+/** The document's text starts with the name, so it is also the sort key. */
+export const getClientDocument = createSearchIndex(client => ({
+  texts: [
+    client.name.trim(),
+    // Sorts "Ann" before "Ann Lee", whatever follows the name.
+    ' ',
+    client.email,
+    client.address,
+    ...client.tags,
+    ...client.additionalAddresses.flatMap(({ label, address }) => [label, address]),
+  ],
+  phone: client.phone,
+}));
+
+/** Returns clients in name order, ignoring case and accents. */
+export const sortClients = clients =>
+  clients
+    .map(client => ({ client, key: getClientDocument(client).text }))
+    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
+    .map(({ client }) => client);
+
+/** Splits sortedClients into [{ title, data }] by initial; other initials go last, under "#". */
+export const groupClientsByInitial = sortedClients => {
+  const sections = new Map();
+  const otherClients = [];
+  for (const client of sortedClients) {
+    const [initial] = LETTER_PATTERN.exec(getClientDocument(client).text) ?? [];
+    if (!initial) {
+      otherClients.push(client);
+    } else if (sections.has(initial)) {
+      sections.get(initial).data.push(client);
+    } else {
+      sections.set(initial, { title: initial.toUpperCase(), data: [client] });
+    }
+  }
+  return [...sections.values(), { title: '#', data: otherClients }];
+};
+
+/** Returns the matches in sortedClients: names that start with query, then other name matches, then the rest. */
+export const searchClients = (sortedClients, query) => {
+  const isMatch = buildMatcher(query);
+  const namePrefix = normalizeText(query.trim());
+  const [prefixMatches, nameMatches, otherMatches] = [[], [], []];
+
+  for (const client of sortedClients) {
+    const document = getClientDocument(client);
+    if (isMatch(document)) {
+      const index = document.text.indexOf(namePrefix);
+      if (index === 0) {
+        prefixMatches.push(client);
+      } else if (index > 0 && index < client.name.length) {
+        nameMatches.push(client);
+      } else {
+        otherMatches.push(client);
+      }
+    }
+  }
+  return prefixMatches.concat(nameMatches, otherMatches);
+};
+
+/** Returns { client, field } for a client other than `id` with the same phone or email, or null. */
+export const findDuplicateClient = (clients, { id, phone, email }) => {
+  const digits = normalizePhone(phone ?? '');
+  const lowerEmail = email?.trim().toLowerCase();
+
+  for (const client of clients) {
+    if (client.id === id) {
+      continue;
+    }
+    if (digits && isSamePhone(getClientDocument(client).phone, digits)) {
+      return { client, field: 'phone' };
+    }
+    if (lowerEmail && client.email?.toLowerCase() === lowerEmail) {
+      return { client, field: 'email' };
+    }
+  }
+  return null;
+};
