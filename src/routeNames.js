@@ -18,7 +18,7 @@ export const ROUTES = Object.freeze({
   NEEDS_ATTENTION: 'NeedsAttention',
 
   CLIENT_DETAIL: 'ClientDetail', // { clientId }
-  CLIENT_FORM: 'ClientForm', // { clientId? }
+  CLIENT_FORM: 'ClientForm', // { clientId } or { query? }
 
   INVOICE_DETAIL: 'InvoiceDetail', // { invoiceId }
   INVOICE_FORM: 'InvoiceForm', // { invoiceId } or { jobId?, clientId? }

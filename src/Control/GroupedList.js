@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useBottomInset } from '../Hooks';
 import { createStyles, FAB_SIZE, RADIUS, SPACING } from '../Themes';
@@ -31,7 +31,7 @@ const getDefaultKey = item => item.id ?? item;
 /**
  * A virtualised list that draws each section as one card of rows. Pass data, or
  * sections as [{ key, title, data, itemType? }]. With separateCards, renderItem
- * draws its own Card.
+ * draws its own Card. A new scrollResetKey, such as a filter, scrolls to the top.
  */
 const GroupedList = ({
   data,
@@ -40,6 +40,7 @@ const GroupedList = ({
   keyExtractor = getDefaultKey,
   hasFab = false,
   separateCards = false,
+  scrollResetKey,
   contentContainerStyle,
   ...listProps
 }) => {
@@ -50,6 +51,12 @@ const GroupedList = ({
     () => flattenSections(sections ?? [{ key: 'items', data }]),
     [data, sections],
   );
+
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   const getEntryKey = ({ section, item, isHeading }) =>
     `${section.key ?? section.title}:${isHeading ? '' : keyExtractor(item)}`;
@@ -82,6 +89,7 @@ const GroupedList = ({
 
   return (
     <FlashList
+      ref={listRef}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}

@@ -48,4 +48,4 @@ export { default as ToastHost } from './ToastHost';
 export { default as Touchable } from './Touchable';
 export { useDiscardGuard } from './Form/useDiscardGuard';
 export { useField } from './Form/useField';
-export { showToast } from './toast';
+export { showErrorToast, showToast } from './toast';

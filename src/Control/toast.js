@@ -19,3 +19,7 @@ export const showToast = ({
   });
   announce(message);
 };
+
+/** Shows an error whose message is written for users, such as that of a failed save. */
+export const showErrorToast = error =>
+  showToast({ tone: 'danger', message: error.message });

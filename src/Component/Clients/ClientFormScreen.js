@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  Button,
+  Card,
+  Header,
+  RecordRemovedScreen,
+  Screen,
+  SectionHeading,
+  showErrorToast,
+  showToast,
+  SwitchField,
+  TextField,
+  useDiscardGuard,
+} from '../../Control';
+import { buildClientValues, buildValuesFromQuery, CLIENT_RULES } from '../../Core/clientForm';
+import { createClient, saveClient } from '../../Redux/Clients/clientThunks';
+import { selectClientById, selectIsManager } from '../../Redux/Records/recordSelectors';
+import { ROUTES } from '../../routeNames';
+import { SPACING } from '../../Themes';
+import AdditionalAddressesField from './Page/AdditionalAddressesField';
+import AddressFields from './Page/AddressFields';
+import ContactFields from './Page/ContactFields';
+import DuplicateNotice from './Page/DuplicateNotice';
+import TagsField from './Page/TagsField';
+
+const ClientForm = ({ currentClient, query, navigation }) => {
+  const dispatch = useDispatch();
+  const isManager = useSelector(selectIsManager);
+  // Edits are compared with the record that the form loaded, not with later updates.
+  const [client] = useState(currentClient);
+  const form = useForm({ defaultValues: client ? buildClientValues(client) : buildValuesFromQuery(query) });
+  const { control, handleSubmit, formState } = form;
+  const allowLeave = useDiscardGuard(formState.isDirty);
+
+  const save = async values => {
+    if (client) {
+      await dispatch(saveClient(client, values));
+      allowLeave();
+      navigation.goBack();
+    } else {
+      const { id } = await dispatch(createClient(values));
+      allowLeave();
+      navigation.replace(ROUTES.CLIENT_DETAIL, { clientId: id });
+    }
+    showToast({ message: 'Client saved.' });
+  };
+
+  return (
+    <Screen
+      header={<Header title={client ? 'Edit client' : 'New client'} />}
+      footer={<Button label="Save client" onPress={() => handleSubmit(save)().catch(showErrorToast)} />}
+    >
+      <Card style={styles.card}>
+        <ContactFields control={control} autoFocus={!client} />
+        {(!client || formState.dirtyFields.phone || formState.dirtyFields.email) && (
+          <DuplicateNotice
+            control={control}
+            clientId={client?.id}
+            actionVerb="Open"
+            onAction={({ id }) => navigation.push(ROUTES.CLIENT_DETAIL, { clientId: id })}
+          />
+        )}
+      </Card>
+      <SectionHeading title="Where the work is" />
+      <Card style={styles.card}>
+        <AddressFields form={form} />
+      </Card>
+      <AdditionalAddressesField control={control} />
+      {isManager && (
+        <>
+          <SectionHeading title="For your team" />
+          <Card style={styles.card}>
+            <TagsField form={form} />
+            <TextField
+              control={control}
+              name="notes"
+              label="Notes"
+              hint="Shown on this client's jobs, never to the client."
+              rules={CLIENT_RULES.notes}
+              multiline
+            />
+            <SwitchField control={control} name="taxExempt" label="Tax exempt" hint="New invoices start at 0% tax." />
+          </Card>
+        </>
+      )}
+    </Screen>
+  );
+};
+
+const ClientFormScreen = ({ navigation, route }) => {
+  const { clientId, query = '' } = route.params ?? {};
+  const client = useSelector(state => clientId && selectClientById(state, clientId));
+
+  if (clientId && !client) {
+    return <RecordRemovedScreen title="Edit client" recordName="client" />;
+  }
+  return <ClientForm currentClient={client} query={query} navigation={navigation} />;
+};
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.lg },
+});
+
+export default ClientFormScreen;

@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Avatar, Button, Divider, EmptyState, GroupedList, ListRow, Notice, SearchField, Sheet, TextField } from '../../Control';
+import { buildClientValues, buildValuesFromQuery, CLIENT_RULES } from '../../Core/clientForm';
+import { selectActiveClients } from '../../Redux/Clients/clientSelectors';
+import { createClient, updateClient } from '../../Redux/Clients/clientThunks';
+import { selectIsManager } from '../../Redux/Records/recordSelectors';
+import { SPACING } from '../../Themes';
+import ClientRow from './Items/ClientRow';
+import ContactFields from './Page/ContactFields';
+import DuplicateNotice from './Page/DuplicateNotice';
+import { useClientSearch } from './useClientSearch';
+
+const ClientList = ({ onSelect, onCreate }) => {
+  const isManager = useSelector(selectIsManager);
+  const activeClients = useSelector(selectActiveClients);
+  const { query, setQuery, searchedQuery, matches } = useClientSearch(activeClients);
+  const clients = matches ?? activeClients;
+
+  return (
+    <>
+      <SearchField
+        outlined
+        label="Search clients"
+        placeholder="Name, phone or email"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
+      {isManager && (
+        <>
+          <ListRow
+            leading={<Avatar icon="plus" tone="info" />}
+            title="New client"
+            subtitle={query.trim()}
+            tone="primary"
+            onPress={() => onCreate(query)}
+          />
+          <Divider inset />
+        </>
+      )}
+      {clients.length > 0 ? (
+        <GroupedList
+          scrollResetKey={searchedQuery}
+          data={clients}
+          renderItem={client => <ClientRow client={client} onSelect={onSelect} />}
+          contentContainerStyle={styles.list}
+        />
+      ) : (
+        <EmptyState icon="account-search-outline" title={matches ? 'No clients match.' : 'No clients yet.'} />
+      )}
+    </>
+  );
+};
+
+/** Chooses an active client or adds one, then calls onSelect(client). */
+const ClientPickerSheet = ({ onSelect, onClose }) => {
+  const dispatch = useDispatch();
+  const [isCreating, setIsCreating] = useState(false);
+  const { control, handleSubmit, reset, setError, formState } = useForm({ defaultValues: buildClientValues() });
+  const { isDirty, errors } = formState;
+  const showError = error => setError('root', { message: error.message });
+
+  const startCreating = query => {
+    reset(buildValuesFromQuery(query));
+    setIsCreating(true);
+  };
+  const addClient = handleSubmit(values => dispatch(createClient(values)).then(onSelect, showError));
+  const selectDuplicate = client =>
+    dispatch(updateClient(client, { archived: false })).then(() => onSelect(client), showError);
+
+  return (
+    <Sheet
+      title={isCreating ? 'New client' : 'Choose a client'}
+      scrollable={false}
+      isDirty={isCreating && isDirty}
+      onClose={onClose}
+      footer={
+        isCreating && (
+          <>
+            <Button variant="secondary" label="Back" onPress={() => setIsCreating(false)} />
+            <Button label="Add client" onPress={addClient} />
+          </>
+        )
+      }
+    >
+      {isCreating ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+          {errors.root && <Notice tone="danger" message={errors.root.message} />}
+          <ContactFields control={control} autoFocus />
+          <DuplicateNotice control={control} actionVerb="Use" onAction={selectDuplicate} />
+          <TextField
+            control={control}
+            name="address"
+            label="Address"
+            rules={CLIENT_RULES.address}
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        </ScrollView>
+      ) : (
+        <ClientList onSelect={onSelect} onCreate={startCreating} />
+      )}
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
+  list: { paddingHorizontal: 0, paddingTop: 0 },
+  form: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
+});
+
+export default ClientPickerSheet;

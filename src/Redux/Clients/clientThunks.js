@@ -1,0 +1,39 @@
+import { buildDelete, buildInsert, buildListChanges, buildUpdate, isSameValue } from '../../Core/changes';
+import { buildClientFields, buildClientValues } from '../../Core/clientForm';
+import { queueChanges } from '../Queue/queueThunks';
+import { selectClientById } from '../Records/recordSelectors';
+
+const LOCATION_FIELDS = ['address', 'lat', 'lng'];
+
+/** Queues a client built from form values, and resolves with its record. */
+export const createClient = values => async (dispatch, getState) => {
+  const change = buildInsert('clients', buildClientFields(values));
+  await dispatch(queueChanges([change]));
+  return selectClientById(getState(), change.payload.id);
+};
+
+/**
+ * Queues the difference between form values and client, the record as the form
+ * loaded it. Fields that the user did not edit are not sent, even where the
+ * form would store them differently (an imported tag with a comma).
+ */
+export const saveClient = (client, values) => {
+  const initialFields = buildClientFields(buildClientValues(client));
+  const { additionalAddresses, ...fields } = buildClientFields(values);
+  const isEdited = field => !isSameValue(fields[field], initialFields[field]);
+  const isLocationEdited = LOCATION_FIELDS.some(isEdited);
+  const editedFields = Object.entries(fields).filter(
+    ([field]) => isEdited(field) || (isLocationEdited && LOCATION_FIELDS.includes(field)),
+  );
+
+  return queueChanges([
+    buildUpdate('clients', client, Object.fromEntries(editedFields)),
+    ...buildListChanges('client_addresses', client.additionalAddresses, additionalAddresses, {
+      clientId: client.id,
+    }),
+  ]);
+};
+
+export const updateClient = (client, fields) => queueChanges([buildUpdate('clients', client, fields)]);
+
+export const deleteClient = client => queueChanges([buildDelete('clients', client)]);
