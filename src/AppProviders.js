@@ -10,12 +10,7 @@ import {
 } from './Context';
 import { ConfirmHost, ToastHost } from './Control';
 
-const AppProviders = ({
-  platform,
-  store,
-  initialMetrics,
-  children,
-}) => (
+const AppProviders = ({ platform, store, initialMetrics, children }) => (
   <GestureHandlerRootView style={styles.root}>
     <PlatformContext value={platform}>
       <StoreProvider store={store}>

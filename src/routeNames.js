@@ -13,9 +13,7 @@ export const ROUTES = Object.freeze({
   JOBS: 'Jobs', // { filter? }
   JOB_DETAIL: 'JobDetail', // { jobId }
   JOB_FORM: 'JobForm', // { jobId } or { clientId?, startAt?, assigneeId?, copyFromJobId?, estimateId? }
-  JOB_LINE_ITEMS: 'JobLineItems', // { jobId }
   PHOTO_VIEWER: 'PhotoViewer', // { jobId, photoId }
-  NEEDS_ATTENTION: 'NeedsAttention',
 
   CLIENT_DETAIL: 'ClientDetail', // { clientId }
   CLIENT_FORM: 'ClientForm', // { clientId } or { query? }
@@ -32,7 +30,6 @@ export const ROUTES = Object.freeze({
   ESTIMATE_SIGNATURE: 'EstimateSignature', // { estimateId }
   PRICE_BOOK: 'PriceBook',
 
-  SYNC_STATUS: 'SyncStatus',
   SYNC_REVIEW: 'SyncReview',
 
   SEARCH: 'Search',

@@ -1,5 +1,11 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import AppProviders from '../src/AppProviders';
 import StackNavigator from '../src/Navigation/StackNavigator';
 import { TAB_ROUTES } from '../src/Navigation/routeTables';
@@ -14,13 +20,21 @@ const SAFE_AREA_METRICS = {
 };
 const WAIT_OPTIONS = { timeout: 10_000 };
 
-const renderWithProviders = async (renderNavigator, { platform: platformOverrides, ...storeOptions }) => {
+const renderWithProviders = async (
+  renderNavigator,
+  { platform: platformOverrides, ...storeOptions },
+) => {
   const platform = buildPlatform(platformOverrides);
-  const store = storeOptions.store ?? createTestStore({ platform, ...storeOptions });
+  const store =
+    storeOptions.store ?? createTestStore({ platform, ...storeOptions });
   const navigation = createNavigationContainerRef();
 
   render(
-    <AppProviders platform={platform} store={store} initialMetrics={SAFE_AREA_METRICS}>
+    <AppProviders
+      platform={platform}
+      store={store}
+      initialMetrics={SAFE_AREA_METRICS}
+    >
       {renderNavigator(navigation)}
     </AppProviders>,
   );
@@ -32,10 +46,14 @@ const renderWithProviders = async (renderNavigator, { platform: platformOverride
 
 const buildInitialState = (name, params) => {
   if (TAB_ROUTES.some(route => route.name === name)) {
-    return { routes: [{ name: ROUTES.TABS, state: { routes: [{ name, params }] } }] };
+    return {
+      routes: [{ name: ROUTES.TABS, state: { routes: [{ name, params }] } }],
+    };
   }
   const previousRoutes =
-    name === ROUTES.SIGN_IN ? [] : [{ name: ROUTES.TABS, state: { routes: [{ name: ROUTES.MORE }] } }];
+    name === ROUTES.SIGN_IN
+      ? []
+      : [{ name: ROUTES.TABS, state: { routes: [{ name: ROUTES.MORE }] } }];
   return { routes: [...previousRoutes, { name, params }] };
 };
 
@@ -46,18 +64,29 @@ const buildInitialState = (name, params) => {
  */
 export const renderScreen = (name, { params, ...options } = {}) =>
   renderWithProviders(
-    navigation => <RootNavigator ref={navigation} initialState={buildInitialState(name, params)} />,
+    navigation => (
+      <RootNavigator
+        ref={navigation}
+        initialState={buildInitialState(name, params)}
+      />
+    ),
     options,
   );
 
 /** Renders element as the only screen, with the options and result of renderScreen. */
 export const renderElement = (element, options = {}) => {
   const routes = [{ name: 'Element', children: () => element }];
-  return renderWithProviders(navigation => <StackNavigator ref={navigation} routes={routes} />, options);
+  return renderWithProviders(
+    navigation => <StackNavigator ref={navigation} routes={routes} />,
+    options,
+  );
 };
 
 /** Waits until the control is shown and enabled, then presses it. A Button is disabled briefly after each press. */
 export const pressButton = async (name, role = 'button') => {
-  const control = await waitFor(() => screen.getByRole(role, { name, disabled: false }), WAIT_OPTIONS);
+  const control = await waitFor(
+    () => screen.getByRole(role, { name, disabled: false }),
+    WAIT_OPTIONS,
+  );
   await userEvent.press(control);
 };

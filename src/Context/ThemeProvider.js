@@ -1,4 +1,7 @@
-import { createTheme, ThemeProvider as ElementsThemeProvider } from '@rneui/themed';
+import {
+  createTheme,
+  ThemeProvider as ElementsThemeProvider,
+} from '@rneui/themed';
 import { useEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -18,8 +21,14 @@ export const ThemeProvider = ({ children }) => {
 
   useEffect(() => {
     // The keyboard and the system pickers follow this value, not the palette.
-    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+    Appearance.setColorScheme?.(
+      appearance === 'system' ? 'unspecified' : appearance,
+    );
   }, [appearance]);
 
-  return <ElementsThemeProvider theme={THEMES[mode]}>{children}</ElementsThemeProvider>;
+  return (
+    <ElementsThemeProvider theme={THEMES[mode]}>
+      {children}
+    </ElementsThemeProvider>
+  );
 };

@@ -22,7 +22,8 @@ export const parseTags = text => {
 };
 
 const buildRules = (maxLength, validate) => ({
-  validate: text => validateLength(text.trim(), maxLength) ?? validate?.(text.trim()),
+  validate: text =>
+    validateLength(text.trim(), maxLength) ?? validate?.(text.trim()),
 });
 
 const buildRequiredRules = (maxLength, message) =>
@@ -35,7 +36,9 @@ export const CLIENT_RULES = {
     text && !/\d/.test(text) ? 'Enter a phone number with digits.' : undefined,
   ),
   email: buildRules(MAX_EMAIL_LENGTH, text =>
-    text && !EMAIL_PATTERN.test(text) ? 'Enter an email like name@example.com.' : undefined,
+    text && !EMAIL_PATTERN.test(text)
+      ? 'Enter an email like name@example.com.'
+      : undefined,
   ),
   address: buildRules(MAX_ADDRESS_LENGTH),
   requiredAddress: buildRequiredRules(MAX_ADDRESS_LENGTH, 'Enter the address.'),
@@ -72,7 +75,9 @@ export const buildClientValues = (client = {}) => ({
   notes: client.notes ?? '',
   taxExempt: client.taxExempt ?? false,
   ...buildLocationValues(client),
-  additionalAddresses: (client.additionalAddresses ?? []).map(buildAddressValues),
+  additionalAddresses: (client.additionalAddresses ?? []).map(
+    buildAddressValues,
+  ),
 });
 
 export const buildAddressValues = address => ({
@@ -111,5 +116,7 @@ export const buildValuesFromQuery = query => {
   if (EMAIL_PATTERN.test(text)) {
     return buildClientValues({ email: text });
   }
-  return buildClientValues(/^[\d\s()+.-]+$/.test(text) ? { phone: text } : { name: text });
+  return buildClientValues(
+    /^[\d\s()+.-]+$/.test(text) ? { phone: text } : { name: text },
+  );
 };

@@ -1,4 +1,10 @@
-import { buildMatcher, createSearchIndex, isSamePhone, normalizePhone, normalizeText } from './search';
+import {
+  buildMatcher,
+  createSearchIndex,
+  isSamePhone,
+  normalizePhone,
+  normalizeText,
+} from './search';
 
 const LETTER_PATTERN = /^\p{L}/u;
 
@@ -11,7 +17,10 @@ export const getClientDocument = createSearchIndex(client => ({
     client.email,
     client.address,
     ...client.tags,
-    ...client.additionalAddresses.flatMap(({ label, address }) => [label, address]),
+    ...client.additionalAddresses.flatMap(({ label, address }) => [
+      label,
+      address,
+    ]),
   ],
   phone: client.phone,
 }));
@@ -20,7 +29,9 @@ export const getClientDocument = createSearchIndex(client => ({
 export const sortClients = clients =>
   clients
     .map(client => ({ client, key: getClientDocument(client).text }))
-    .sort((first, second) => (first.key < second.key ? -1 : Number(first.key > second.key)))
+    .sort((first, second) =>
+      first.key < second.key ? -1 : Number(first.key > second.key),
+    )
     .map(({ client }) => client);
 
 /** Splits sortedClients into [{ title, data }] by initial; other initials go last, under "#". */

@@ -5,7 +5,10 @@ const TOKEN_FIELDS = ['accessToken', 'refreshToken', 'memberId', 'orgId'];
 
 const getOrigin = url => {
   const [, scheme, authority] = ORIGIN_PATTERN.exec(url?.toLowerCase()) ?? [];
-  return scheme && `${scheme}://${authority.replace(DEFAULT_PORT_PATTERNS[scheme], '')}`;
+  return (
+    scheme &&
+    `${scheme}://${authority.replace(DEFAULT_PORT_PATTERNS[scheme], '')}`
+  );
 };
 
 /** Returns true when url, a full URL or an origin, has exactly the origin of serverUrl. */
@@ -22,7 +25,9 @@ export const readTokenMessage = ({ url, data }, serverUrl) => {
   try {
     const message = JSON.parse(data);
     const entries = TOKEN_FIELDS.map(field => [field, message[field]]);
-    return entries.every(([, value]) => typeof value === 'string') ? Object.fromEntries(entries) : null;
+    return entries.every(([, value]) => typeof value === 'string')
+      ? Object.fromEntries(entries)
+      : null;
   } catch {
     return null;
   }

@@ -2,7 +2,16 @@ const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
 const APOSTROPHE_PATTERN = /['’]/g;
 // NFD does not decompose these letters.
-const LETTER_FOLDINGS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', ς: 'σ' };
+const LETTER_FOLDINGS = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  đ: 'd',
+  ł: 'l',
+  ı: 'i',
+  ς: 'σ',
+};
 const FOLDED_LETTER_PATTERN = /[ßæœøđłıς]/g;
 
 const PHONE_QUERY_PATTERN = /^\+?[\d\s().\-\u2010-\u2015]+$/;
@@ -22,18 +31,23 @@ export const normalizeText = text => {
 };
 
 /** Returns the digits of phone without a trunk prefix (leading zeros). */
-export const normalizePhone = phone => phone.replace(/\D/g, '').replace(/^0+/, '');
+export const normalizePhone = phone =>
+  phone.replace(/\D/g, '').replace(/^0+/, '');
 
 /** Compares two normalizePhone results, either of which may have a country code. */
 export const isSamePhone = (firstDigits, secondDigits) =>
   Math.min(firstDigits.length, secondDigits.length) >= MIN_PHONE_LENGTH &&
-  Math.abs(firstDigits.length - secondDigits.length) <= COUNTRY_CODE_LENGTHS.length &&
+  Math.abs(firstDigits.length - secondDigits.length) <=
+    COUNTRY_CODE_LENGTHS.length &&
   (firstDigits.endsWith(secondDigits) || secondDigits.endsWith(firstDigits));
 
 /** Returns a predicate on stored digits, or null when query is not a phone number. */
 const buildPhoneMatcher = query => {
   const digits = query.replace(/\D/g, '');
-  if (!PHONE_QUERY_PATTERN.test(query) || digits.length < MIN_PHONE_QUERY_LENGTH) {
+  if (
+    !PHONE_QUERY_PATTERN.test(query) ||
+    digits.length < MIN_PHONE_QUERY_LENGTH
+  ) {
     return null;
   }
   const significantDigits = normalizePhone(query);
@@ -44,7 +58,8 @@ const buildPhoneMatcher = query => {
 
   return storedDigits =>
     storedDigits.includes(digits) ||
-    (significantDigits.length >= MIN_PHONE_LENGTH && isSamePhone(storedDigits, significantDigits)) ||
+    (significantDigits.length >= MIN_PHONE_LENGTH &&
+      isSamePhone(storedDigits, significantDigits)) ||
     nationalPrefixes.some(prefix => storedDigits.startsWith(prefix));
 };
 
@@ -53,12 +68,18 @@ const buildPhoneMatcher = query => {
  * or that contains every word of query. Several documents count as one.
  */
 export const buildMatcher = query => {
-  const words = normalizeText(query).split(/[\s,]+/).filter(Boolean);
+  const words = normalizeText(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   const matchesPhone = buildPhoneMatcher(query.trim());
 
   return (document, relatedDocument) =>
-    words.every(word => document.text.includes(word) || relatedDocument?.text.includes(word)) ||
-    (matchesPhone !== null && matchesPhone(document.phone || (relatedDocument?.phone ?? '')));
+    words.every(
+      word =>
+        document.text.includes(word) || relatedDocument?.text.includes(word),
+    ) ||
+    (matchesPhone !== null &&
+      matchesPhone(document.phone || (relatedDocument?.phone ?? '')));
 };
 
 /**

@@ -1,4 +1,8 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from '../Hooks';
@@ -6,7 +10,10 @@ import { PALETTES, useColorMode } from '../Themes';
 
 const Stack = createStackNavigator();
 
-const buildTheme = (baseTheme, { primary, background, card, text, border }) => ({
+const buildTheme = (
+  baseTheme,
+  { primary, background, card, text, border },
+) => ({
   ...baseTheme,
   colors: { ...baseTheme.colors, primary, background, card, text, border },
 });
@@ -27,7 +34,11 @@ const StackNavigator = ({ routes, children, ...containerProps }) => {
   };
 
   return (
-    <NavigationContainer theme={THEMES[useColorMode()]} documentTitle={DOCUMENT_TITLE_OPTIONS} {...containerProps}>
+    <NavigationContainer
+      theme={THEMES[useColorMode()]}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}
+      {...containerProps}
+    >
       <Stack.Navigator screenOptions={screenOptions}>
         {routes.map(route => (
           <Stack.Screen key={route.name} {...route} />

@@ -6,14 +6,24 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
   const styles = useStyles();
 
   const selectTab = (route, isSelected) => {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    const event = navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
     if (!isSelected && !event.defaultPrevented) {
       navigation.navigate(route.name, route.params);
     }
   };
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
+      ]}
+    >
       {state.routes.map((route, index) => {
         const { title, icon, selectedIcon } = descriptors[route.key].options;
         const isSelected = index === state.index;
@@ -30,7 +40,12 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
             style={styles.tab}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} maxScale={1} />
+              <Icon
+                name={isSelected ? selectedIcon : icon}
+                size={24}
+                color={color}
+                maxScale={1}
+              />
             </View>
             <AppText
               variant="chip"

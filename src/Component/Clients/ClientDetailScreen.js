@@ -1,9 +1,23 @@
 import { useSelector } from 'react-redux';
-import { AppText, Button, Card, Header, IconButton, Notice, RecordRemovedScreen, Screen, SectionHeading, Skeleton } from '../../Control';
+import {
+  AppText,
+  Button,
+  Card,
+  Header,
+  IconButton,
+  Notice,
+  RecordRemovedScreen,
+  Screen,
+  SectionHeading,
+  Skeleton,
+} from '../../Control';
 import { selectEstimatesByClient } from '../../Redux/Estimates/estimateSelectors';
 import { selectInvoicesByClient } from '../../Redux/Invoices/invoiceSelectors';
 import { selectJobsByClient } from '../../Redux/Jobs/jobSelectors';
-import { selectClientById, selectIsManager } from '../../Redux/Records/recordSelectors';
+import {
+  selectClientById,
+  selectIsManager,
+} from '../../Redux/Records/recordSelectors';
 import { selectIsLoading } from '../../Redux/Sync/syncSelectors';
 import { ROUTES } from '../../routeNames';
 import EstimateRow from '../Estimates/Items/EstimateRow';
@@ -16,15 +30,25 @@ import HistorySection from './Page/HistorySection';
 import { useClientHistory } from './useClientHistory';
 import { useClientMenu } from './useClientMenu';
 
-const renderJob = ({ id }) => <JobRow key={id} jobId={id} showsClient={false} />;
-const renderInvoice = ({ id }) => <InvoiceRow key={id} invoiceId={id} showsClient={false} />;
-const renderEstimate = ({ id }) => <EstimateRow key={id} estimateId={id} showsClient={false} />;
+const renderJob = ({ id }) => (
+  <JobRow key={id} jobId={id} showsClient={false} />
+);
+const renderInvoice = ({ id }) => (
+  <InvoiceRow key={id} invoiceId={id} showsClient={false} />
+);
+const renderEstimate = ({ id }) => (
+  <EstimateRow key={id} estimateId={id} showsClient={false} />
+);
 
 const ClientDetail = ({ client, navigation }) => {
   const isManager = useSelector(selectIsManager);
   const jobs = useSelector(state => selectJobsByClient(state, client.id));
-  const invoices = useSelector(state => selectInvoicesByClient(state, client.id));
-  const estimates = useSelector(state => selectEstimatesByClient(state, client.id));
+  const invoices = useSelector(state =>
+    selectInvoicesByClient(state, client.id),
+  );
+  const estimates = useSelector(state =>
+    selectEstimatesByClient(state, client.id),
+  );
   const jobHistory = useClientHistory('jobs', client.id);
   const invoiceHistory = useClientHistory('invoices', client.id);
   // Offline, older records are unknown; the server then refuses the delete, for review.
@@ -33,9 +57,17 @@ const ClientDetail = ({ client, navigation }) => {
   const params = { clientId: client.id };
 
   const primaryAction = client.archived ? (
-    <Button icon="archive-arrow-up-outline" label="Restore client" onPress={restore} />
+    <Button
+      icon="archive-arrow-up-outline"
+      label="Restore client"
+      onPress={restore}
+    />
   ) : (
-    <Button icon="plus" label="New job" onPress={() => navigation.navigate(ROUTES.JOB_FORM, params)} />
+    <Button
+      icon="plus"
+      label="New job"
+      onPress={() => navigation.navigate(ROUTES.JOB_FORM, params)}
+    />
   );
 
   return (
@@ -57,7 +89,11 @@ const ClientDetail = ({ client, navigation }) => {
       }
     >
       {client.archived && (
-        <Notice tone="neutral" icon="archive-outline" message="Archived. This client isn't offered for new jobs." />
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          message="Archived. This client isn't offered for new jobs."
+        />
       )}
       <ClientSummaryCard client={client} />
       <ClientBalanceCard clientId={client.id} />
@@ -70,23 +106,44 @@ const ClientDetail = ({ client, navigation }) => {
           </Card>
         </>
       )}
-      <HistorySection title="Jobs" recordsName="jobs" records={jobs} renderRow={renderJob} history={jobHistory} />
+      <HistorySection
+        title="Jobs"
+        recordsName="jobs"
+        records={jobs}
+        renderRow={renderJob}
+        history={jobHistory}
+      />
       {invoices.length > 0 && (
-        <HistorySection title="Invoices" recordsName="invoices" records={invoices} renderRow={renderInvoice} history={invoiceHistory} />
+        <HistorySection
+          title="Invoices"
+          recordsName="invoices"
+          records={invoices}
+          renderRow={renderInvoice}
+          history={invoiceHistory}
+        />
       )}
       {estimates.length > 0 && (
-        <HistorySection title="Estimates" recordsName="estimates" records={estimates} renderRow={renderEstimate} />
+        <HistorySection
+          title="Estimates"
+          recordsName="estimates"
+          records={estimates}
+          renderRow={renderEstimate}
+        />
       )}
     </Screen>
   );
 };
 
 const ClientDetailScreen = ({ navigation, route }) => {
-  const client = useSelector(state => selectClientById(state, route.params.clientId));
+  const client = useSelector(state =>
+    selectClientById(state, route.params.clientId),
+  );
   const isLoading = useSelector(selectIsLoading);
 
   if (client) {
-    return <ClientDetail key={client.id} client={client} navigation={navigation} />;
+    return (
+      <ClientDetail key={client.id} client={client} navigation={navigation} />
+    );
   }
   return isLoading ? (
     <Screen header={<Header title="Client" />} scrollable={false}>

@@ -5,9 +5,18 @@ import { selectClientById } from '../../Redux/Records/recordSelectors';
 import ClientPickerSheet from './ClientPickerSheet';
 
 /** A react-hook-form field whose value is a client id. onChange receives the chosen client. */
-const ClientField = ({ control, name, rules, label = 'Client', onChange, ...inputProps }) => {
+const ClientField = ({
+  control,
+  name,
+  rules,
+  label = 'Client',
+  onChange,
+  ...inputProps
+}) => {
   const { field, setValue, error } = useField({ control, name, rules });
-  const client = useSelector(state => field.value && selectClientById(state, field.value));
+  const client = useSelector(
+    state => field.value && selectClientById(state, field.value),
+  );
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const selectClient = selectedClient => {
@@ -27,7 +36,12 @@ const ClientField = ({ control, name, rules, label = 'Client', onChange, ...inpu
         onPress={() => setIsPickerOpen(true)}
         {...inputProps}
       />
-      {isPickerOpen && <ClientPickerSheet onSelect={selectClient} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <ClientPickerSheet
+          onSelect={selectClient}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
     </>
   );
 };

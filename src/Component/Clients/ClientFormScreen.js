@@ -15,9 +15,16 @@ import {
   TextField,
   useDiscardGuard,
 } from '../../Control';
-import { buildClientValues, buildValuesFromQuery, CLIENT_RULES } from '../../Core/clientForm';
+import {
+  buildClientValues,
+  buildValuesFromQuery,
+  CLIENT_RULES,
+} from '../../Core/clientForm';
 import { createClient, saveClient } from '../../Redux/Clients/clientThunks';
-import { selectClientById, selectIsManager } from '../../Redux/Records/recordSelectors';
+import {
+  selectClientById,
+  selectIsManager,
+} from '../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../routeNames';
 import { SPACING } from '../../Themes';
 import AdditionalAddressesField from './Page/AdditionalAddressesField';
@@ -31,7 +38,11 @@ const ClientForm = ({ currentClient, query, navigation }) => {
   const isManager = useSelector(selectIsManager);
   // Edits are compared with the record that the form loaded, not with later updates.
   const [client] = useState(currentClient);
-  const form = useForm({ defaultValues: client ? buildClientValues(client) : buildValuesFromQuery(query) });
+  const form = useForm({
+    defaultValues: client
+      ? buildClientValues(client)
+      : buildValuesFromQuery(query),
+  });
   const { control, handleSubmit, formState } = form;
   const allowLeave = useDiscardGuard(formState.isDirty);
 
@@ -51,16 +62,25 @@ const ClientForm = ({ currentClient, query, navigation }) => {
   return (
     <Screen
       header={<Header title={client ? 'Edit client' : 'New client'} />}
-      footer={<Button label="Save client" onPress={() => handleSubmit(save)().catch(showErrorToast)} />}
+      footer={
+        <Button
+          label="Save client"
+          onPress={() => handleSubmit(save)().catch(showErrorToast)}
+        />
+      }
     >
       <Card style={styles.card}>
         <ContactFields control={control} autoFocus={!client} />
-        {(!client || formState.dirtyFields.phone || formState.dirtyFields.email) && (
+        {(!client ||
+          formState.dirtyFields.phone ||
+          formState.dirtyFields.email) && (
           <DuplicateNotice
             control={control}
             clientId={client?.id}
             actionVerb="Open"
-            onAction={({ id }) => navigation.push(ROUTES.CLIENT_DETAIL, { clientId: id })}
+            onAction={({ id }) =>
+              navigation.push(ROUTES.CLIENT_DETAIL, { clientId: id })
+            }
           />
         )}
       </Card>
@@ -82,7 +102,12 @@ const ClientForm = ({ currentClient, query, navigation }) => {
               rules={CLIENT_RULES.notes}
               multiline
             />
-            <SwitchField control={control} name="taxExempt" label="Tax exempt" hint="New invoices start at 0% tax." />
+            <SwitchField
+              control={control}
+              name="taxExempt"
+              label="Tax exempt"
+              hint="New invoices start at 0% tax."
+            />
           </Card>
         </>
       )}
@@ -92,12 +117,16 @@ const ClientForm = ({ currentClient, query, navigation }) => {
 
 const ClientFormScreen = ({ navigation, route }) => {
   const { clientId, query = '' } = route.params ?? {};
-  const client = useSelector(state => clientId && selectClientById(state, clientId));
+  const client = useSelector(
+    state => clientId && selectClientById(state, clientId),
+  );
 
   if (clientId && !client) {
     return <RecordRemovedScreen title="Edit client" recordName="client" />;
   }
-  return <ClientForm currentClient={client} query={query} navigation={navigation} />;
+  return (
+    <ClientForm currentClient={client} query={query} navigation={navigation} />
+  );
 };
 
 const styles = StyleSheet.create({

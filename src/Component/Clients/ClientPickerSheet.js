@@ -2,8 +2,23 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Avatar, Button, Divider, EmptyState, GroupedList, ListRow, Notice, SearchField, Sheet, TextField } from '../../Control';
-import { buildClientValues, buildValuesFromQuery, CLIENT_RULES } from '../../Core/clientForm';
+import {
+  Avatar,
+  Button,
+  Divider,
+  EmptyState,
+  GroupedList,
+  ListRow,
+  Notice,
+  SearchField,
+  Sheet,
+  TextField,
+} from '../../Control';
+import {
+  buildClientValues,
+  buildValuesFromQuery,
+  CLIENT_RULES,
+} from '../../Core/clientForm';
 import { selectActiveClients } from '../../Redux/Clients/clientSelectors';
 import { createClient, updateClient } from '../../Redux/Clients/clientThunks';
 import { selectIsManager } from '../../Redux/Records/recordSelectors';
@@ -16,7 +31,8 @@ import { useClientSearch } from './useClientSearch';
 const ClientList = ({ onSelect, onCreate }) => {
   const isManager = useSelector(selectIsManager);
   const activeClients = useSelector(selectActiveClients);
-  const { query, setQuery, searchedQuery, matches } = useClientSearch(activeClients);
+  const { query, setQuery, searchedQuery, matches } =
+    useClientSearch(activeClients);
   const clients = matches ?? activeClients;
 
   return (
@@ -45,11 +61,16 @@ const ClientList = ({ onSelect, onCreate }) => {
         <GroupedList
           scrollResetKey={searchedQuery}
           data={clients}
-          renderItem={client => <ClientRow client={client} onSelect={onSelect} />}
+          renderItem={client => (
+            <ClientRow client={client} onSelect={onSelect} />
+          )}
           contentContainerStyle={styles.list}
         />
       ) : (
-        <EmptyState icon="account-search-outline" title={matches ? 'No clients match.' : 'No clients yet.'} />
+        <EmptyState
+          icon="account-search-outline"
+          title={matches ? 'No clients match.' : 'No clients yet.'}
+        />
       )}
     </>
   );
@@ -59,7 +80,9 @@ const ClientList = ({ onSelect, onCreate }) => {
 const ClientPickerSheet = ({ onSelect, onClose }) => {
   const dispatch = useDispatch();
   const [isCreating, setIsCreating] = useState(false);
-  const { control, handleSubmit, reset, setError, formState } = useForm({ defaultValues: buildClientValues() });
+  const { control, handleSubmit, reset, setError, formState } = useForm({
+    defaultValues: buildClientValues(),
+  });
   const { isDirty, errors } = formState;
   const showError = error => setError('root', { message: error.message });
 
@@ -67,9 +90,14 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
     reset(buildValuesFromQuery(query));
     setIsCreating(true);
   };
-  const addClient = handleSubmit(values => dispatch(createClient(values)).then(onSelect, showError));
+  const addClient = handleSubmit(values =>
+    dispatch(createClient(values)).then(onSelect, showError),
+  );
   const selectDuplicate = client =>
-    dispatch(updateClient(client, { archived: false })).then(() => onSelect(client), showError);
+    dispatch(updateClient(client, { archived: false })).then(
+      () => onSelect(client),
+      showError,
+    );
 
   return (
     <Sheet
@@ -80,17 +108,30 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
       footer={
         isCreating && (
           <>
-            <Button variant="secondary" label="Back" onPress={() => setIsCreating(false)} />
+            <Button
+              variant="secondary"
+              label="Back"
+              onPress={() => setIsCreating(false)}
+            />
             <Button label="Add client" onPress={addClient} />
           </>
         )
       }
     >
       {isCreating ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-          {errors.root && <Notice tone="danger" message={errors.root.message} />}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.form}
+        >
+          {errors.root && (
+            <Notice tone="danger" message={errors.root.message} />
+          )}
           <ContactFields control={control} autoFocus />
-          <DuplicateNotice control={control} actionVerb="Use" onAction={selectDuplicate} />
+          <DuplicateNotice
+            control={control}
+            actionVerb="Use"
+            onAction={selectDuplicate}
+          />
           <TextField
             control={control}
             name="address"

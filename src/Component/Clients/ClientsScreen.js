@@ -1,7 +1,18 @@
 import { useSelector } from 'react-redux';
-import { EmptyState, Fab, GroupedList, Screen, SearchField, Skeleton, TabHeader } from '../../Control';
+import {
+  EmptyState,
+  Fab,
+  GroupedList,
+  Screen,
+  SearchField,
+  Skeleton,
+  TabHeader,
+} from '../../Control';
 import { useAnnouncement } from '../../Hooks';
-import { selectClientSections, selectSortedClients } from '../../Redux/Clients/clientSelectors';
+import {
+  selectClientSections,
+  selectSortedClients,
+} from '../../Redux/Clients/clientSelectors';
 import { selectIsManager } from '../../Redux/Records/recordSelectors';
 import { selectIsLoading } from '../../Redux/Sync/syncSelectors';
 import { ROUTES } from '../../routeNames';
@@ -70,10 +81,17 @@ const ClientsScreen = ({ navigation }) => {
       scrollable={false}
       header={
         <TabHeader title="Clients">
-          <SearchField label="Search clients" placeholder="Name, phone or email" value={query} onChangeText={setQuery} />
+          <SearchField
+            label="Search clients"
+            placeholder="Name, phone or email"
+            value={query}
+            onChangeText={setQuery}
+          />
         </TabHeader>
       }
-      fab={isManager && !isEmpty && <Fab label="New client" onPress={addClient} />}
+      fab={
+        isManager && !isEmpty && <Fab label="New client" onPress={addClient} />
+      }
     >
       {renderContent()}
     </Screen>

@@ -13,14 +13,21 @@ export const HISTORY_PAGE_SIZE = 10;
 export const useClientHistory = (collection, clientId) => {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const [{ status, cursor, isComplete }, setState] = useState({ status: 'idle', isComplete: false });
+  const [{ status, cursor, isComplete }, setState] = useState({
+    status: 'idle',
+    isComplete: false,
+  });
   const needsFirstPage = isOnline && !cursor && !isComplete;
 
   const fetchNextPage = useCallback(async () => {
     setState(state => ({ ...state, status: 'loading' }));
     try {
       const { nextCursor } = await dispatch(
-        fetchHistoryPage(collection, { clientId, cursor, limit: HISTORY_PAGE_SIZE }),
+        fetchHistoryPage(collection, {
+          clientId,
+          cursor,
+          limit: HISTORY_PAGE_SIZE,
+        }),
       );
       setState({ status: 'idle', cursor: nextCursor, isComplete: !nextCursor });
     } catch {

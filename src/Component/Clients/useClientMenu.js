@@ -14,14 +14,18 @@ export const useClientMenu = (client, { canDelete }) => {
 
   const setArchived = archived =>
     dispatch(updateClient(client, { archived })).then(
-      () => showToast({ message: archived ? 'Client archived.' : 'Client restored.' }),
+      () =>
+        showToast({
+          message: archived ? 'Client archived.' : 'Client restored.',
+        }),
       showErrorToast,
     );
 
   const archive = async () => {
     const isConfirmed = await confirmAction({
       title: `Archive ${client.name}?`,
-      message: 'They leave the client picker. Their history and anything they owe stay, and you can restore them any time.',
+      message:
+        'They leave the client picker. Their history and anything they owe stay, and you can restore them any time.',
       confirmLabel: 'Archive',
     });
     if (isConfirmed) {
@@ -32,7 +36,8 @@ export const useClientMenu = (client, { canDelete }) => {
   const remove = async () => {
     const isConfirmed = await confirmAction({
       title: `Delete ${client.name}?`,
-      message: "Their contact details and notes are removed for everyone. This can't be undone.",
+      message:
+        "Their contact details and notes are removed for everyone. This can't be undone.",
       confirmLabel: 'Delete',
       destructive: true,
     });
@@ -45,14 +50,30 @@ export const useClientMenu = (client, { canDelete }) => {
   };
 
   const activeItems = [
-    { icon: 'file-sign', label: 'New estimate', onPress: () => navigation.navigate(ROUTES.ESTIMATE_FORM, params) },
-    { icon: 'receipt-text-plus-outline', label: 'New invoice', onPress: () => navigation.navigate(ROUTES.INVOICE_FORM, params) },
+    {
+      icon: 'file-sign',
+      label: 'New estimate',
+      onPress: () => navigation.navigate(ROUTES.ESTIMATE_FORM, params),
+    },
+    {
+      icon: 'receipt-text-plus-outline',
+      label: 'New invoice',
+      onPress: () => navigation.navigate(ROUTES.INVOICE_FORM, params),
+    },
     { icon: 'archive-outline', label: 'Archive client', onPress: archive },
   ];
   const managerItems = [
     ...(client.archived ? [] : activeItems),
-    canDelete && { icon: 'trash-can-outline', label: 'Delete client', destructive: true, onPress: remove },
+    canDelete && {
+      icon: 'trash-can-outline',
+      label: 'Delete client',
+      destructive: true,
+      onPress: remove,
+    },
   ];
 
-  return { menuItems: isManager ? managerItems : [], restore: () => setArchived(false) };
+  return {
+    menuItems: isManager ? managerItems : [],
+    restore: () => setArchived(false),
+  };
 };

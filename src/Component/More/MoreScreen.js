@@ -1,13 +1,37 @@
 import { useSelector } from 'react-redux';
 import { Avatar, ListCard, ListRow, Screen, TabHeader } from '../../Control';
-import { selectCurrentMember, selectIsManager, selectOrganisation } from '../../Redux/Records/recordSelectors';
+import {
+  selectCurrentMember,
+  selectIsManager,
+  selectOrganisation,
+} from '../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../routeNames';
 
 const MANAGER_LINKS = [
-  { route: ROUTES.DASHBOARD, icon: 'chart-line', title: 'Dashboard', subtitle: 'Revenue, unpaid invoices, top clients' },
-  { route: ROUTES.JOBS, icon: 'briefcase-outline', title: 'Jobs', subtitle: 'Search and filter every job' },
-  { route: ROUTES.ESTIMATES, icon: 'file-sign', title: 'Estimates', subtitle: 'Quotes for clients to approve' },
-  { route: ROUTES.PRICE_BOOK, icon: 'tag-multiple-outline', title: 'Price book', subtitle: 'Your usual parts and labour' },
+  {
+    route: ROUTES.DASHBOARD,
+    icon: 'chart-line',
+    title: 'Dashboard',
+    subtitle: 'Revenue, unpaid invoices, top clients',
+  },
+  {
+    route: ROUTES.JOBS,
+    icon: 'briefcase-outline',
+    title: 'Jobs',
+    subtitle: 'Search and filter every job',
+  },
+  {
+    route: ROUTES.ESTIMATES,
+    icon: 'file-sign',
+    title: 'Estimates',
+    subtitle: 'Quotes for clients to approve',
+  },
+  {
+    route: ROUTES.PRICE_BOOK,
+    icon: 'tag-multiple-outline',
+    title: 'Price book',
+    subtitle: 'Your usual parts and labour',
+  },
 ];
 
 const ASSISTANT_LINK = {

@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText, Button, EmptyState, Header, ListCard, ListRow, MenuSheet, Screen, showErrorToast } from '../../Control';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  Header,
+  ListCard,
+  ListRow,
+  MenuSheet,
+  Screen,
+  showErrorToast,
+} from '../../Control';
 import { updateOrganisation } from '../../Redux/Organisation/organisationThunks';
 import { selectOrganisation } from '../../Redux/Records/recordSelectors';
 import { SPACING } from '../../Themes';
@@ -17,17 +27,28 @@ const ServiceTypesScreen = () => {
   const [editedType, setEditedType] = useState(null);
   const isFull = serviceTypes.length >= MAX_SERVICE_TYPE_COUNT;
 
-  const listOtherTypes = excludedType => serviceTypes.filter(type => type !== excludedType);
-  const saveTypes = types => dispatch(updateOrganisation({ serviceTypes: types }));
+  const listOtherTypes = excludedType =>
+    serviceTypes.filter(type => type !== excludedType);
+  const saveTypes = types =>
+    dispatch(updateOrganisation({ serviceTypes: types }));
   const saveName = name =>
-    saveTypes(editedType ? serviceTypes.map(type => (type === editedType ? name : type)) : [...serviceTypes, name]);
+    saveTypes(
+      editedType
+        ? serviceTypes.map(type => (type === editedType ? name : type))
+        : [...serviceTypes, name],
+    );
 
   const buildMenuItems = type => [
-    { icon: 'pencil-outline', label: 'Rename', onPress: () => setEditedType(type) },
+    {
+      icon: 'pencil-outline',
+      label: 'Rename',
+      onPress: () => setEditedType(type),
+    },
     type !== serviceTypes[0] && {
       icon: 'arrow-collapse-up',
       label: 'Move to top',
-      onPress: () => saveTypes([type, ...listOtherTypes(type)]).catch(showErrorToast),
+      onPress: () =>
+        saveTypes([type, ...listOtherTypes(type)]).catch(showErrorToast),
     },
     {
       icon: 'trash-can-outline',
@@ -41,7 +62,14 @@ const ServiceTypesScreen = () => {
   return (
     <Screen
       header={<Header title="Service types" />}
-      footer={<Button icon="plus" label="Add service type" disabled={isFull} onPress={() => setEditedType('')} />}
+      footer={
+        <Button
+          icon="plus"
+          label="Add service type"
+          disabled={isFull}
+          onPress={() => setEditedType('')}
+        />
+      }
     >
       {serviceTypes.length === 0 ? (
         <EmptyState
@@ -53,7 +81,13 @@ const ServiceTypesScreen = () => {
         <>
           <ListCard>
             {serviceTypes.map(type => (
-              <ListRow key={type} title={type} titleVariant="body" hasChevron onPress={() => setMenuType(type)} />
+              <ListRow
+                key={type}
+                title={type}
+                titleVariant="body"
+                hasChevron
+                onPress={() => setMenuType(type)}
+              />
             ))}
           </ListCard>
           <AppText variant="caption" color="textMuted" style={styles.note}>
@@ -63,7 +97,13 @@ const ServiceTypesScreen = () => {
           </AppText>
         </>
       )}
-      {menuType !== null && <MenuSheet title={menuType} items={buildMenuItems(menuType)} onClose={() => setMenuType(null)} />}
+      {menuType !== null && (
+        <MenuSheet
+          title={menuType}
+          items={buildMenuItems(menuType)}
+          onClose={() => setMenuType(null)}
+        />
+      )}
       {editedType !== null && (
         <ServiceTypeSheet
           name={editedType}

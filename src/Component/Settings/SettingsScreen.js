@@ -1,9 +1,23 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Avatar, Button, confirmAction, Header, ListCard, ListRow, Screen, SectionHeading, SegmentedControl } from '../../Control';
-import { savePreference, selectAppearance } from '../../Redux/Preferences/preferences';
+import {
+  Avatar,
+  Button,
+  confirmAction,
+  Header,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeading,
+  SegmentedControl,
+} from '../../Control';
+import {
+  savePreference,
+  selectAppearance,
+} from '../../Redux/Preferences/preferences';
 import { selectCurrentMember } from '../../Redux/Records/recordSelectors';
 import { signOut } from '../../Redux/Session/sessionThunks';
 import { selectUnsentCount } from '../../Redux/Sync/syncSelectors';
+import { ROUTES } from '../../routeNames';
 import SyncStatusRow from '../Sync/SyncStatusRow';
 import BusinessSection from './Page/BusinessSection';
 
@@ -17,14 +31,18 @@ const APPEARANCE_OPTIONS = [
 
 const confirmSignOut = unsentCount =>
   confirmAction({
-    title: unsentCount === 1 ? "1 change hasn't been sent" : `${unsentCount} changes haven't been sent`,
-    message: "Your team won't see unsent work until you sign in on this phone again.",
+    title:
+      unsentCount === 1
+        ? "1 change hasn't been sent"
+        : `${unsentCount} changes haven't been sent`,
+    message:
+      "Your team won't see unsent work until you sign in on this phone again.",
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     destructive: true,
   });
 
-const SettingsScreen = () => {
+const SettingsScreen = ({ navigation }) => {
   const dispatch = useDispatch();
   const member = useSelector(selectCurrentMember);
   const appearance = useSelector(selectAppearance);
@@ -39,9 +57,19 @@ const SettingsScreen = () => {
   return (
     <Screen header={<Header title="Settings" />}>
       <ListCard>
-        <ListRow leading={<Avatar name={member.name} size={48} />} title={member.name} subtitle={member.email} />
-        {Boolean(member.phone) && <ListRow title="Phone" titleVariant="body" value={member.phone} />}
-        <ListRow title="Role" titleVariant="body" value={ROLE_NAMES[member.role]} />
+        <ListRow
+          leading={<Avatar name={member.name} size={48} />}
+          title={member.name}
+          subtitle={member.email}
+        />
+        {Boolean(member.phone) && (
+          <ListRow title="Phone" titleVariant="body" value={member.phone} />
+        )}
+        <ListRow
+          title="Role"
+          titleVariant="body"
+          value={ROLE_NAMES[member.role]}
+        />
       </ListCard>
       <SectionHeading title="Appearance" />
       <SegmentedControl
@@ -53,9 +81,16 @@ const SettingsScreen = () => {
       <BusinessSection member={member} />
       <SectionHeading title="This phone" />
       <ListCard>
-        <SyncStatusRow />
+        <SyncStatusRow
+          onPress={() => navigation.navigate(ROUTES.SYNC_REVIEW)}
+        />
       </ListCard>
-      <Button variant="danger" icon="logout" label="Sign out" onPress={handleSignOut} />
+      <Button
+        variant="danger"
+        icon="logout"
+        label="Sign out"
+        onPress={handleSignOut}
+      />
     </Screen>
   );
 };

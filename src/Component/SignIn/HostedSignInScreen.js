@@ -24,7 +24,9 @@ const HostedSignInScreen = () => {
   const handleMessage = async ({ nativeEvent }) => {
     const tokens = readTokenMessage(nativeEvent, serverUrl);
     if (tokens) {
-      await dispatch(signInWithTokens(tokens)).catch(error => setErrorMessage(error.message));
+      await dispatch(signInWithTokens(tokens)).catch(error =>
+        setErrorMessage(error.message),
+      );
     }
   };
 
@@ -38,17 +40,31 @@ const HostedSignInScreen = () => {
   return (
     <Screen header={<Header title="Sign in" />} scrollable={false}>
       {errorMessage ? (
-        <ErrorState title="Couldn't sign in" message={errorMessage} onRetry={() => setErrorMessage(null)} />
+        <ErrorState
+          title="Couldn't sign in"
+          message={errorMessage}
+          onRetry={() => setErrorMessage(null)}
+        />
       ) : (
-        <KeyboardAvoidingView automaticOffset behavior="padding" style={styles.page}>
+        <KeyboardAvoidingView
+          automaticOffset
+          behavior="padding"
+          style={styles.page}
+        >
           <WebView
             incognito
             source={{ uri: `${serverUrl}/app/sign-in?appearance=${mode}` }}
             originWhitelist={ALL_ORIGINS}
             setSupportMultipleWindows={false}
-            onShouldStartLoadWithRequest={({ url }) => hasServerOrigin(url, serverUrl)}
+            onShouldStartLoadWithRequest={({ url }) =>
+              hasServerOrigin(url, serverUrl)
+            }
             onMessage={handleMessage}
-            onError={() => setErrorMessage("The page didn't load. Check your connection and the server address.")}
+            onError={() =>
+              setErrorMessage(
+                "The page didn't load. Check your connection and the server address.",
+              )
+            }
             startInLoadingState
             renderLoading={renderLoading}
             style={styles.page}

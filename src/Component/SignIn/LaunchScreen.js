@@ -7,14 +7,24 @@ const LaunchScreen = () => {
   const styles = useStyles();
 
   return (
-    <View accessible role="progressbar" aria-label="Opening Tallyvan" style={styles.screen}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Opening Tallyvan"
+      style={styles.screen}
+    >
       <BrandMark size={96} />
     </View>
   );
 };
 
 const useStyles = createStyles(colors => ({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.header },
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.header,
+  },
 }));
 
 export default LaunchScreen;

@@ -32,14 +32,29 @@ const SignInScreen = () => {
       >
         <View style={styles.brand}>
           <BrandMark size={60} />
-          <AppText role="heading" variant="title" color="onHeader" style={styles.name}>
+          <AppText
+            role="heading"
+            variant="title"
+            color="onHeader"
+            style={styles.name}
+          >
             Tallyvan
           </AppText>
-          <AppText color="onHeaderMuted">Jobs, clients and payments on the go.</AppText>
+          <AppText color="onHeaderMuted">
+            Jobs, clients and payments on the go.
+          </AppText>
         </View>
         <View style={styles.body}>
-          <SignInForm serverUrl={serverUrl} onServerRequired={openServerSheet} />
-          <AppText variant="caption" color="textMuted" align="center" style={styles.note}>
+          <SignInForm
+            serverUrl={serverUrl}
+            onServerRequired={openServerSheet}
+          />
+          <AppText
+            variant="caption"
+            color="textMuted"
+            align="center"
+            style={styles.note}
+          >
             Accounts are set up on your business's website.
           </AppText>
           <View style={styles.server}>
@@ -57,7 +72,12 @@ const SignInScreen = () => {
           </View>
         </View>
       </KeyboardAwareScrollView>
-      {isServerSheetOpen && <ServerSheet serverUrl={serverUrl} onClose={() => setIsServerSheetOpen(false)} />}
+      {isServerSheetOpen && (
+        <ServerSheet
+          serverUrl={serverUrl}
+          onClose={() => setIsServerSheetOpen(false)}
+        />
+      )}
     </View>
   );
 };

@@ -4,15 +4,33 @@ import DateTimeInput from './DateTimeInput';
 import { useField } from './useField';
 
 /** The value, minimumDate and maximumDate are YYYY-MM-DD days in timeZone. */
-const DateField = ({ control, name, rules, onChange, timeZone, minimumDate, maximumDate, ...inputProps }) => {
-  const { field, setValue, error } = useField({ control, name, rules, onChange });
+const DateField = ({
+  control,
+  name,
+  rules,
+  onChange,
+  timeZone,
+  minimumDate,
+  maximumDate,
+  ...inputProps
+}) => {
+  const { field, setValue, error } = useField({
+    control,
+    name,
+    rules,
+    onChange,
+  });
   const today = getToday(timeZone);
   const pickerProps = {
     mode: 'date',
     timeZone,
     value: getNoonDate(field.value || today, timeZone),
-    ...(minimumDate && { minimumDate: new Date(getDayBounds(minimumDate, timeZone).startMs) }),
-    ...(maximumDate && { maximumDate: new Date(getDayBounds(maximumDate, timeZone).endMs - 1) }),
+    ...(minimumDate && {
+      minimumDate: new Date(getDayBounds(minimumDate, timeZone).startMs),
+    }),
+    ...(maximumDate && {
+      maximumDate: new Date(getDayBounds(maximumDate, timeZone).endMs - 1),
+    }),
   };
 
   return (

@@ -1,4 +1,10 @@
-import { buildDelete, buildInsert, buildListChanges, buildUpdate, isSameValue } from '../../Core/changes';
+import {
+  buildDelete,
+  buildInsert,
+  buildListChanges,
+  buildUpdate,
+  isSameValue,
+} from '../../Core/changes';
 import { buildClientFields, buildClientValues } from '../../Core/clientForm';
 import { queueChanges } from '../Queue/queueThunks';
 import { selectClientById } from '../Records/recordSelectors';
@@ -23,17 +29,25 @@ export const saveClient = (client, values) => {
   const isEdited = field => !isSameValue(fields[field], initialFields[field]);
   const isLocationEdited = LOCATION_FIELDS.some(isEdited);
   const editedFields = Object.entries(fields).filter(
-    ([field]) => isEdited(field) || (isLocationEdited && LOCATION_FIELDS.includes(field)),
+    ([field]) =>
+      isEdited(field) || (isLocationEdited && LOCATION_FIELDS.includes(field)),
   );
 
   return queueChanges([
     buildUpdate('clients', client, Object.fromEntries(editedFields)),
-    ...buildListChanges('client_addresses', client.additionalAddresses, additionalAddresses, {
-      clientId: client.id,
-    }),
+    ...buildListChanges(
+      'client_addresses',
+      client.additionalAddresses,
+      additionalAddresses,
+      {
+        clientId: client.id,
+      },
+    ),
   ]);
 };
 
-export const updateClient = (client, fields) => queueChanges([buildUpdate('clients', client, fields)]);
+export const updateClient = (client, fields) =>
+  queueChanges([buildUpdate('clients', client, fields)]);
 
-export const deleteClient = client => queueChanges([buildDelete('clients', client)]);
+export const deleteClient = client =>
+  queueChanges([buildDelete('clients', client)]);

@@ -3,4 +3,8 @@ import { queueChanges } from '../Queue/queueThunks';
 import { selectOrganisation } from '../Records/recordSelectors';
 
 export const updateOrganisation = fields => (dispatch, getState) =>
-  dispatch(queueChanges([buildUpdate('organisations', selectOrganisation(getState()), fields)]));
+  dispatch(
+    queueChanges([
+      buildUpdate('organisations', selectOrganisation(getState()), fields),
+    ]),
+  );

@@ -4,41 +4,62 @@ import { useSelector } from 'react-redux';
 import { Avatar, ListRow, StatusChip } from '../../../Control';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useToday } from '../../../Hooks/useToday';
-import { selectClientBalanceCents, selectClientOverdueCents } from '../../../Redux/Invoices/invoiceSelectors';
-import { selectRecordSyncState } from '../../../Redux/Sync/syncSelectors';
+import {
+  selectClientBalanceCents,
+  selectClientOverdueCents,
+} from '../../../Redux/Invoices/invoiceSelectors';
 import { ROUTES } from '../../../routeNames';
-import SyncMark from '../../Sync/SyncMark';
+import SyncMark, { useSyncLabel } from '../../Sync/SyncMark';
 
 const useClientStatus = client => {
   const { formatMoney } = useMoney();
   const today = useToday();
-  const balanceCents = useSelector(state => selectClientBalanceCents(state, client.id));
-  const overdueCents = useSelector(state => selectClientOverdueCents(state, client.id, today));
+  const balanceCents = useSelector(state =>
+    selectClientBalanceCents(state, client.id),
+  );
+  const overdueCents = useSelector(state =>
+    selectClientOverdueCents(state, client.id, today),
+  );
 
   if (overdueCents > 0) {
-    return { label: `${formatMoney(overdueCents)} late`, tone: 'danger', icon: 'alert-circle' };
+    return {
+      label: `${formatMoney(overdueCents)} late`,
+      tone: 'danger',
+      icon: 'alert-circle',
+    };
   }
   if (balanceCents > 0) {
-    return { label: `${formatMoney(balanceCents)} due`, tone: 'warning', icon: 'clock-outline' };
+    return {
+      label: `${formatMoney(balanceCents)} due`,
+      tone: 'warning',
+      icon: 'clock-outline',
+    };
   }
-  return client.archived ? { label: 'Archived', icon: 'archive-outline' } : null;
+  return client.archived
+    ? { label: 'Archived', icon: 'archive-outline' }
+    : null;
 };
 
 /** Opens Client Detail, or calls onSelect(client). */
 const ClientRow = ({ client, onSelect }) => {
   const navigation = useNavigation();
   const status = useClientStatus(client);
-  const syncState = useSelector(state => selectRecordSyncState(state, client.id));
-  const subtitle = client.address?.split(/[,\n]/)[0] || client.phone || client.email;
+  const syncLabel = useSyncLabel(client.id);
+  const subtitle =
+    client.address?.split(/[,\n]/)[0] || client.phone || client.email;
 
   const handlePress = () =>
-    onSelect ? onSelect(client) : navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId: client.id });
+    onSelect
+      ? onSelect(client)
+      : navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId: client.id });
 
   return (
     <ListRow
       title={client.name}
       subtitle={subtitle}
-      label={[client.name, subtitle, status?.label, syncState && 'not sent yet'].filter(Boolean).join(', ')}
+      label={[client.name, subtitle, status?.label, syncLabel]
+        .filter(Boolean)
+        .join(', ')}
       leading={<Avatar name={client.name} />}
       trailing={status && <StatusChip {...status} />}
       onPress={handlePress}

@@ -1,11 +1,17 @@
 import { useState } from 'react';
 import { ListCard, ListRow, useField } from '../../../Control';
 import { createId } from '../../../Core/changes';
-import { buildAddressValues, MAX_ADDRESS_COUNT } from '../../../Core/clientForm';
+import {
+  buildAddressValues,
+  MAX_ADDRESS_COUNT,
+} from '../../../Core/clientForm';
 import AddressSheet from './AddressSheet';
 
 const AdditionalAddressesField = ({ control }) => {
-  const { field, setValue } = useField({ control, name: 'additionalAddresses' });
+  const { field, setValue } = useField({
+    control,
+    name: 'additionalAddresses',
+  });
   const [editedAddress, setEditedAddress] = useState(null);
   const addresses = field.value;
   const isEdited = address => address.id === editedAddress?.id;
@@ -17,9 +23,12 @@ const AdditionalAddressesField = ({ control }) => {
   };
   const saveAddress = values =>
     applyAddresses(
-      isExisting ? addresses.map(address => (isEdited(address) ? values : address)) : [...addresses, values],
+      isExisting
+        ? addresses.map(address => (isEdited(address) ? values : address))
+        : [...addresses, values],
     );
-  const removeAddress = () => applyAddresses(addresses.filter(address => !isEdited(address)));
+  const removeAddress = () =>
+    applyAddresses(addresses.filter(address => !isEdited(address)));
 
   return (
     <>
@@ -39,7 +48,9 @@ const AdditionalAddressesField = ({ control }) => {
             icon="plus"
             title="Add another address"
             tone="primary"
-            onPress={() => setEditedAddress(buildAddressValues({ id: createId() }))}
+            onPress={() =>
+              setEditedAddress(buildAddressValues({ id: createId() }))
+            }
           />
         )}
       </ListCard>

@@ -16,9 +16,17 @@ const AddressFields = ({ form, isRequired = false }) => {
 
   // Stored coordinates belong to the stored address. Newly entered ones are kept.
   const handleAddressChange = address => {
-    const { address: storedAddress, coordinates: storedCoordinates } = formState.defaultValues;
-    if (storedAddress && ['', storedCoordinates].includes(getValues('coordinates'))) {
-      setValue('coordinates', address === storedAddress ? storedCoordinates : '', SET_OPTIONS);
+    const { address: storedAddress, coordinates: storedCoordinates } =
+      formState.defaultValues;
+    if (
+      storedAddress &&
+      ['', storedCoordinates].includes(getValues('coordinates'))
+    ) {
+      setValue(
+        'coordinates',
+        address === storedAddress ? storedCoordinates : '',
+        SET_OPTIONS,
+      );
     }
   };
 
@@ -36,7 +44,11 @@ const AddressFields = ({ form, isRequired = false }) => {
         setLocationStatus('denied');
         return;
       }
-      setValue('coordinates', formatCoordinates(await location.getPosition()), SET_OPTIONS);
+      setValue(
+        'coordinates',
+        formatCoordinates(await location.getPosition()),
+        SET_OPTIONS,
+      );
       setLocationStatus(null);
     } catch {
       setLocationStatus('failed');
@@ -92,7 +104,10 @@ const AddressFields = ({ form, isRequired = false }) => {
         />
       )}
       {locationStatus === 'failed' && (
-        <Notice tone="danger" message="Couldn't find your location. Try again outdoors." />
+        <Notice
+          tone="danger"
+          message="Couldn't find your location. Try again outdoors."
+        />
       )}
     </>
   );

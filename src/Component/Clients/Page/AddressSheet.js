@@ -14,7 +14,9 @@ const AddressSheet = ({ values, onSave, onRemove, onClose }) => {
       onClose={onClose}
       footer={
         <>
-          {onRemove && <Button variant="danger" label="Remove" onPress={onRemove} />}
+          {onRemove && (
+            <Button variant="danger" label="Remove" onPress={onRemove} />
+          )}
           <Button label="Done" onPress={form.handleSubmit(onSave)} />
         </>
       }

@@ -1,5 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, IconButton, ListCard, SectionHeading } from '../../../Control';
+import {
+  AppText,
+  Icon,
+  IconButton,
+  ListCard,
+  SectionHeading,
+} from '../../../Control';
 import { formatCoordinates } from '../../../Core/coordinates';
 import { SPACING } from '../../../Themes';
 import { openDirections } from '../../../Utils/links';
@@ -19,7 +25,12 @@ const AddressRow = ({ location }) => {
         {Boolean(location.accessNotes) && (
           <View style={styles.accessNotes}>
             <Icon name="key-outline" size={18} color="textMuted" />
-            <AppText selectable variant="caption" color="textMuted" style={styles.text}>
+            <AppText
+              selectable
+              variant="caption"
+              color="textMuted"
+              style={styles.text}
+            >
               {location.accessNotes}
             </AppText>
           </View>
@@ -39,7 +50,8 @@ const AddressRow = ({ location }) => {
 
 const ClientAddresses = ({ client }) => {
   const locations = [client, ...client.additionalAddresses].filter(
-    location => location.address || location.accessNotes || formatCoordinates(location),
+    location =>
+      location.address || location.accessNotes || formatCoordinates(location),
   );
 
   if (locations.length === 0) {

@@ -3,19 +3,33 @@ import { useSelector } from 'react-redux';
 import { AppText, Card, SplitRow, StatusChip } from '../../../Control';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useToday } from '../../../Hooks/useToday';
-import { selectClientBalanceCents, selectClientOverdueCents } from '../../../Redux/Invoices/invoiceSelectors';
+import {
+  selectClientBalanceCents,
+  selectClientOverdueCents,
+} from '../../../Redux/Invoices/invoiceSelectors';
 import { selectIsManager } from '../../../Redux/Records/recordSelectors';
 
 const ClientBalanceCard = ({ clientId }) => {
   const { formatMoney } = useMoney();
   const today = useToday();
-  const title = useSelector(selectIsManager) ? 'Unpaid balance' : 'Unpaid balance on your jobs';
-  const balanceCents = useSelector(state => selectClientBalanceCents(state, clientId));
-  const overdueCents = useSelector(state => selectClientOverdueCents(state, clientId, today));
-  const overdueText = overdueCents > 0 && `${formatMoney(overdueCents)} overdue`;
+  const title = useSelector(selectIsManager)
+    ? 'Unpaid balance'
+    : 'Unpaid balance on your jobs';
+  const balanceCents = useSelector(state =>
+    selectClientBalanceCents(state, clientId),
+  );
+  const overdueCents = useSelector(state =>
+    selectClientOverdueCents(state, clientId, today),
+  );
+  const overdueText =
+    overdueCents > 0 && `${formatMoney(overdueCents)} overdue`;
 
   return (
-    <Card label={[title, formatMoney(balanceCents), overdueText].filter(Boolean).join(', ')}>
+    <Card
+      label={[title, formatMoney(balanceCents), overdueText]
+        .filter(Boolean)
+        .join(', ')}
+    >
       <SplitRow>
         <View>
           <AppText variant="caption" color="textMuted">
@@ -23,8 +37,12 @@ const ClientBalanceCard = ({ clientId }) => {
           </AppText>
           <AppText variant="subtitle">{formatMoney(balanceCents)}</AppText>
         </View>
-        {overdueText && <StatusChip label={overdueText} icon="alert-circle" tone="danger" />}
-        {balanceCents === 0 && <StatusChip label="Nothing due" icon="check-circle" tone="success" />}
+        {overdueText && (
+          <StatusChip label={overdueText} icon="alert-circle" tone="danger" />
+        )}
+        {balanceCents === 0 && (
+          <StatusChip label="Nothing due" icon="check-circle" tone="success" />
+        )}
       </SplitRow>
     </Card>
   );

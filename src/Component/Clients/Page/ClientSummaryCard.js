@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { ActionTiles, AppText, Avatar, Card, StatusChip } from '../../../Control';
+import {
+  ActionTiles,
+  AppText,
+  Avatar,
+  Card,
+  StatusChip,
+} from '../../../Control';
 import { useIsLargeText } from '../../../Hooks';
 import { ROUTES } from '../../../routeNames';
 import { SPACING } from '../../../Themes';
@@ -13,13 +19,32 @@ const ClientSummaryCard = ({ client }) => {
   const { phone, email, tags } = client;
 
   const actions = [
-    { icon: 'phone-outline', label: 'Call', disabled: !phone, onPress: () => callPhone(phone) },
-    { icon: 'message-text-outline', label: 'Text', disabled: !phone, onPress: () => sendText(phone) },
-    { icon: 'email-outline', label: 'Email', disabled: !email, onPress: () => sendEmail(email) },
+    {
+      icon: 'phone-outline',
+      label: 'Call',
+      disabled: !phone,
+      onPress: () => callPhone(phone),
+    },
+    {
+      icon: 'message-text-outline',
+      label: 'Text',
+      disabled: !phone,
+      onPress: () => sendText(phone),
+    },
+    {
+      icon: 'email-outline',
+      label: 'Email',
+      disabled: !email,
+      onPress: () => sendEmail(email),
+    },
     {
       icon: 'creation-outline',
       label: 'Assistant',
-      onPress: () => navigation.navigate(ROUTES.ASSISTANT, { contextType: 'client', contextId: client.id }),
+      onPress: () =>
+        navigation.navigate(ROUTES.ASSISTANT, {
+          contextType: 'client',
+          contextId: client.id,
+        }),
     },
   ];
 
@@ -32,7 +57,12 @@ const ClientSummaryCard = ({ client }) => {
             {client.name}
           </AppText>
           {[phone, email].filter(Boolean).map(contact => (
-            <AppText key={contact} selectable variant="caption" color="textMuted">
+            <AppText
+              key={contact}
+              selectable
+              variant="caption"
+              color="textMuted"
+            >
               {contact}
             </AppText>
           ))}
@@ -41,7 +71,9 @@ const ClientSummaryCard = ({ client }) => {
       </View>
       {(tags.length > 0 || client.taxExempt) && (
         <View style={styles.tags}>
-          {client.taxExempt && <StatusChip label="Tax exempt" icon="percent" tone="info" />}
+          {client.taxExempt && (
+            <StatusChip label="Tax exempt" icon="percent" tone="info" />
+          )}
           {tags.map(tag => (
             <StatusChip key={tag} label={tag} icon="tag-outline" />
           ))}

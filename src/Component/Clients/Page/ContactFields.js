@@ -12,7 +12,13 @@ const ContactFields = ({ control, autoFocus = false }) => (
       autoCorrect={false}
       autoFocus={autoFocus}
     />
-    <TextField control={control} name="phone" label="Phone" rules={CLIENT_RULES.phone} inputMode="tel" />
+    <TextField
+      control={control}
+      name="phone"
+      label="Phone"
+      rules={CLIENT_RULES.phone}
+      inputMode="tel"
+    />
     <TextField
       control={control}
       name="email"

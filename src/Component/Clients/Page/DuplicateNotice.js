@@ -17,7 +17,9 @@ const DuplicateNotice = ({ control, clientId, actionVerb, onAction }) => {
     () => findDuplicateClient(clients.values(), { id: clientId, phone, email }),
     [clients, clientId, phone, email],
   );
-  const message = duplicate && `${duplicate.client.name} already has this ${FIELD_NAMES[duplicate.field]}.`;
+  const message =
+    duplicate &&
+    `${duplicate.client.name} already has this ${FIELD_NAMES[duplicate.field]}.`;
 
   useAnnouncement(message);
 

@@ -7,7 +7,13 @@ import { HISTORY_PAGE_SIZE } from '../useClientHistory';
 const INITIAL_ROW_COUNT = 5;
 
 /** The newest records, with more on demand. history is a useClientHistory result, if older ones can be fetched. */
-const HistorySection = ({ title, recordsName, records, renderRow, history }) => {
+const HistorySection = ({
+  title,
+  recordsName,
+  records,
+  renderRow,
+  history,
+}) => {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hasHiddenRows = records.length > rowCount;
   const isIncomplete = Boolean(history) && !history.isComplete;
@@ -30,7 +36,9 @@ const HistorySection = ({ title, recordsName, records, renderRow, history }) => 
     if (history?.status === 'failed') {
       return `Couldn't load older ${recordsName}.`;
     }
-    return records.length === 0 && !isIncomplete ? `No ${recordsName} yet.` : null;
+    return records.length === 0 && !isIncomplete
+      ? `No ${recordsName} yet.`
+      : null;
   };
   const note = getNote();
 

@@ -9,10 +9,15 @@ import { SPACING } from '../../../Themes';
 /** Comma-separated tags, with the business's most used ones a tap away. */
 const TagsField = ({ form }) => {
   const tags = parseTags(useWatch({ control: form.control, name: 'tags' }));
-  const suggestedTags = useSelector(selectCommonTags).filter(tag => !tags.includes(tag));
+  const suggestedTags = useSelector(selectCommonTags).filter(
+    tag => !tags.includes(tag),
+  );
 
   const addTag = tag =>
-    form.setValue('tags', [...tags, tag].join(', '), { shouldDirty: true, shouldValidate: true });
+    form.setValue('tags', [...tags, tag].join(', '), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
 
   return (
     <View>
@@ -26,7 +31,13 @@ const TagsField = ({ form }) => {
       {suggestedTags.length > 0 && (
         <ChipScroller style={styles.suggestions}>
           {suggestedTags.map(tag => (
-            <Chip key={tag} icon="plus" label={tag} aria-label={`${tag}, add tag`} onPress={() => addTag(tag)} />
+            <Chip
+              key={tag}
+              icon="plus"
+              label={tag}
+              aria-label={`${tag}, add tag`}
+              onPress={() => addTag(tag)}
+            />
           ))}
         </ChipScroller>
       )}
@@ -35,7 +46,11 @@ const TagsField = ({ form }) => {
 };
 
 const styles = StyleSheet.create({
-  suggestions: { marginHorizontal: -SPACING.lg, marginTop: 2, marginBottom: -6 },
+  suggestions: {
+    marginHorizontal: -SPACING.lg,
+    marginTop: 2,
+    marginBottom: -6,
+  },
 });
 
 export default TagsField;

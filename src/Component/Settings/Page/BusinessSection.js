@@ -1,16 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { ListCard, ListRow, SectionHeading, StatusChip } from '../../../Control';
+import {
+  ListCard,
+  ListRow,
+  SectionHeading,
+  StatusChip,
+} from '../../../Control';
 import { formatDecimal } from '../../../Core/decimal';
 import { selectServerUrl } from '../../../Redux/Preferences/preferences';
-import { selectIsManager, selectOrganisation } from '../../../Redux/Records/recordSelectors';
+import {
+  selectIsManager,
+  selectOrganisation,
+} from '../../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../../routeNames';
 import { openLink } from '../../../Utils/links';
 import TaxRateSheet from './TaxRateSheet';
 
 const CardAcceptanceRow = ({ isEnabled, isEligible }) => {
-  const eligibility = isEligible ? 'You can take cards.' : "You aren't set up to take cards.";
+  const eligibility = isEligible
+    ? 'You can take cards.'
+    : "You aren't set up to take cards.";
 
   return (
     <ListRow
@@ -50,7 +60,8 @@ const BusinessSection = ({ member }) => {
       title: 'Business website',
       subtitle: 'Team, logo, reminders, import and export',
       role: 'link',
-      onPress: () => openLink(serverUrl, 'No browser is installed on this device.'),
+      onPress: () =>
+        openLink(serverUrl, 'No browser is installed on this device.'),
     },
   ];
 
@@ -62,10 +73,21 @@ const BusinessSection = ({ member }) => {
           title={organisation.name}
           subtitle={`${organisation.currency} · ${organisation.timezone.replace(/_/g, ' ')}`}
         />
-        <CardAcceptanceRow isEnabled={organisation.cardAcceptanceEnabled} isEligible={member.tapToPayEligible} />
-        {isManager && managerRows.map(row => <ListRow key={row.title} titleVariant="body" hasChevron {...row} />)}
+        <CardAcceptanceRow
+          isEnabled={organisation.cardAcceptanceEnabled}
+          isEligible={member.tapToPayEligible}
+        />
+        {isManager &&
+          managerRows.map(row => (
+            <ListRow key={row.title} titleVariant="body" hasChevron {...row} />
+          ))}
       </ListCard>
-      {isTaxSheetOpen && <TaxRateSheet taxRate={organisation.defaultTaxRate} onClose={() => setIsTaxSheetOpen(false)} />}
+      {isTaxSheetOpen && (
+        <TaxRateSheet
+          taxRate={organisation.defaultTaxRate}
+          onClose={() => setIsTaxSheetOpen(false)}
+        />
+      )}
     </>
   );
 };

@@ -7,7 +7,11 @@ const validateName = (name, otherNames) => {
   if (name === '') {
     return 'Enter a name.';
   }
-  if (otherNames.some(otherName => normalizeText(otherName) === normalizeText(name))) {
+  if (
+    otherNames.some(
+      otherName => normalizeText(otherName) === normalizeText(name),
+    )
+  ) {
     return 'That service type is already in the list.';
   }
   return validateLength(name, MAX_NAME_LENGTH);
@@ -15,10 +19,14 @@ const validateName = (name, otherNames) => {
 
 /** Renames `name`, or adds a type when it is ''. onSave(name) may reject with a message for the user. */
 const ServiceTypeSheet = ({ name, otherNames, onSave, onClose }) => {
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { name } });
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { name },
+  });
 
   const save = handleSubmit(values =>
-    onSave(values.name.trim()).then(onClose, ({ message }) => setError('name', { message })),
+    onSave(values.name.trim()).then(onClose, ({ message }) =>
+      setError('name', { message }),
+    ),
   );
 
   return (

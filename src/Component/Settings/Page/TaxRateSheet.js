@@ -7,16 +7,24 @@ import { updateOrganisation } from '../../../Redux/Organisation/organisationThun
 
 const TaxRateSheet = ({ taxRate, onClose }) => {
   const dispatch = useDispatch();
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { rate: formatDecimal(taxRate) } });
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { rate: formatDecimal(taxRate) },
+  });
 
   const save = handleSubmit(({ rate }) =>
-    dispatch(updateOrganisation({ defaultTaxRate: parseDecimal(rate) })).then(onClose, ({ message }) =>
-      setError('rate', { message }),
+    dispatch(updateOrganisation({ defaultTaxRate: parseDecimal(rate) })).then(
+      onClose,
+      ({ message }) => setError('rate', { message }),
     ),
   );
 
   return (
-    <Sheet title="Default tax rate" isDirty={formState.isDirty} footer={<Button label="Save" onPress={save} />} onClose={onClose}>
+    <Sheet
+      title="Default tax rate"
+      isDirty={formState.isDirty}
+      footer={<Button label="Save" onPress={save} />}
+      onClose={onClose}
+    >
       <TextField
         control={control}
         name="rate"

@@ -14,7 +14,11 @@ const BrandMark = ({ size }) => {
 };
 
 const useStyles = createStyles(colors => ({
-  tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.onHeader },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.onHeader,
+  },
 }));
 
 export default BrandMark;

@@ -5,7 +5,9 @@ import { saveServerUrl } from '../../../Redux/Preferences/preferences';
 
 const ServerSheet = ({ serverUrl, onClose }) => {
   const dispatch = useDispatch();
-  const { control, handleSubmit, setError } = useForm({ defaultValues: { address: serverUrl ?? '' } });
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: { address: serverUrl ?? '' },
+  });
 
   const save = handleSubmit(async ({ address }) => {
     try {
@@ -17,7 +19,11 @@ const ServerSheet = ({ serverUrl, onClose }) => {
   });
 
   return (
-    <Sheet title="Your business's server" footer={<Button label="Save" onPress={save} />} onClose={onClose}>
+    <Sheet
+      title="Your business's server"
+      footer={<Button label="Save" onPress={save} />}
+      onClose={onClose}
+    >
       <TextField
         control={control}
         name="address"

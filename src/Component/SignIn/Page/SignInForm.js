@@ -3,14 +3,23 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AppText, Button, Card, IconButton, Notice, TextField } from '../../../Control';
+import {
+  AppText,
+  Button,
+  Card,
+  IconButton,
+  Notice,
+  TextField,
+} from '../../../Control';
 import { selectSignOutMessage } from '../../../Redux/Session/sessionSelectors';
 import { signIn } from '../../../Redux/Session/sessionThunks';
 import { ROUTES } from '../../../routeNames';
 import { SPACING } from '../../../Themes';
 import { openLink } from '../../../Utils/links';
 
-const EMAIL_RULES = { validate: email => email.trim() !== '' || 'Enter your email.' };
+const EMAIL_RULES = {
+  validate: email => email.trim() !== '' || 'Enter your email.',
+};
 const PASSWORD_RULES = { required: 'Enter your password.' };
 
 const SignInForm = ({ serverUrl, onServerRequired }) => {
@@ -34,7 +43,10 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
   });
 
   const openPasswordReset = () =>
-    openLink(`${serverUrl}/forgot-password`, 'No browser is installed on this device.');
+    openLink(
+      `${serverUrl}/forgot-password`,
+      'No browser is installed on this device.',
+    );
 
   return (
     <Card style={styles.card}>
@@ -42,7 +54,9 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
         Sign in
       </AppText>
       {Boolean(errorMessage) && <Notice tone="danger" message={errorMessage} />}
-      {Boolean(signOutMessage && !errorMessage) && <Notice tone="warning" message={signOutMessage} />}
+      {Boolean(signOutMessage && !errorMessage) && (
+        <Notice tone="warning" message={signOutMessage} />
+      )}
       <TextField
         control={control}
         name="email"
@@ -64,7 +78,9 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
           autoComplete="current-password"
           autoCorrect={false}
           returnKeyType="go"
-          onSubmitEditing={formState.isSubmitting ? undefined : requireServer(submit)}
+          onSubmitEditing={
+            formState.isSubmitting ? undefined : requireServer(submit)
+          }
           trailing={
             <IconButton
               icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
@@ -81,12 +97,18 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
           style={styles.forgotPassword}
         />
       </View>
-      <Button label="Sign in" loading={formState.isSubmitting} onPress={requireServer(submit)} />
+      <Button
+        label="Sign in"
+        loading={formState.isSubmitting}
+        onPress={requireServer(submit)}
+      />
       <Button
         variant="secondary"
         icon="web"
         label="Use the sign-in page"
-        onPress={requireServer(() => navigation.navigate(ROUTES.HOSTED_SIGN_IN))}
+        onPress={requireServer(() =>
+          navigation.navigate(ROUTES.HOSTED_SIGN_IN),
+        )}
       />
     </Card>
   );
