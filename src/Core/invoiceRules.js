@@ -100,3 +100,17 @@ export const buildIssueFields = (invoice, organisation, today) => ({
   issueDate: today,
   dueDate: invoice.dueDate ?? addDays(today, organisation.paymentTermsDays),
 });
+
+/** Returns the part of the job's deposits that the invoice cannot absorb. The server's figure covers uncached deposits. */
+export const getDepositExcessCents = (invoice, jobInvoices) => {
+  if (
+    isDepositInvoice(invoice) ||
+    invoice.status === 'void' ||
+    invoice.totalCents > 0
+  ) {
+    return 0;
+  }
+  const excessCents =
+    calculateDepositCents(jobInvoices) - invoice.depositCreditCents;
+  return excessCents > 0 ? excessCents : (invoice.depositExcessCents ?? 0);
+};

@@ -5,7 +5,7 @@ import {
   isInvoiceIssued,
   isPaymentSucceeded,
 } from './invoiceRules';
-import { validateAmount } from './lineItemRules';
+import { validateAmount, validateUnitPrice } from './lineItemRules';
 import { formatMoney, parseMoney, sumCents } from './money';
 
 export const PAYMENT_METHOD_LABELS = {
@@ -14,6 +14,10 @@ export const PAYMENT_METHOD_LABELS = {
   other: 'Other',
   card_present: 'Card',
 };
+
+const ZERO_AMOUNT_MESSAGE = 'Enter an amount above zero.';
+const PENDING_CARD_MESSAGE =
+  'A card payment is in progress on this invoice. Wait for it to finish.';
 
 const isPaymentPending = payment => payment.status === 'pending';
 
@@ -44,15 +48,21 @@ export const validatePaymentAmount = (text, invoice, organisation) => {
     return validateAmount(text, organisation);
   }
   if (amountCents === 0) {
-    return 'Enter an amount above zero.';
+    return ZERO_AMOUNT_MESSAGE;
   }
   if (amountCents > balanceCents) {
     return `That's more than the ${formatMoney(balanceCents, organisation)} balance.`;
   }
   return amountCents > getPayableCents(invoice)
-    ? 'A card payment is in progress on this invoice. Wait for it to finish.'
+    ? PENDING_CARD_MESSAGE
     : undefined;
 };
+
+/** A deposit is one line, so it has a unit price's limit. */
+export const validateDepositAmount = (text, organisation) =>
+  parseMoney(text, organisation) === 0
+    ? ZERO_AMOUNT_MESSAGE
+    : validateUnitPrice(text, organisation);
 
 /** A manager reverses any cash, check or other payment, and a technician their own on the day it was received. */
 export const canReversePayment = (
@@ -74,7 +84,7 @@ export const areDepositsOpen = jobInvoices =>
 /** Returns the message that says why the invoice cannot be voided, or undefined. */
 export const validateVoid = (invoice, jobInvoices) => {
   if (invoice.payments.some(isPaymentPending)) {
-    return 'A card payment is in progress on this invoice. Wait for it to finish.';
+    return PENDING_CARD_MESSAGE;
   }
   if (invoice.payments.some(isPaymentSucceeded)) {
     return 'Reverse the payments on this invoice first.';

@@ -4,12 +4,21 @@ import { sortDocuments } from '../../Core/documents';
 import { groupInvoicesByFilter } from '../../Core/invoiceList';
 import {
   getBalanceCents,
+  getDefaultTaxRate,
   isInvoiceOverdue,
   isInvoiceUnpaid,
 } from '../../Core/invoiceRules';
+import { copyLineItems } from '../../Core/lineItemRules';
 import { sumCents } from '../../Core/money';
+import { calculateSubtotalCents, calculateTotals } from '../../Core/totals';
+import { selectJobEstimate } from '../Estimates/estimateSelectors';
 import { createIndexSelector } from '../Records/createIndexSelector';
-import { selectInvoices } from '../Records/recordSelectors';
+import {
+  selectClientById,
+  selectInvoices,
+  selectJobById,
+  selectOrganisation,
+} from '../Records/recordSelectors';
 
 const selectUnsortedClientInvoices = createIndexSelector(
   selectInvoices,
@@ -54,3 +63,44 @@ export const selectInvoiceGroups = createSelector(
   [selectSortedInvoices, (_state, today) => today],
   groupInvoicesByFilter,
 );
+
+/** Returns {taxRate, discountCents} for a job's invoice. What the client approved in an estimate carries over. */
+const getJobInvoiceTerms = (state, job) => {
+  const estimate = selectJobEstimate(state, job);
+  const client = selectClientById(state, job.clientId);
+  return {
+    taxRate:
+      estimate?.taxRate ?? getDefaultTaxRate(selectOrganisation(state), client),
+    discountCents: Math.min(
+      estimate?.discountCents ?? 0,
+      calculateSubtotalCents(job.lineItems),
+    ),
+  };
+};
+
+/** The total that the job's invoice will have, before deposits. */
+export const selectJobTotalCents = (state, job) =>
+  calculateTotals({
+    lineItems: job.lineItems,
+    ...getJobInvoiceTerms(state, job),
+  }).totalCents;
+
+/** Returns the initial fields of an invoice or estimate for jobId, for clientId or for neither. */
+export const buildDraftFields = (state, { jobId, clientId }) => {
+  const job = selectJobById(state, jobId);
+  if (job) {
+    return {
+      clientId: job.clientId,
+      jobId,
+      lineItems: copyLineItems(job.lineItems),
+      ...getJobInvoiceTerms(state, job),
+    };
+  }
+  const client = selectClientById(state, clientId);
+  return {
+    clientId,
+    jobId: null,
+    lineItems: [],
+    taxRate: getDefaultTaxRate(selectOrganisation(state), client),
+  };
+};

@@ -1,16 +1,18 @@
 import { buildInsert, buildUpdate } from '../../Core/changes';
 import { getToday } from '../../Core/dates';
-import { buildIssueFields, getDefaultTaxRate } from '../../Core/invoiceRules';
+import { buildIssueFields } from '../../Core/invoiceRules';
 import { copyLineItems } from '../../Core/lineItemRules';
-import { calculateSubtotalCents } from '../../Core/totals';
 import { createDocument } from '../Documents/documentThunks';
-import { selectJobEstimate } from '../Estimates/estimateSelectors';
 import { queueChanges } from '../Queue/queueThunks';
+import { fetchHistoryPage } from '../Records/historyThunks';
 import {
-  selectClientById,
+  selectInvoices,
   selectJobById,
   selectOrganisation,
 } from '../Records/recordSelectors';
+import { buildDraftFields } from './invoiceSelectors';
+
+const HISTORY_PAGE_SIZE = 200;
 
 /** Returns the change that issues a draft today, or null for any other invoice. */
 export const buildIssueChange = (state, invoice) => {
@@ -25,29 +27,12 @@ export const buildIssueChange = (state, invoice) => {
     : null;
 };
 
-/** Returns a job's invoice fields. The tax rate and discount that the client approved in an estimate carry over. */
-export const buildJobInvoiceFields = (state, job) => {
-  const estimate = selectJobEstimate(state, job);
-  const client = selectClientById(state, job.clientId);
-  return {
-    clientId: job.clientId,
-    jobId: job.id,
-    taxRate:
-      estimate?.taxRate ?? getDefaultTaxRate(selectOrganisation(state), client),
-    discountCents: Math.min(
-      estimate?.discountCents ?? 0,
-      calculateSubtotalCents(job.lineItems),
-    ),
-    lineItems: copyLineItems(job.lineItems),
-  };
-};
-
 /** Resolves with the id of the job's standard invoice, which is queued as a draft if the job has none. */
 export const createJobInvoice = jobId => async (dispatch, getState) => {
-  const job = selectJobById(getState(), jobId);
+  const state = getState();
   return (
-    job.invoiceId ??
-    dispatch(createDocument('invoice', buildJobInvoiceFields(getState(), job)))
+    selectJobById(state, jobId).invoiceId ??
+    dispatch(createDocument('invoice', buildDraftFields(state, { jobId })))
   );
 };
 
@@ -97,4 +82,15 @@ export const voidAndCopyInvoice = invoice => async dispatch => {
   });
   await dispatch(queueChanges([buildVoidChange(invoice), insert]));
   return insert.payload.id;
+};
+
+/** Fetches pages from cursor until one has an invoice that is not cached. Resolves with the next cursor, or null at the end. */
+export const fetchOlderInvoices = cursor => async (dispatch, getState) => {
+  const cachedInvoices = selectInvoices(getState());
+  const { items, nextCursor } = await dispatch(
+    fetchHistoryPage('invoices', { cursor, limit: HISTORY_PAGE_SIZE }),
+  );
+  return nextCursor && items.every(invoice => cachedInvoices.has(invoice.id))
+    ? dispatch(fetchOlderInvoices(nextCursor))
+    : nextCursor;
 };

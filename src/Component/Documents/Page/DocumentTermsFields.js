@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+
+import {
+  ButtonRow,
+  Card,
+  DateField,
+  SectionHeading,
+  TextField,
+} from '../../../Control';
+import AmountField from '../../../Control/Form/AmountField';
+import { MAX_TEXT_LENGTH, validateLength } from '../../../Core/limits';
+import { validateDiscount, validateTaxRate } from '../../../Core/lineItemRules';
+import { calculateSubtotalCents } from '../../../Core/totals';
+import { useMoney } from '../../../Hooks/useMoney';
+import { useToday } from '../../../Hooks/useToday';
+import { SPACING } from '../../../Themes';
+
+const DocumentTermsFields = ({ form: { control }, dateField }) => {
+  const { organisation } = useMoney();
+  const today = useToday();
+
+  return (
+    <>
+      <SectionHeading title="Details" />
+      <Card style={styles.fields}>
+        <ButtonRow>
+          <AmountField
+            control={control}
+            name="discount"
+            label="Discount"
+            rules={{
+              validate: (text, { lineItems }) =>
+                validateDiscount(
+                  text,
+                  calculateSubtotalCents(lineItems),
+                  organisation,
+                ),
+            }}
+          />
+          <TextField
+            control={control}
+            name="taxRate"
+            label="Tax rate (%)"
+            inputMode="decimal"
+            selectTextOnFocus
+            rules={{ validate: validateTaxRate }}
+          />
+        </ButtonRow>
+        <DateField
+          control={control}
+          name="date"
+          label={dateField.label}
+          placeholder={dateField.placeholder}
+          timeZone={organisation.timezone}
+          minimumDate={today}
+        />
+        <TextField
+          control={control}
+          name="message"
+          label="Message to client"
+          placeholder="Optional"
+          multiline
+          rules={{ validate: text => validateLength(text, MAX_TEXT_LENGTH) }}
+        />
+      </Card>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ fields: { gap: SPACING.lg } });
+
+export default DocumentTermsFields;

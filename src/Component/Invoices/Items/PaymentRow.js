@@ -1,0 +1,89 @@
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { AppText, Avatar, ListRow, StatusChip } from '../../../Control';
+import { formatRelativeDay } from '../../../Core/dateFormat';
+import { getDay } from '../../../Core/dates';
+import { formatPaymentMethod } from '../../../Core/paymentRules';
+import { useMoney } from '../../../Hooks/useMoney';
+import { useTimeZone, useToday } from '../../../Hooks/useToday';
+import { selectMemberById } from '../../../Redux/Records/recordSelectors';
+import SyncMark from '../../Sync/SyncMark';
+
+const METHOD_ICONS = {
+  cash: 'cash',
+  check: 'checkbook',
+  other: 'bank-outline',
+  card_present: 'contactless-payment',
+};
+
+const STATUS_CHIPS = {
+  pending: { label: 'In progress', icon: 'timer-sand', tone: 'info' },
+  failed: { label: 'Declined', icon: 'close-circle', tone: 'danger' },
+  refunded: { label: 'Reversed', icon: 'undo-variant', tone: 'neutral' },
+};
+
+const getStatusChip = ({ status, method }) =>
+  status === 'refunded' && method === 'card_present'
+    ? { ...STATUS_CHIPS.refunded, label: 'Refunded' }
+    : STATUS_CHIPS[status];
+
+/** payment may also be an unapplied payment, which has no status. */
+const PaymentRow = ({ payment, onPress }) => {
+  const amount = useMoney().formatMoney(payment.amountCents);
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const member = useSelector(state =>
+    selectMemberById(state, payment.recordedBy),
+  );
+  const statusChip = getStatusChip(payment);
+  const title = formatPaymentMethod(payment);
+  const subtitle = [
+    formatRelativeDay(getDay(payment.receivedAt, timeZone), today),
+    member?.name,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  const isCancelled = ['failed', 'refunded'].includes(payment.status);
+
+  return (
+    <ListRow
+      leading={
+        <Avatar
+          icon={METHOD_ICONS[payment.method]}
+          tone={statusChip?.tone ?? (payment.status ? 'success' : 'warning')}
+        />
+      }
+      title={title}
+      titleVariant="body"
+      subtitle={subtitle}
+      label={`${title}, ${subtitle}, ${amount}`}
+      trailing={
+        <>
+          <AppText
+            variant="bodyStrong"
+            color={isCancelled ? 'textMuted' : 'text'}
+            style={isCancelled && styles.cancelled}
+          >
+            {amount}
+          </AppText>
+          {statusChip && <StatusChip {...statusChip} />}
+        </>
+      }
+      onPress={onPress}
+    >
+      {Boolean(payment.reversalReason) && (
+        <AppText variant="caption" color="textMuted">
+          {payment.reversalReason}
+        </AppText>
+      )}
+      <SyncMark recordId={payment.id} />
+    </ListRow>
+  );
+};
+
+const styles = StyleSheet.create({
+  cancelled: { textDecorationLine: 'line-through' },
+});
+
+export default PaymentRow;

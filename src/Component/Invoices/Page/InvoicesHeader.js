@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { IconButton, SearchField, TabHeader } from '../../../Control';
+import { getBalanceCents } from '../../../Core/invoiceRules';
+import { sumCents } from '../../../Core/money';
+import { useMoney } from '../../../Hooks/useMoney';
+import {
+  selectEstimates,
+  selectIsManager,
+} from '../../../Redux/Records/recordSelectors';
+import { ROUTES } from '../../../routeNames';
+
+const InvoicesHeader = ({ groups, query, onQueryChange, onFilterChange }) => {
+  const navigation = useNavigation();
+  const { formatMoney } = useMoney();
+  const isManager = useSelector(selectIsManager);
+  const hasEstimates = useSelector(state => selectEstimates(state).size > 0);
+  const [isSearching, setIsSearching] = useState(false);
+  const overdueCents = sumCents(groups.overdue, getBalanceCents);
+  const outstandingCents =
+    overdueCents +
+    sumCents([...groups.sent, ...groups.partially_paid], getBalanceCents);
+
+  const toggleSearch = () => {
+    onQueryChange('');
+    setIsSearching(!isSearching);
+  };
+
+  const stats = [
+    {
+      value: formatMoney(outstandingCents),
+      label: isManager ? 'outstanding' : 'due on your jobs',
+    },
+    {
+      value: formatMoney(overdueCents),
+      label: 'overdue',
+      onPress: () => onFilterChange('overdue'),
+    },
+  ];
+
+  return (
+    <TabHeader
+      title="Invoices"
+      stats={isSearching ? undefined : stats}
+      actions={
+        <>
+          {hasEstimates && (
+            <IconButton
+              icon="file-sign"
+              label="Estimates"
+              color="onHeader"
+              onPress={() => navigation.navigate(ROUTES.ESTIMATES)}
+            />
+          )}
+          <IconButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={isSearching ? 'Close search' : 'Search invoices'}
+            color="onHeader"
+            onPress={toggleSearch}
+          />
+        </>
+      }
+    >
+      {isSearching && (
+        <SearchField
+          label="Search invoices"
+          placeholder="Client, number or line item"
+          autoFocus
+          value={query}
+          onChangeText={onQueryChange}
+        />
+      )}
+    </TabHeader>
+  );
+};
+
+export default InvoicesHeader;

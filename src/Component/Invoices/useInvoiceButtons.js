@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button, ButtonRow } from '../../Control';
+import { canTakePayment, isPaymentSucceeded } from '../../Core/invoiceRules';
+import { useAction } from '../../Hooks/useAction';
+import { sendInvoice } from '../../Redux/Invoices/invoiceThunks';
+import { shareReceipt } from '../../Redux/Invoices/paymentThunks';
+import { SPACING } from '../../Themes';
+import CollectCardButton from '../CardPayment/CollectCardButton';
+
+/** Returns the footer buttons of Invoice Detail, the primary one last, or null for a void invoice. */
+export const useInvoiceButtons = (
+  invoice,
+  { sharing, canCollectCard, onRecordPayment },
+) => {
+  const runAction = useAction();
+  if (invoice.status === 'void') {
+    return null;
+  }
+
+  const isDraft = invoice.status === 'draft';
+  const isPayable = canTakePayment(invoice);
+  const lastPayment = invoice.payments.filter(isPaymentSucceeded).at(-1);
+  const shareButton = (
+    <Button
+      key="share"
+      label={isDraft ? 'Send' : 'Share'}
+      icon={isDraft ? 'send-outline' : 'share-variant-outline'}
+      variant={isPayable || lastPayment ? 'secondary' : 'primary'}
+      loading={sharing.isPreparing}
+      onPress={() => runAction(sendInvoice(invoice), sharing.sharePdf)}
+    />
+  );
+
+  if (!isPayable) {
+    return [
+      shareButton,
+      lastPayment && (
+        <Button
+          key="receipt"
+          label="Share receipt"
+          onPress={() => runAction(shareReceipt(invoice.id, lastPayment))}
+        />
+      ),
+    ];
+  }
+  const recordButton = (
+    <Button
+      key="record"
+      label={isDraft ? 'Take payment' : 'Record payment'}
+      variant={canCollectCard ? 'secondary' : 'primary'}
+      onPress={onRecordPayment}
+    />
+  );
+  if (!canCollectCard) {
+    return [shareButton, recordButton];
+  }
+  const cardButton = <CollectCardButton key="card" invoiceId={invoice.id} />;
+  if (!isDraft) {
+    return [recordButton, cardButton];
+  }
+  return (
+    <View style={styles.rows}>
+      <ButtonRow>{[shareButton, recordButton]}</ButtonRow>
+      {cardButton}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ rows: { gap: SPACING.sm } });

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+
+import { ListCard, ListRow, SectionHeading, showToast } from '../../Control';
+import { createId } from '../../Core/changes';
+import { MAX_LINE_ITEM_COUNT } from '../../Core/limits';
+import { getNextLineSort } from '../../Core/lineItemRules';
+import LineItemsCard from './LineItemsCard';
+import LineItemSheet from './LineItemSheet';
+
+/**
+ * The lines of a job, invoice or estimate, with a sheet to add, edit and remove them. onChange(nextLineItems) may
+ * return a promise; when it rejects, the sheet stays open with the error. `totals` is passed to LineItemsCard.
+ */
+const LineItemsEditor = ({ lineItems, totals, onChange }) => {
+  // {lineItem} while a line is edited, and {} while one is added.
+  const [sheet, setSheet] = useState(null);
+  const editedId = sheet?.lineItem?.id;
+  const hasLines = lineItems.length > 0;
+
+  const openNewLine = () => {
+    if (lineItems.length >= MAX_LINE_ITEM_COUNT) {
+      showToast({
+        tone: 'warning',
+        message: `You can have up to ${MAX_LINE_ITEM_COUNT} line items.`,
+      });
+    } else {
+      setSheet({});
+    }
+  };
+
+  const saveLine = fields =>
+    onChange(
+      editedId
+        ? lineItems.map(line =>
+            line.id === editedId ? { ...line, ...fields } : line,
+          )
+        : [
+            ...lineItems,
+            { id: createId(), sort: getNextLineSort(lineItems), ...fields },
+          ],
+    );
+
+  const removeLine = () =>
+    onChange(lineItems.filter(line => line.id !== editedId));
+
+  return (
+    <>
+      <SectionHeading
+        title="Line items"
+        actionLabel={hasLines ? 'Add' : undefined}
+        actionHint="line item"
+        onAction={openNewLine}
+      />
+      {hasLines ? (
+        <LineItemsCard
+          lineItems={lineItems}
+          totals={totals}
+          onLinePress={lineItem => setSheet({ lineItem })}
+        />
+      ) : (
+        <ListCard>
+          <ListRow
+            icon="plus-circle-outline"
+            title="Add line item"
+            subtitle="Labor, parts or a flat fee"
+            label="Add line item"
+            tone="primary"
+            onPress={openNewLine}
+          />
+        </ListCard>
+      )}
+      {sheet && (
+        <LineItemSheet
+          lineItem={sheet.lineItem}
+          onSave={saveLine}
+          onRemove={removeLine}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default LineItemsEditor;

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+
+import Button from '../Button';
+import Notice from '../Notice';
+import Sheet from './Sheet';
+
+/** A Sheet for a react-hook-form form. It closes when onSave(values) resolves, and shows the error when it rejects. */
+const FormSheet = ({
+  form,
+  submitLabel,
+  submitVariant,
+  secondaryButton,
+  onSave,
+  onClose,
+  children,
+  ...sheetProps
+}) => {
+  const [saveError, setSaveError] = useState(null);
+
+  const submit = form.handleSubmit(async values => {
+    setSaveError(null);
+    try {
+      await onSave(values);
+      onClose();
+    } catch (error) {
+      setSaveError(error.message);
+    }
+  });
+
+  return (
+    <Sheet
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          {secondaryButton}
+          <Button
+            label={submitLabel}
+            variant={submitVariant}
+            onPress={submit}
+          />
+        </>
+      }
+      {...sheetProps}
+    >
+      {saveError && <Notice tone="danger" message={saveError} />}
+      {children}
+    </Sheet>
+  );
+};
+
+export default FormSheet;

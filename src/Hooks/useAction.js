@@ -1,0 +1,21 @@
+import { useDispatch } from 'react-redux';
+
+import { showErrorToast } from '../Control/toast';
+
+/**
+ * Returns runAction(thunk, onSuccess?), which passes the thunk's result to onSuccess and resolves with true, or shows
+ * the error in a toast and resolves with false.
+ */
+export const useAction = () => {
+  const dispatch = useDispatch();
+  return async (thunk, onSuccess) => {
+    try {
+      const result = await dispatch(thunk);
+      await onSuccess?.(result);
+      return true;
+    } catch (error) {
+      showErrorToast(error);
+      return false;
+    }
+  };
+};
