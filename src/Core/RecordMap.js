@@ -13,10 +13,6 @@ export class RecordMap {
     this.size = size;
   }
 
-  static from(records) {
-    return new RecordMap().update(records);
-  }
-
   get(id) {
     return id ? this.shards.get(getShardKey(id))?.get(id) : undefined;
   }

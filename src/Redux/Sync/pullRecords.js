@@ -56,12 +56,12 @@ export const createPuller = session => {
     }
   };
 
-  const takeEvictableIds = ({ records, queue }) => {
-    if (queue.changes.length > 0 || Date.now() < lastEvictionTime + DAY_MS) {
+  const takeEvictableIds = confirmed => {
+    if (Date.now() < lastEvictionTime + DAY_MS) {
       return null;
     }
     lastEvictionTime = Date.now();
-    return findEvictableIds(records.confirmed, lastEvictionTime);
+    return findEvictableIds(confirmed, lastEvictionTime);
   };
 
   const applyPage = (page, appliedChanges) => {
@@ -78,7 +78,7 @@ export const createPuller = session => {
       ? findUnlistedIds(confirmed, fullSync.listedIds)
       : isLastPage &&
         countPagedRecords(records) === 0 &&
-        takeEvictableIds(state);
+        takeEvictableIds(confirmed);
     if (endsFullSync) {
       fullSync = null;
     }
