@@ -59,7 +59,7 @@ export const startCardGateway = async ({ port = 0 } = {}) => {
     environment: {
       CARD_GATEWAY_URL: url,
       CARD_GATEWAY_API_KEY: apiKey,
-      CARD_GATEWAY_AUTHORISATION_TIMEOUT: '10s',
+      CARD_GATEWAY_TIMEOUT: '10s',
     },
     processor,
     setFault: (operation, fault) => faults.set(operation, fault),
