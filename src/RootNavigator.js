@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import CardPaymentMonitor from './Component/CardPayment/CardPaymentMonitor';
 import LaunchScreen from './Component/SignIn/LaunchScreen';
 import signInRoutes from './Component/SignIn/routes';
 import FirstSyncScreen from './Component/Sync/FirstSyncScreen';
@@ -23,6 +24,7 @@ const SignedInNavigator = containerProps => (
   <ScreenBannerContext value={SYNC_BANNER}>
     <StackNavigator routes={SIGNED_IN_ROUTES} {...containerProps}>
       <SyncNotices />
+      <CardPaymentMonitor />
     </StackNavigator>
   </ScreenBannerContext>
 );

@@ -1,5 +1,6 @@
 import cardPaymentRoutes from '../Component/CardPayment/routes';
 import clientRoutes from '../Component/Clients/routes';
+import invoiceRoutes from '../Component/Invoices/routes';
 import moreRoutes from '../Component/More/routes';
 import syncRoutes from '../Component/Sync/routes';
 import { ROUTES } from '../routeNames';
@@ -8,6 +9,7 @@ import { ROUTES } from '../routeNames';
 const FEATURE_ROUTES = [
   ...cardPaymentRoutes,
   ...clientRoutes,
+  ...invoiceRoutes,
   ...moreRoutes,
   ...syncRoutes,
 ];

@@ -7,15 +7,17 @@ import {
 } from '../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../routeNames';
 
-const MANAGER_LINKS = [
+const WORK_LINKS = [
   {
     route: ROUTES.DASHBOARD,
+    isManagerOnly: true,
     icon: 'chart-line',
     title: 'Dashboard',
     subtitle: 'Revenue, unpaid invoices, top clients',
   },
   {
     route: ROUTES.JOBS,
+    isManagerOnly: true,
     icon: 'briefcase-outline',
     title: 'Jobs',
     subtitle: 'Search and filter every job',
@@ -28,9 +30,10 @@ const MANAGER_LINKS = [
   },
   {
     route: ROUTES.PRICE_BOOK,
+    isManagerOnly: true,
     icon: 'tag-multiple-outline',
     title: 'Price book',
-    subtitle: 'Your usual parts and labour',
+    subtitle: 'Your usual parts and rates',
   },
 ];
 
@@ -66,7 +69,11 @@ const MoreScreen = ({ navigation }) => {
 
   return (
     <Screen header={<TabHeader eyebrow={organisation.name} title="More" />}>
-      {isManager && <ListCard>{MANAGER_LINKS.map(renderLink)}</ListCard>}
+      <ListCard>
+        {WORK_LINKS.filter(link => isManager || !link.isManagerOnly).map(
+          renderLink,
+        )}
+      </ListCard>
       <ListCard>{[ASSISTANT_LINK, settingsLink].map(renderLink)}</ListCard>
     </Screen>
   );
