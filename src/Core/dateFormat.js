@@ -81,3 +81,11 @@ export const formatDuration = durationMs => {
 /** "9:30 AM", for wall-clock minutes since midnight. */
 export const formatMinuteOfDay = minuteOfDay =>
   formatTime(minuteOfDay * MINUTE_MS, 'UTC');
+
+/** "09:40", the value of a time field. */
+export const formatClockTime = (timestamp, timeZone) =>
+  toLocalTime(timestamp, timeZone).format('HH:mm');
+
+/** The wall-clock minutes since midnight of a formatClockTime result. */
+export const parseClockTime = clockTime =>
+  moment.duration(clockTime).asMinutes();

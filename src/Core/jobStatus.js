@@ -41,3 +41,15 @@ export const getTimeOnSite = (job, now) => {
     ? Math.max(0, toMilliseconds(end) - toMilliseconds(job.startedAt))
     : null;
 };
+
+const STATUS_CHANGE_VERBS = {
+  in_progress: 'Started',
+  completed: 'Completed',
+  cancelled: 'Cancelled',
+};
+
+/** "Started by Sam Okafor" for the last status change, or null for a job that never changed. */
+export const describeStatusChange = (job, memberName) => {
+  const verb = job.statusChangedAt && STATUS_CHANGE_VERBS[job.status];
+  return verb ? [verb, memberName].filter(Boolean).join(' by ') : null;
+};

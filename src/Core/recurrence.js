@@ -1,5 +1,6 @@
 import { formatDay, formatDayAs } from './dateFormat';
-import { getWeekday } from './dates';
+import { addMonths, getWeekday } from './dates';
+import { formatCount } from './text';
 
 export const MAX_RECURRENCE_INTERVAL = 52;
 export const MAX_RECURRENCE_COUNT = 999;
@@ -29,8 +30,18 @@ export const describeMonthlyMode = (monthlyMode, firstDay) => {
   return `the ${WEEK_ORDINALS[weekIndex]} ${WEEKDAY_NAMES[getWeekday(firstDay)]}`;
 };
 
+/** The first visit's weekday and the chosen ones, in order. */
 export const getRecurrenceWeekdays = (recurrence, firstDay) =>
-  recurrence.weekdays?.length ? recurrence.weekdays : [getWeekday(firstDay)];
+  [...new Set([getWeekday(firstDay), ...(recurrence.weekdays ?? [])])].sort();
+
+/**
+ * The recurrence to send for a series that starts on firstDay. The form keeps
+ * only the additional weekdays, so that the first one follows the start date.
+ */
+export const alignRecurrence = (recurrence, firstDay) =>
+  recurrence.frequency === 'weekly'
+    ? { ...recurrence, weekdays: getRecurrenceWeekdays(recurrence, firstDay) }
+    : recurrence;
 
 const describeDays = (recurrence, firstDay) => {
   if (recurrence.frequency === 'yearly') {
@@ -51,7 +62,7 @@ const describeEnd = ({ until, count }) => {
   if (until) {
     return `, until ${formatDay(until)}`;
   }
-  return count ? `, ${count} ${count === 1 ? 'visit' : 'visits'}` : '';
+  return count ? `, ${formatCount(count, 'visit')}` : '';
 };
 
 /** "Every week" or "Every 2 months" */
@@ -69,3 +80,31 @@ export const validateRecurrence = (recurrence, firstDay) =>
   recurrence?.until && recurrence.until <= firstDay
     ? 'The repeat must end after the first visit.'
     : undefined;
+
+/** Returns the message for a text that is not a whole number from minimum to maximum, or undefined. */
+export const validateWholeNumber = (text, minimum, maximum) =>
+  /^\d+$/.test(text.trim()) &&
+  Number(text) >= minimum &&
+  Number(text) <= maximum
+    ? undefined
+    : `Enter a number from ${minimum} to ${maximum}.`;
+
+/** The repeat sheet's fields for recurrence, which is null for a single job. */
+export const buildRepeatValues = (recurrence, firstDay) => ({
+  frequency: recurrence?.frequency ?? 'weekly',
+  interval: recurrence?.interval ?? 1,
+  weekdays: recurrence?.weekdays ?? [],
+  monthlyMode: recurrence?.monthlyMode ?? 'date',
+  end: ['until', 'count'].find(name => recurrence?.[name]) ?? 'never',
+  until: recurrence?.until ?? addMonths(firstDay, 6),
+  count: String(recurrence?.count ?? 10),
+});
+
+export const parseRepeatValues = values => ({
+  frequency: values.frequency,
+  interval: values.interval,
+  ...(values.frequency === 'weekly' && { weekdays: values.weekdays }),
+  ...(values.frequency === 'monthly' && { monthlyMode: values.monthlyMode }),
+  ...(values.end === 'until' && { until: values.until }),
+  ...(values.end === 'count' && { count: Number(values.count) }),
+});

@@ -10,7 +10,7 @@ import {
   selectJobs,
   selectUnappliedPayments,
 } from '../Records/recordSelectors';
-import { selectReviewCount } from '../Sync/syncSelectors';
+import { selectFlaggedChanges } from '../Queue/queueSelectors';
 import { selectDayBounds, selectJobsByStatus } from './jobSelectors';
 
 /** Returns a selector for the records that satisfy matches, kept current without a scan. */
@@ -65,7 +65,7 @@ const selectEstimatesToBook = createMatchSelector(
 
 /** (state, today) => how many records of each kind wait for an owner. Compare with shallowEqual. */
 export const selectAttentionCounts = (state, today) => ({
-  review: selectReviewCount(state),
+  review: selectFlaggedChanges(state).length,
   unappliedPayments: selectUnappliedPayments(state).size,
   overdue: selectOverdueInvoices(state, today).length,
   notInvoiced: selectNotInvoicedJobs(state).length,

@@ -1,0 +1,43 @@
+import { useFormContext } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { DateField, TimeField } from '../../../Control';
+import { useTextScale } from '../../../Hooks';
+import { useTimeZone } from '../../../Hooks/useToday';
+import { SPACING } from '../../../Themes';
+
+const MIN_ROW_WIDTH = 360;
+
+/** The date and time fields of one end of a job. name is 'start' or 'end'. */
+const DateTimeRow = ({ name, label, onDayChange, onTimeChange }) => {
+  const { control } = useFormContext();
+  const isRow = useWindowDimensions().width / useTextScale() >= MIN_ROW_WIDTH;
+  return (
+    <View style={[styles.fields, isRow && styles.row]}>
+      <DateField
+        control={control}
+        name={`${name}Day`}
+        label={`${label} date`}
+        timeZone={useTimeZone()}
+        onChange={onDayChange}
+        style={isRow && styles.date}
+      />
+      <TimeField
+        control={control}
+        name={`${name}Time`}
+        label={`${label} time`}
+        onChange={onTimeChange}
+        style={isRow && styles.time}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.sm },
+  row: { flexDirection: 'row' },
+  date: { flex: 3 },
+  time: { flex: 2 },
+});
+
+export default DateTimeRow;

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import {
+  AppText,
+  EmptyState,
+  Fab,
+  FilterChips,
+  GroupedList,
+  Header,
+  Screen,
+  SearchField,
+  Skeleton,
+} from '../../Control';
+import { ALL_ASSIGNEES, JOB_FILTERS } from '../../Core/jobList';
+import { formatCount } from '../../Core/text';
+import { selectIsLoading } from '../../Redux/Sync/syncSelectors';
+import { ROUTES } from '../../routeNames';
+import { SPACING } from '../../Themes';
+import AssigneeFilter from './Items/AssigneeFilter';
+import JobRow from './Items/JobRow';
+import { useJobSections } from './useJobSections';
+
+const NO_CRITERIA = { filter: 'all', assigneeFilter: ALL_ASSIGNEES, query: '' };
+
+/** The filter that the screen was opened with comes first, so that it is not scrolled out of view. */
+const buildFilterOptions = initialFilter =>
+  [...new Set(['all', initialFilter, ...Object.keys(JOB_FILTERS)])].map(
+    value => ({
+      value,
+      label: JOB_FILTERS[value].label,
+    }),
+  );
+
+const renderJob = job => <JobRow jobId={job.id} />;
+
+const JobsScreen = ({ route }) => {
+  const navigation = useNavigation();
+  const isLoading = useSelector(selectIsLoading);
+  const initialFilter = route.params?.filter ?? 'all';
+  const [criteria, setCriteria] = useState({
+    ...NO_CRITERIA,
+    filter: initialFilter,
+  });
+  const { sections, jobCount } = useJobSections(criteria);
+  const criteriaKey = JSON.stringify(criteria);
+  const bindCriterion = name => value =>
+    setCriteria({ ...criteria, [name]: value });
+  const openNewJob = () => navigation.navigate(ROUTES.JOB_FORM);
+
+  const renderList = () => {
+    if (jobCount > 0) {
+      return (
+        <GroupedList
+          sections={sections}
+          renderItem={renderJob}
+          scrollResetKey={criteriaKey}
+          hasFab
+          contentContainerStyle={styles.list}
+        />
+      );
+    }
+    if (isLoading) {
+      return <Skeleton />;
+    }
+    return criteriaKey === JSON.stringify(NO_CRITERIA) ? (
+      <EmptyState
+        icon="clipboard-text-outline"
+        title="No jobs yet."
+        message="All you need to book one is a client's name."
+        actionLabel="New job"
+        actionIcon="plus"
+        onAction={openNewJob}
+      />
+    ) : (
+      <EmptyState
+        icon="magnify"
+        title="No jobs match."
+        message="Finished jobs older than 90 days are on their client's page."
+        actionLabel="Show all jobs"
+        onAction={() => setCriteria(NO_CRITERIA)}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <Header title="Jobs">
+          <SearchField
+            label="Search jobs"
+            placeholder="Title, client or address"
+            value={criteria.query}
+            onChangeText={bindCriterion('query')}
+          />
+        </Header>
+      }
+      fab={jobCount > 0 && <Fab label="New job" onPress={openNewJob} />}
+    >
+      <FilterChips
+        label="Status"
+        options={buildFilterOptions(initialFilter)}
+        value={criteria.filter}
+        onChange={bindCriterion('filter')}
+        style={styles.chips}
+      />
+      <View style={styles.toolbar}>
+        <AssigneeFilter
+          value={criteria.assigneeFilter}
+          onChange={bindCriterion('assigneeFilter')}
+        />
+        <AppText variant="caption" color="textMuted">
+          {formatCount(jobCount, 'job')}
+        </AppText>
+      </View>
+      {renderList()}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: { marginTop: SPACING.xs + 2 },
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
+  list: { paddingTop: SPACING.xs },
+});
+
+export default JobsScreen;

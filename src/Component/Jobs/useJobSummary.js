@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+
+import { formatTimeRange } from '../../Core/dateFormat';
+import { JOB_STATUS_LABELS } from '../../Core/jobStatus';
+import { useTimeZone } from '../../Hooks/useToday';
+import {
+  selectClientById,
+  selectIsManager,
+  selectMemberById,
+} from '../../Redux/Records/recordSelectors';
+import { ROUTES } from '../../routeNames';
+import { useSyncLabel } from '../Sync/SyncMark';
+
+/**
+ * What every card, row and block shows of a job. assigneeName is null for a
+ * technician, who sees only their own jobs.
+ */
+export const useJobSummary = job => {
+  const navigation = useNavigation();
+  const timeRange = formatTimeRange(job.startAt, job.endAt, useTimeZone());
+  const clientName = useSelector(
+    state => selectClientById(state, job.clientId)?.name,
+  );
+  const assigneeName = useSelector(state =>
+    selectIsManager(state)
+      ? (selectMemberById(state, job.assigneeId)?.name ?? 'Unassigned')
+      : null,
+  );
+  const syncLabel = useSyncLabel(job.id);
+
+  /** The job as one sentence for a screen reader, with details after its client. */
+  const buildLabel = (...details) =>
+    [
+      job.title,
+      clientName,
+      ...details,
+      assigneeName,
+      JOB_STATUS_LABELS[job.status],
+      syncLabel,
+    ]
+      .filter(Boolean)
+      .join(', ');
+
+  return {
+    timeRange,
+    clientName,
+    assigneeName,
+    assigneeFirstName: assigneeName?.split(' ')[0],
+    buildLabel,
+    openJob: () => navigation.push(ROUTES.JOB_DETAIL, { jobId: job.id }),
+  };
+};

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Calendar } from 'react-native-calendars';
+
+import { Button, Sheet } from '../../../Control';
+import { useToday } from '../../../Hooks/useToday';
+import { useColors } from '../../../Themes';
+import MonthDay from '../Items/MonthDay';
+import MonthHeader from '../Items/MonthHeader';
+import { useMarkedDates } from '../useMarkedDates';
+
+const DatePickerSheet = ({ day, assigneeFilter, onSelectDay, onClose }) => {
+  const colors = useColors();
+  const today = useToday();
+  const [visibleDay, setVisibleDay] = useState(day);
+  const markedDates = useMarkedDates({
+    centreDay: `${visibleDay.slice(0, 7)}-16`,
+    dayRadius: 15,
+    selectedDay: day,
+    assigneeFilter,
+  });
+  const chooseDay = chosenDay => {
+    onSelectDay(chosenDay);
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title="Go to date"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Today"
+          variant="secondary"
+          onPress={() => chooseDay(today)}
+        />
+      }
+    >
+      <Calendar
+        key={colors.card}
+        initialDate={day}
+        hideExtraDays
+        customHeader={MonthHeader}
+        dayComponent={MonthDay}
+        markedDates={markedDates}
+        theme={{ calendarBackground: colors.card, weekVerticalMargin: 1 }}
+        onMonthChange={date => setVisibleDay(date.dateString)}
+        onDayPress={date => chooseDay(date.dateString)}
+      />
+    </Sheet>
+  );
+};
+
+export default DatePickerSheet;

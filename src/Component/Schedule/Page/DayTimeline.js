@@ -1,0 +1,78 @@
+import { useMemo, useState } from 'react';
+import { Timeline } from 'react-native-calendars';
+
+import { getMinuteOfDay } from '../../../Core/dates';
+import { buildFreeSlots, buildJobBlocks } from '../../../Core/timeline';
+import { useNow } from '../../../Hooks/useNow';
+import { useTimeZone, useToday } from '../../../Hooks/useToday';
+import { SPACING, useColors } from '../../../Themes';
+import TimelineEvent from '../Items/TimelineEvent';
+import {
+  buildTimelineEvent,
+  buildTimelineTheme,
+  LAYOUT_DAY,
+  POINTS_PER_MINUTE,
+  TIME_COLUMN_WIDTH,
+} from '../timelineLayout';
+
+const DEFAULT_SCROLL_MINUTE = 8 * 60;
+
+const getScrollOffset = (jobBlocks, nowMinute) => {
+  const firstMinute =
+    jobBlocks.find(block => block.startMinute > 0)?.startMinute ??
+    (jobBlocks.length > 0 ? 0 : DEFAULT_SCROLL_MINUTE);
+  const minute = nowMinute === null ? firstMinute - 20 : nowMinute - 110;
+  return Math.max(0, minute * POINTS_PER_MINUTE);
+};
+
+/** Without onNewJob, free time is not tappable. */
+const DayTimeline = ({ day, jobs, onNewJob }) => {
+  const colors = useColors();
+  const timeZone = useTimeZone();
+  const now = useNow();
+  const nowMinute = day === useToday() ? getMinuteOfDay(now, timeZone) : null;
+  const hasSlots = Boolean(onNewJob);
+  const jobBlocks = useMemo(
+    () => buildJobBlocks(jobs, day, timeZone),
+    [day, jobs, timeZone],
+  );
+  // Timeline's own background press does not work on React Native 0.86, so free slots are events.
+  const events = useMemo(
+    () =>
+      [...jobBlocks, ...(hasSlots ? buildFreeSlots(jobBlocks) : [])].map(
+        buildTimelineEvent,
+      ),
+    [hasSlots, jobBlocks],
+  );
+  const [scrollOffset] = useState(() => getScrollOffset(jobBlocks, nowMinute));
+
+  return (
+    <Timeline
+      // The library reads its theme once.
+      key={colors.card}
+      date={LAYOUT_DAY}
+      events={events}
+      format24h={false}
+      scrollOffset={scrollOffset}
+      timelineLeftInset={TIME_COLUMN_WIDTH}
+      rightEdgeSpacing={SPACING.md}
+      theme={buildTimelineTheme(colors)}
+      // showNowIndicator follows the phone's time zone, so the now line is a thin unavailable block.
+      unavailableHours={
+        nowMinute === null
+          ? undefined
+          : [{ start: nowMinute / 60, end: (nowMinute + 1) / 60 }]
+      }
+      unavailableHoursColor={colors.danger}
+      renderEvent={event => (
+        <TimelineEvent
+          event={event}
+          nowMinute={nowMinute}
+          onSelectSlot={minute => onNewJob(day, minute)}
+        />
+      )}
+    />
+  );
+};
+
+export default DayTimeline;
