@@ -54,7 +54,7 @@ GRANT SELECT, INSERT, UPDATE, DELETE ON users TO app_system;
 CREATE TABLE members (
   org_id uuid NOT NULL DEFAULT get_org_id() REFERENCES organisations,
   id uuid NOT NULL,
-  auth_user_id uuid NOT NULL REFERENCES users,
+  auth_user_id uuid NOT NULL UNIQUE REFERENCES users,
   name text NOT NULL,
   email text NOT NULL,
   phone text,
@@ -66,10 +66,8 @@ CREATE TABLE members (
   created_at timestamptz NOT NULL DEFAULT now(),
   updated_at timestamptz NOT NULL DEFAULT now(),
   synced_at timestamptz NOT NULL,
-  PRIMARY KEY (org_id, id),
-  UNIQUE (auth_user_id, org_id)
+  PRIMARY KEY (org_id, id)
 );
-CREATE UNIQUE INDEX members_active_user_index ON members (auth_user_id) WHERE active;
 SELECT enable_tenant_isolation('members');
 CREATE TRIGGER set_synced_at BEFORE INSERT OR UPDATE ON members FOR EACH ROW EXECUTE FUNCTION set_synced_at();
 GRANT SELECT, UPDATE (name, phone, role, tap_to_pay_eligible, active, token_version, updated_at) ON members TO app_member;

@@ -5,10 +5,14 @@ import (
 	_ "embed"
 	"errors"
 	"fmt"
+	"io/fs"
+	"slices"
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
@@ -50,7 +54,7 @@ func (db *DB) Migrate(ctx context.Context) error {
 }
 
 func applyMigrations(connectionConfig *pgx.ConnConfig) error {
-	source, err := iofs.New(migrations.Files, ".")
+	files, err := iofs.New(migrations.Files, ".")
 	if err != nil {
 		return fmt.Errorf("read embedded migrations: %w", err)
 	}
@@ -60,12 +64,34 @@ func applyMigrations(connectionConfig *pgx.ConnConfig) error {
 	}
 	defer driver.Close()
 
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	migrator, err := migrate.NewWithInstance("iofs", files, "pgx5", driver)
 	if err != nil {
 		return fmt.Errorf("create migrator: %w", err)
 	}
 	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// VerifySchema returns an error unless the newest embedded migration has been applied.
+// A newer schema is accepted, so that old instances keep running during an upgrade.
+func (db *DB) VerifySchema(ctx context.Context) error {
+	fileNames, err := fs.Glob(migrations.Files, "*.up.sql")
+	if err != nil {
+		return fmt.Errorf("list embedded migrations: %w", err)
+	}
+	newest, err := source.Parse(slices.Max(fileNames))
+	if err != nil {
+		return fmt.Errorf("parse migration name %s: %w", slices.Max(fileNames), err)
+	}
+	var isCurrent bool
+	err = db.pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM schema_migrations WHERE version >= $1 AND NOT dirty)", newest.Version).Scan(&isCurrent)
+	if err != nil && getSQLState(err) != pgerrcode.UndefinedTable {
+		return fmt.Errorf("read schema version: %w", err)
+	}
+	if !isCurrent {
+		return fmt.Errorf("the database schema is older than version %d: run tallyvan migrate", newest.Version)
 	}
 	return nil
 }

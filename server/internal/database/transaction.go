@@ -6,9 +6,11 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"tallyvan/internal/apperror"
 	"tallyvan/internal/queries"
 )
 
@@ -116,6 +118,9 @@ func (db *DB) begin(ctx context.Context, connection *pgx.Conn, options transacti
 	batch.Queue(beginSQL)
 	batch.Queue(enterSQL, arguments...).QueryRow(func(row pgx.Row) error { return row.Scan(&tx.Role, &tx.syncedAt) })
 	if err := connection.SendBatch(ctx, batch).Close(); err != nil {
+		if options.isSystem && getSQLState(err) == pgerrcode.NoDataFound {
+			return nil, fmt.Errorf("lock organisation %s: %w", principal.OrgID, apperror.NewNotFound("business"))
+		}
 		return nil, translateBeginError(err)
 	}
 	return tx, nil

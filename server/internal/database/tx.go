@@ -124,7 +124,11 @@ func (tx *Tx) Enqueue(ctx context.Context, arguments river.JobArgs, options *riv
 	return savepoint.Commit(ctx)
 }
 
-// DisconnectMember closes the member's sockets on every instance after the commit.
-func (tx *Tx) DisconnectMember(memberID uuid.UUID) {
+// RevokeSessions invalidates every token of the member and closes their sockets.
+func (tx *Tx) RevokeSessions(ctx context.Context, memberID uuid.UUID) error {
+	if err := tx.IncrementTokenVersion(ctx, memberID); err != nil {
+		return fmt.Errorf("increment token version of member %s: %w", memberID, err)
+	}
 	tx.disconnectedMemberIDs = append(tx.disconnectedMemberIDs, memberID)
+	return nil
 }

@@ -59,8 +59,8 @@ func (o *Organisation) CreateMember(role string) Member {
 	passwordHash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
 	require.NoError(o.t, err)
 	require.NoError(o.t, o.db.WriteAsSystem(ctx, o.ID, func(tx *database.Tx) error {
-		user := queries.InsertUserParams{ID: userID, Email: member.Email, PasswordHash: string(passwordHash), Now: tx.Now}
-		if err := tx.InsertUser(ctx, user); err != nil {
+		user := queries.UpsertUserParams{ID: userID, Email: member.Email, PasswordHash: string(passwordHash), Now: tx.Now}
+		if _, err := tx.UpsertUser(ctx, user); err != nil {
 			return err
 		}
 		return tx.InsertMember(ctx, queries.InsertMemberParams{

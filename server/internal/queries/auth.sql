@@ -1,5 +1,7 @@
--- name: InsertUser :exec
-INSERT INTO users (id, email, password_hash, created_at) VALUES (@id, @email, @password_hash, @now);
+-- name: UpsertUser :one
+INSERT INTO users (id, email, password_hash, created_at) VALUES (@id, @email, @password_hash, @now)
+ON CONFLICT (email) DO UPDATE SET password_hash = excluded.password_hash
+RETURNING id;
 
 -- name: GetUserByEmail :one
 SELECT * FROM users WHERE email = @email;
@@ -7,8 +9,8 @@ SELECT * FROM users WHERE email = @email;
 -- name: UpdateUserPassword :exec
 UPDATE users SET password_hash = @password_hash WHERE id = @id;
 
--- name: GetMembershipOfUser :one
-SELECT * FROM members WHERE auth_user_id = @auth_user_id ORDER BY active DESC LIMIT 1;
+-- name: GetMemberByLoginEmail :one
+SELECT members.* FROM members JOIN users ON users.id = members.auth_user_id WHERE users.email = @email;
 
 -- name: RecordSignInAttempt :one
 INSERT INTO sign_in_attempts AS attempts (email, client_address, attempt_count, expires_at)

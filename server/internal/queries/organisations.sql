@@ -19,3 +19,7 @@ UPDATE organisations SET
   overdue_reminders_enabled = @overdue_reminders_enabled, visit_reminders_enabled = @visit_reminders_enabled,
   updated_at = @now
 WHERE id = get_org_id();
+
+-- name: HasNumberedDocuments :one
+SELECT (EXISTS (SELECT FROM invoices WHERE org_id = get_org_id())
+  OR EXISTS (SELECT FROM estimates WHERE org_id = get_org_id()))::boolean;

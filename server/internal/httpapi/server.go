@@ -1,0 +1,63 @@
+// Package httpapi implements the routes of server/openapi.yaml. A handler opens a transaction, calls a service and
+// returns the record's JSON; it refuses by returning an *apperror.Error.
+package httpapi
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"github.com/getkin/kin-openapi/routers"
+
+	"tallyvan/internal/apperror"
+	"tallyvan/internal/auth"
+	"tallyvan/internal/changes"
+	"tallyvan/internal/config"
+	"tallyvan/internal/contract"
+	"tallyvan/internal/database"
+	"tallyvan/internal/openapi"
+)
+
+// Dependencies holds what the handlers need.
+type Dependencies struct {
+	Config config.Config
+	Logger *slog.Logger
+	DB     *database.DB
+	Auth   *auth.Service
+}
+
+// Server implements openapi.StrictServerInterface.
+type Server struct {
+	Dependencies
+	db      *database.DB
+	changes *changes.Processor
+	routes  map[string]*routers.Route
+}
+
+// Register adds every route of the contract to mux.
+func Register(mux *http.ServeMux, dependencies Dependencies) {
+	server := &Server{
+		Dependencies: dependencies,
+		db:           dependencies.DB,
+		changes:      &changes.Processor{Config: dependencies.Config, Logger: dependencies.Logger},
+		routes:       contract.ListRoutes(),
+	}
+	handler := openapi.NewStrictHandlerWithOptions(server, nil, openapi.StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  server.writeDecodeError,
+		ResponseErrorHandlerFunc: server.writeError,
+	})
+	openapi.HandlerWithOptions(handler, openapi.StdHTTPServerOptions{
+		BaseRouter:       mux,
+		Middlewares:      []openapi.MiddlewareFunc{server.guardRequest},
+		ErrorHandlerFunc: server.writeParameterError,
+	})
+}
+
+// GetHealth implements GET /healthz.
+func (s *Server) GetHealth(ctx context.Context, _ openapi.GetHealthRequestObject) (openapi.GetHealthResponseObject, error) {
+	if err := s.db.Pool().Ping(ctx); err != nil {
+		s.Logger.WarnContext(ctx, "health check failed", "error", err)
+		return nil, apperror.New(apperror.CodeUnavailable, "The database is not answering.")
+	}
+	return openapi.GetHealth200JSONResponse{Status: "ok"}, nil
+}
