@@ -15,6 +15,8 @@ export const BUSINESS_DETAILS = {
   email: 'office@northsideheating.example',
   licenceNumber: 'HVAC-058-20417',
   defaultTaxRate: 8.25,
+  cardAcceptanceEnabled: true,
+  paymentAccountId: 'northside-heating',
   paymentTermsDays: 14,
   paymentInstructions:
     'Pay by check to Northside Heating, or call the office to pay by card.',

@@ -1,7 +1,12 @@
+import { startAssistantModel } from '../services/assistantModel';
 import { startCardGateway } from '../services/cardGateway';
 import { startMailSink } from '../services/mailSink';
 
-const SERVICES = { cardGateway: startCardGateway, mail: startMailSink };
+const SERVICES = {
+  assistant: startAssistantModel,
+  cardGateway: startCardGateway,
+  mail: startMailSink,
+};
 
 /**
  * Starts every stand-in service on a free loopback port.
