@@ -1,4 +1,6 @@
+import { formatDay } from './dateFormat';
 import { formatDecimal, multiplyByFraction } from './decimal';
+import { formatMoney } from './money';
 
 // Half of each step is also a round number, for the middle grid line.
 const AXIS_STEPS = [1, 1.5, 2, 3, 4, 5, 6, 8, 10];
@@ -37,3 +39,35 @@ export const findBestDay = revenueByDay =>
   revenueByDay.reduce((best, point) =>
     point.revenueCents > best.revenueCents ? point : best,
   );
+
+/** Returns the figures beside revenue as {label, text, changePercent}. Outstanding ignores the range, so it has no change. */
+export const listDashboardFigures = (dashboard, organisation) => {
+  const formatCents = cents => formatMoney(cents, organisation);
+  return [
+    ['Invoiced', 'invoicedCents', formatCents],
+    ['Outstanding', 'outstandingCents', formatCents],
+    ['Jobs completed', 'jobsCompleted', String],
+    ['Average invoice', 'averageInvoiceCents', formatCents],
+    ['Tax invoiced', 'taxInvoicedCents', formatCents],
+  ].map(([label, field, formatValue]) => ({
+    label,
+    text: formatValue(dashboard[field]),
+    changePercent: calculateChangePercent(
+      dashboard[field],
+      dashboard.previous[field] ?? 0,
+    ),
+  }));
+};
+
+/** "Feb 8 – Mar 9" */
+export const formatPeriod = ({ firstDay, lastDay }, today) =>
+  `${formatDay(firstDay, today)} – ${formatDay(lastDay, today)}`;
+
+export const formatDashboardText = (dashboard, organisation) =>
+  [
+    `${organisation.name}, ${formatPeriod(dashboard)}`,
+    `Revenue collected: ${formatMoney(dashboard.revenueCents, organisation)}`,
+    ...listDashboardFigures(dashboard, organisation).map(
+      ({ label, text }) => `${label}: ${text}`,
+    ),
+  ].join('\n');

@@ -1,4 +1,5 @@
-import { addDays } from './dates';
+import { formatInlineDay } from './dateFormat';
+import { addDays, getDay } from './dates';
 import { calculateTotals } from './totals';
 
 export const DEFAULT_VALIDITY_DAY_COUNT = 30;
@@ -28,3 +29,21 @@ export const buildEstimateIssueFields = ({ expiryDate }, today) => ({
       ? expiryDate
       : addDays(today, DEFAULT_VALIDITY_DAY_COUNT),
 });
+
+/** Returns what last happened to the estimate ("Sent Mar 9") and, while it is open, its expiry ("Valid until Apr 8"). */
+export const formatEstimateCaptions = (estimate, today, timeZone) => {
+  const { status, issueDate, expiryDate, decidedAt, createdAt } = estimate;
+  const formatEvent = (verb, day) => `${verb} ${formatInlineDay(day, today)}`;
+  if (status === 'approved' || status === 'declined') {
+    const verb = status === 'approved' ? 'Approved' : 'Declined';
+    return { leftCaption: formatEvent(verb, getDay(decidedAt, timeZone)) };
+  }
+  const expiryVerb = expiryDate < today ? 'Expired' : 'Valid until';
+  return {
+    leftCaption:
+      status === 'sent'
+        ? formatEvent('Sent', issueDate)
+        : formatEvent('Created', getDay(createdAt, timeZone)),
+    rightCaption: expiryDate && formatEvent(expiryVerb, expiryDate),
+  };
+};

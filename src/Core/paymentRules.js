@@ -76,10 +76,14 @@ export const canReversePayment = (
       getDay(payment.receivedAt, timeZone) === today));
 
 /** Returns true while the job has no issued standard invoice, which fixes the deposit credit. */
-export const areDepositsOpen = jobInvoices =>
+const areDepositsOpen = jobInvoices =>
   !jobInvoices.some(
     invoice => !isDepositInvoice(invoice) && isInvoiceIssued(invoice),
   );
+
+export const canRequestDeposit = (job, jobInvoices) =>
+  ['scheduled', 'in_progress'].includes(job.status) &&
+  areDepositsOpen(jobInvoices);
 
 /** Returns the message that says why the invoice cannot be voided, or undefined. */
 export const validateVoid = (invoice, jobInvoices) => {

@@ -1,8 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, TextField } from '../../Control';
-import FormSheet from '../../Control/Sheet/FormSheet';
+import { Chip, FormSheet, TextField } from '../../Control';
 import { MAX_NAME_LENGTH, validateLength } from '../../Core/limits';
 import { SPACING } from '../../Themes';
 

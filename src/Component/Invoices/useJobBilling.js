@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { canTakePayment } from '../../Core/invoiceRules';
-import { areDepositsOpen } from '../../Core/paymentRules';
+import { canRequestDeposit } from '../../Core/paymentRules';
 import { selectInvoicesByJob } from '../../Redux/Invoices/invoiceSelectors';
 import { createJobInvoice } from '../../Redux/Invoices/invoiceThunks';
 import { selectInvoiceById } from '../../Redux/Records/recordSelectors';
@@ -54,10 +54,6 @@ export const useJobBilling = job => {
         };
   };
 
-  const canRequestDeposit =
-    ['scheduled', 'in_progress'].includes(job.status) &&
-    areDepositsOpen(jobInvoices);
-
   return {
     primaryAction: job.status === 'completed' ? getPrimaryAction() : null,
     menuItems: [
@@ -67,7 +63,7 @@ export const useJobBilling = job => {
         onPress: () =>
           navigation.navigate(ROUTES.ESTIMATE_FORM, { jobId: job.id }),
       },
-      canRequestDeposit && {
+      canRequestDeposit(job, jobInvoices) && {
         icon: 'cash-clock',
         label: 'Request deposit',
         onPress: () => setIsDepositOpen(true),

@@ -6,11 +6,11 @@ import { useDispatch, useSelector, useStore } from 'react-redux';
 import {
   Button,
   ButtonRow,
+  FormSheet,
   Notice,
   SwitchField,
   TextField,
 } from '../../Control';
-import FormSheet from '../../Control/Sheet/FormSheet';
 import { formatDecimal, parseDecimal } from '../../Core/decimal';
 import {
   validateLineDescription,

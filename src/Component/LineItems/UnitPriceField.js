@@ -1,4 +1,4 @@
-import AmountField from '../../Control/Form/AmountField';
+import { AmountField } from '../../Control';
 import { validateUnitPrice } from '../../Core/lineItemRules';
 import { useMoney } from '../../Hooks/useMoney';
 

@@ -1,8 +1,10 @@
 import { fetchDashboard } from '../../API/dashboard';
+import { formatDashboardText } from '../../Core/dashboardRules';
 import {
   saveMemberValue,
   selectMemberValue,
 } from '../MemberValues/memberValues';
+import { selectOrganisation } from '../Records/recordSelectors';
 
 const getStorageKey = range => `dashboard:${range}`;
 
@@ -12,7 +14,24 @@ export const selectDashboard = (state, range) =>
 
 export const refreshDashboard =
   range =>
-  async (dispatch, _getState, { api }) => {
+  async (dispatch, getState, { api }) => {
+    const storedAtStart = selectDashboard(getState(), range);
     const dashboard = await fetchDashboard(api, range);
-    await dispatch(saveMemberValue(getStorageKey(range), dashboard));
+    const stored = selectDashboard(getState(), range);
+    const isSuperseded =
+      stored !== storedAtStart &&
+      Date.parse(stored?.generatedAt) > Date.parse(dashboard.generatedAt);
+    if (!isSuperseded) {
+      await dispatch(saveMemberValue(getStorageKey(range), dashboard));
+    }
+  };
+
+export const shareDashboard =
+  dashboard =>
+  (_dispatch, getState, { platform }) => {
+    const organisation = selectOrganisation(getState());
+    return platform.fileSharer.shareText({
+      message: formatDashboardText(dashboard, organisation),
+      title: `${organisation.name} figures`,
+    });
   };

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import {
+  AmountField,
   ButtonRow,
   Card,
   DateField,
   SectionHeading,
   TextField,
 } from '../../../Control';
-import AmountField from '../../../Control/Form/AmountField';
 import { MAX_TEXT_LENGTH, validateLength } from '../../../Core/limits';
 import { validateDiscount, validateTaxRate } from '../../../Core/lineItemRules';
 import { calculateSubtotalCents } from '../../../Core/totals';

@@ -1,9 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { SegmentedControl } from '../../../Control';
-import AmountField from '../../../Control/Form/AmountField';
-import FormSheet from '../../../Control/Sheet/FormSheet';
+import { AmountField, FormSheet, SegmentedControl } from '../../../Control';
 import { multiplyByFraction } from '../../../Core/decimal';
 import { validateDepositAmount } from '../../../Core/paymentRules';
 import { useMoney } from '../../../Hooks/useMoney';

@@ -1,8 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
-import { DateField } from '../../../Control';
-import FormSheet from '../../../Control/Sheet/FormSheet';
+import { DateField, FormSheet } from '../../../Control';
 import { useTimeZone } from '../../../Hooks/useToday';
 import { updateDocument } from '../../../Redux/Documents/documentThunks';
 

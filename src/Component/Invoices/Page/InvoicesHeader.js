@@ -66,7 +66,7 @@ const InvoicesHeader = ({ groups, query, onQueryChange, onFilterChange }) => {
       {isSearching && (
         <SearchField
           label="Search invoices"
-          placeholder="Client, number or line item"
+          placeholder="Client, phone or number"
           autoFocus
           value={query}
           onChangeText={onQueryChange}

@@ -27,7 +27,7 @@ const NoInvoices = ({ filter, query, onCreate, onLoadOlder }) => {
     <EmptyState
       icon={query ? 'magnify' : 'check-all'}
       title={query ? `No invoices match "${query}".` : FILTER_TITLES[filter]}
-      message={query && "Try a client's name, a number or a line item."}
+      message={query && "Try a client's name or an invoice number."}
       actionLabel="Load older invoices"
       actionIcon="history"
       onAction={onLoadOlder}

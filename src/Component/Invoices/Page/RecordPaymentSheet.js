@@ -2,13 +2,13 @@ import { useController, useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
 import {
+  AmountField,
   DateField,
+  FormSheet,
   SegmentedControl,
   showToast,
   TextField,
 } from '../../../Control';
-import AmountField from '../../../Control/Form/AmountField';
-import FormSheet from '../../../Control/Sheet/FormSheet';
 import { getNoonDate } from '../../../Core/dates';
 import { getBalanceCents } from '../../../Core/invoiceRules';
 import { MAX_NAME_LENGTH, validateLength } from '../../../Core/limits';

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+
+import {
+  AppText,
+  EmptyState,
+  ErrorState,
+  Header,
+  IconButton,
+  Notice,
+  Screen,
+  SegmentedControl,
+  Skeleton,
+} from '../../Control';
+import { formatPeriod } from '../../Core/dashboardRules';
+import { formatRecentTime } from '../../Core/dateFormat';
+import { useAction } from '../../Hooks/useAction';
+import { useTimeZone, useToday } from '../../Hooks/useToday';
+import { shareDashboard } from '../../Redux/Dashboard/dashboard';
+import FigureTiles from './Page/FigureTiles';
+import RevenueCard from './Page/RevenueCard';
+import TopClients from './Page/TopClients';
+import UnpaidByAge from './Page/UnpaidByAge';
+import { useDashboard } from './useDashboard';
+
+const RANGE_OPTIONS = [
+  { value: '7d', label: '7 days' },
+  { value: '30d', label: '30 days' },
+  { value: '90d', label: '90 days' },
+  { value: 'ytd', label: 'Year to date' },
+];
+
+const DashboardScreen = () => {
+  const runAction = useAction();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  const [range, setRange] = useState('30d');
+  const { dashboard, error, isOnline, retry } = useDashboard(range);
+
+  const renderFigures = () => (
+    <>
+      {(!isOnline || error) && (
+        <Notice
+          tone="neutral"
+          icon="history"
+          title={`Last updated ${formatRecentTime(dashboard.generatedAt, timeZone, today)}`}
+          message={
+            isOnline ? error.message : 'These update when you reconnect.'
+          }
+          actionLabel="Retry"
+          onAction={isOnline ? retry : undefined}
+        />
+      )}
+      <RevenueCard key={range} dashboard={dashboard} />
+      <FigureTiles dashboard={dashboard} />
+      <TopClients clients={dashboard.topClients} />
+      <UnpaidByAge buckets={dashboard.unpaidByAge} />
+      <AppText variant="caption" color="textMuted" align="center">
+        {`Changes compare with ${formatPeriod(dashboard.previous, today)}.`}
+      </AppText>
+    </>
+  );
+
+  const renderPlaceholder = () => {
+    if (!isOnline) {
+      return (
+        <EmptyState
+          icon="cloud-off-outline"
+          tone="neutral"
+          title="These figures need a connection."
+          message="Once they have loaded, they stay on your phone."
+        />
+      );
+    }
+    return error ? (
+      <ErrorState message={error.message} onRetry={retry} />
+    ) : (
+      <Skeleton rowCount={4} />
+    );
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Dashboard"
+          actions={
+            dashboard && (
+              <IconButton
+                icon="export-variant"
+                label="Share figures"
+                color="onHeader"
+                onPress={() => runAction(shareDashboard(dashboard))}
+              />
+            )
+          }
+        />
+      }
+    >
+      <SegmentedControl
+        label="Range"
+        options={RANGE_OPTIONS}
+        value={range}
+        onChange={setRange}
+      />
+      {dashboard ? renderFigures() : renderPlaceholder()}
+    </Screen>
+  );
+};
+
+export default DashboardScreen;

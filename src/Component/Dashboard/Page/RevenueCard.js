@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Button, Card, StatusChip } from '../../../Control';
+import {
+  calculateChangePercent,
+  findBestDay,
+} from '../../../Core/dashboardRules';
+import { formatRelativeDay } from '../../../Core/dateFormat';
+import { useMoney } from '../../../Hooks/useMoney';
+import { useToday } from '../../../Hooks/useToday';
+import { SPACING } from '../../../Themes';
+import { getChangeAppearance } from '../changeAppearance';
+import RevenueChart from './RevenueChart';
+import RevenueListSheet from './RevenueListSheet';
+
+const RevenueCard = ({ dashboard }) => {
+  const { revenueByDay, revenueCents, previous } = dashboard;
+  const { formatMoney } = useMoney();
+  const today = useToday();
+  const [selectedDay, setSelectedDay] = useState(null);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const amount = formatMoney(revenueCents);
+  const percent = calculateChangePercent(revenueCents, previous.revenueCents);
+  const change = percent === null ? null : getChangeAppearance(percent);
+  const selectedPoint = revenueByDay.find(point => point.day === selectedDay);
+  const shownPoint = selectedPoint ?? findBestDay(revenueByDay);
+  const shownDay = formatRelativeDay(shownPoint.day, today);
+
+  return (
+    <Card>
+      <View
+        accessible
+        role="group"
+        aria-label={[`Revenue collected ${amount}`, change?.spokenText]
+          .filter(Boolean)
+          .join(', ')}
+      >
+        <View style={styles.row}>
+          <AppText variant="caption" color="textMuted">
+            Revenue collected
+          </AppText>
+          {change && (
+            <StatusChip
+              label={change.text}
+              icon={change.icon}
+              tone={change.tone}
+            />
+          )}
+        </View>
+        <AppText variant="display">{amount}</AppText>
+      </View>
+      <RevenueChart
+        points={revenueByDay}
+        markedPoint={shownPoint}
+        onSelectDay={setSelectedDay}
+      />
+      {revenueCents > 0 && (
+        <View style={[styles.row, styles.readout]}>
+          <AppText variant="caption" color="textMuted">
+            {selectedPoint ? `${shownDay} · ` : `Best: ${shownDay} · `}
+            <AppText variant="labelStrong">
+              {formatMoney(shownPoint.revenueCents)}
+            </AppText>
+          </AppText>
+          <Button
+            variant="text"
+            size="small"
+            label="By day"
+            onPress={() => setIsListOpen(true)}
+          />
+        </View>
+      )}
+      {isListOpen && (
+        <RevenueListSheet
+          dashboard={dashboard}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  readout: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
+});
+
+export default RevenueCard;
