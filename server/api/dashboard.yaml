@@ -1,3 +1,22 @@
+paths:
+  /dashboard:
+    get:
+      operationId: getDashboard
+      summary: Returns the figures of a range that ends today. Owners and admins only.
+      parameters:
+        - {
+            name: range,
+            in: query,
+            description: Defaults to 30d.,
+            schema: { $ref: '#/components/schemas/DashboardRange' },
+          }
+      responses:
+        '200':
+          description: The figures.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Dashboard' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     DashboardRange:

@@ -1,3 +1,64 @@
+paths:
+  /estimates:
+    get:
+      operationId: listEstimates
+      summary: Lists estimates, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+        - $ref: '#/components/parameters/ClientFilter'
+      responses:
+        '200':
+          description: One page.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/EstimatePage' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createEstimate
+      summary: Creates a draft. An id that exists returns that estimate unchanged.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EstimateInput' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Estimate' }
+        default: { $ref: '#/components/responses/Error' }
+  /estimates/{id}:
+    get:
+      operationId: getEstimate
+      summary: Returns one estimate.
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Estimate' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateEstimate
+      summary: Edits, sends, approves or declines an estimate.
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EstimateUpdate' }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Estimate' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     EstimateTitle:
@@ -102,3 +163,12 @@ components:
           type: integer
           format: int64
         decidedAt: { type: string, format: date-time }
+    EstimatePage:
+      x-go-type: paging.Page
+      x-go-type-import: { path: tallyvan/internal/paging }
+      type: object
+      additionalProperties: false
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Estimate' } }
+        nextCursor: { type: string, nullable: true }

@@ -1,3 +1,40 @@
+paths:
+  /invoices/{id}/payments:
+    post:
+      operationId: createPayment
+      summary: Records a cash, check or other payment, and issues a draft. An id that exists changes nothing.
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentInput' }
+      responses:
+        '201':
+          description: The record.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Payment' }
+        default: { $ref: '#/components/responses/Error' }
+  /payments/{id}:
+    patch:
+      operationId: updatePayment
+      summary: Reverses a cash, check or other payment.
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PaymentUpdate' }
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Payment' }
+        default: { $ref: '#/components/responses/Error' }
 components:
   schemas:
     PaymentMethod:

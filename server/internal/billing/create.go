@@ -11,15 +11,15 @@ import (
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
 // CreateInvoice numbers and stores a draft. An id that exists changes nothing.
 func CreateInvoice(ctx context.Context, tx *database.Tx, input openapi.InvoiceInput) (uuid.UUID, error) {
-	id := optional.GetOr(input.ID, uuid.New())
+	id := fields.GetOrNewID(input.ID)
 	var exists bool
 	err := tx.RunAsSystem(ctx, func() (err error) {
 		exists, err = tx.HasInvoice(ctx, id)
@@ -54,12 +54,12 @@ func CreateInvoice(ctx context.Context, tx *database.Tx, input openapi.InvoiceIn
 func prepareInvoice(ctx context.Context, tx *database.Tx, input openapi.InvoiceInput) (queries.InsertInvoiceParams, []openapi.LineItemInput, error) {
 	params := queries.InsertInvoiceParams{
 		ClientID:    input.ClientID,
-		JobID:       optional.ToPointer(input.JobID),
-		InvoiceType: string(optional.GetOr(input.InvoiceType, TypeStandard)),
-		Message:     optional.GetOr(input.Message, ""),
+		JobID:       fields.ToPointer(input.JobID),
+		InvoiceType: string(fields.GetOr(input.InvoiceType, TypeStandard)),
+		Message:     fields.GetOrZero(input.Message),
 		Now:         tx.Now,
 	}
-	lines := optional.GetOr(input.LineItems, nil)
+	lines := fields.GetOrZero(input.LineItems)
 	var err error
 	if params.DueDate, err = ResolveDate("dueDate", input.DueDate, nil); err != nil {
 		return params, nil, err
@@ -83,8 +83,8 @@ func prepareInvoice(ctx context.Context, tx *database.Tx, input openapi.InvoiceI
 			lines, err = lineitem.ListCopies(ctx, tx, lineitem.NewJobParent(*params.JobID))
 		}
 	}
-	params.TaxRate = optional.GetOr((*decimal.Decimal)(input.TaxRate), params.TaxRate)
-	params.DiscountCents = optional.GetOr(input.DiscountCents, params.DiscountCents)
+	fields.Assign(&params.TaxRate, (*decimal.Decimal)(input.TaxRate))
+	fields.Assign(&params.DiscountCents, input.DiscountCents)
 	return params, lines, err
 }
 

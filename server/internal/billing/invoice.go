@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -12,6 +13,7 @@ import (
 	"tallyvan/internal/database"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/money"
+	"tallyvan/internal/paging"
 	"tallyvan/internal/queries"
 )
 
@@ -39,8 +41,25 @@ func GetInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (queries.Inv
 	return invoice, database.WrapLookupError(err, InvoiceRecord.Name)
 }
 
+// ListInvoices returns one page, highest number first. clientID may be nil.
+func ListInvoices(ctx context.Context, tx *database.Tx, clientID *uuid.UUID, request paging.Request) (paging.Page, error) {
+	if clientID == nil {
+		rows, err := tx.ListInvoiceDocuments(ctx, queries.ListInvoiceDocumentsParams{BeforeNumber: request.BeforePosition, RowLimit: request.RowLimit})
+		return paging.BuildPage(request, rows), database.WrapLookupError(err, InvoiceRecord.Name)
+	}
+	rows, err := tx.ListInvoiceDocumentsOfClient(ctx, queries.ListInvoiceDocumentsOfClientParams{
+		ClientID: *clientID, BeforeNumber: request.BeforePosition, RowLimit: request.RowLimit,
+	})
+	return paging.BuildPage(request, rows), database.WrapLookupError(err, InvoiceRecord.Name)
+}
+
 // IsUnpaid reports whether an invoice with status is issued and has a balance.
 func IsUnpaid(status string) bool { return status == StatusSent || status == StatusPartiallyPaid }
+
+// IsOverdue reports whether invoice is unpaid and due before today, a date in the organisation's time zone.
+func IsOverdue(invoice queries.Invoice, today time.Time) bool {
+	return IsUnpaid(invoice.Status) && invoice.DueDate.Before(today)
+}
 
 // RecalculateInvoice stores the totals of a draft after a change to its lines.
 func RecalculateInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) error {

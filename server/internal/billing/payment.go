@@ -1,6 +1,7 @@
 package billing
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strings"
@@ -10,9 +11,9 @@ import (
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/money"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -58,19 +59,16 @@ func buildPayment(ctx context.Context, tx *database.Tx, invoiceID uuid.UUID, inp
 		return queries.InsertPaymentParams{}, err
 	}
 	payment := queries.InsertPaymentParams{
-		ID:          optional.GetOr(input.ID, uuid.New()),
+		ID:          fields.GetOrNewID(input.ID),
 		InvoiceID:   invoiceID,
 		AmountCents: input.AmountCents,
 		Method:      string(input.Method),
-		Reference:   optional.ToPointer(input.Reference),
 		Status:      PaymentSucceeded,
-		ReceivedAt:  optional.GetOr(input.ReceivedAt, settings.EditedAt),
+		ReceivedAt:  fields.GetPastTime(cmp.Or(input.ReceivedAt, &settings.EditedAt), tx.Now),
 		RecordedBy:  tx.MemberID,
 		RecordedAt:  settings.EditedAt,
 	}
-	if payment.ReceivedAt.After(tx.Now) {
-		payment.ReceivedAt = tx.Now
-	}
+	fields.AssignOptionalText(&payment.Reference, input.Reference)
 	return payment, ValidateYear("receivedAt", payment.ReceivedAt)
 }
 

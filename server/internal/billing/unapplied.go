@@ -10,8 +10,8 @@ import (
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -47,7 +47,7 @@ func RecordQueuedPayment(ctx context.Context, tx *database.Tx, input openapi.Pay
 		return false, err
 	}
 	return true, tx.RunAsSystem(ctx, func() error {
-		return insertUnappliedPayment(ctx, tx, payment, optional.ToPointer(input.ClientID), refusal)
+		return insertUnappliedPayment(ctx, tx, payment, fields.ToPointer(input.ClientID), refusal)
 	})
 }
 
@@ -106,7 +106,7 @@ func ResolveUnappliedPayment(ctx context.Context, tx *database.Tx, id uuid.UUID,
 			return apperror.NewConflict("This payment has already been " + unapplied.Status + ".")
 		case update.Status == unappliedApplied:
 			return applyUnappliedPayment(ctx, tx, unapplied, update.InvoiceID)
-		case strings.TrimSpace(optional.GetOr(update.DismissalReason, "")) == "":
+		case strings.TrimSpace(fields.GetOrZero(update.DismissalReason)) == "":
 			return apperror.NewValidation("dismissalReason", "Enter a reason.")
 		default:
 			return saveResolution(ctx, tx, id, unappliedDismissed, update.DismissalReason)

@@ -11,9 +11,9 @@ import (
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 	"tallyvan/internal/task"
 )
@@ -29,7 +29,7 @@ func UpdateInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID, update op
 	if err != nil {
 		return err
 	}
-	status := string(optional.GetOr(update.Status, ""))
+	status := string(fields.GetOrZero(update.Status))
 	if status == StatusVoid {
 		return voidInvoice(ctx, tx, invoice)
 	}
@@ -54,9 +54,9 @@ func editDraft(ctx context.Context, tx *database.Tx, draft *queries.Invoice, upd
 	if draft.DueDate, err = ResolveDate("dueDate", update.DueDate, draft.DueDate); err != nil {
 		return err
 	}
-	draft.Message = optional.GetOr(update.Message, draft.Message)
-	draft.DiscountCents = optional.GetOr(update.DiscountCents, draft.DiscountCents)
-	draft.TaxRate = optional.GetOr((*decimal.Decimal)(update.TaxRate), draft.TaxRate)
+	fields.Assign(&draft.Message, update.Message)
+	fields.Assign(&draft.DiscountCents, update.DiscountCents)
+	fields.Assign(&draft.TaxRate, (*decimal.Decimal)(update.TaxRate))
 	if draft.InvoiceType == TypeDeposit && !draft.TaxRate.IsZero() {
 		return apperror.NewValidation("taxRate", "A deposit isn't taxed. The job's invoice carries all the tax.")
 	}
@@ -73,9 +73,9 @@ func editDraft(ctx context.Context, tx *database.Tx, draft *queries.Invoice, upd
 
 func editIssuedInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice, update openapi.InvoiceUpdate) error {
 	if update.LineItems != nil ||
-		optional.GetOr(update.Message, invoice.Message) != invoice.Message ||
-		optional.GetOr(update.DiscountCents, invoice.DiscountCents) != invoice.DiscountCents ||
-		!optional.GetOr((*decimal.Decimal)(update.TaxRate), invoice.TaxRate).Equal(invoice.TaxRate) {
+		fields.GetOr(update.Message, invoice.Message) != invoice.Message ||
+		fields.GetOr(update.DiscountCents, invoice.DiscountCents) != invoice.DiscountCents ||
+		!fields.GetOr((*decimal.Decimal)(update.TaxRate), invoice.TaxRate).Equal(invoice.TaxRate) {
 		return apperror.NewConflict("This invoice has been issued, so only its due date can be changed.")
 	}
 	// A second Send keeps the dates of the first.

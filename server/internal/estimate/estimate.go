@@ -11,10 +11,11 @@ import (
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/billing"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/money"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
+	"tallyvan/internal/paging"
 	"tallyvan/internal/queries"
 )
 
@@ -26,18 +27,26 @@ const (
 	StatusDeclined = "declined"
 )
 
-// RecordType locates an estimate's document.
-var RecordType = database.RecordType{Name: "estimate", Table: "estimates", View: "estimate_documents"}
+// Record locates an estimate's document.
+var Record = database.RecordType{Name: "estimate", Table: "estimates", View: "estimate_documents"}
 
 // Get returns an estimate that the caller may see.
 func Get(ctx context.Context, tx *database.Tx, id uuid.UUID) (queries.Estimate, error) {
 	estimate, err := tx.GetEstimate(ctx, id)
-	return estimate, database.WrapLookupError(err, RecordType.Name)
+	return estimate, database.WrapLookupError(err, Record.Name)
+}
+
+// List returns one page, highest number first. clientID may be nil.
+func List(ctx context.Context, tx *database.Tx, clientID *uuid.UUID, request paging.Request) (paging.Page, error) {
+	rows, err := tx.ListEstimateDocuments(ctx, queries.ListEstimateDocumentsParams{
+		ClientID: clientID, BeforeNumber: request.BeforePosition, RowLimit: request.RowLimit,
+	})
+	return paging.BuildPage(request, rows), database.WrapLookupError(err, Record.Name)
 }
 
 // Create numbers and stores a draft. An id that exists changes nothing.
 func Create(ctx context.Context, tx *database.Tx, input openapi.EstimateInput) (uuid.UUID, error) {
-	id := optional.GetOr(input.ID, uuid.New())
+	id := fields.GetOrNewID(input.ID)
 	var exists bool
 	err := tx.RunAsSystem(ctx, func() (err error) {
 		exists, err = tx.HasEstimate(ctx, id)
@@ -47,7 +56,7 @@ func Create(ctx context.Context, tx *database.Tx, input openapi.EstimateInput) (
 		return id, err
 	}
 
-	jobID := optional.ToPointer(input.JobID)
+	jobID := fields.ToPointer(input.JobID)
 	defaultTaxRate, err := billing.ResolveDefaultTaxRate(ctx, tx, input.ClientID, jobID)
 	if err != nil {
 		return id, err
@@ -60,17 +69,17 @@ func Create(ctx context.Context, tx *database.Tx, input openapi.EstimateInput) (
 		ID:            id,
 		ClientID:      input.ClientID,
 		JobID:         jobID,
-		Title:         optional.GetOr(input.Title, ""),
+		Title:         fields.GetOrZero(input.Title),
 		ExpiryDate:    expiryDate,
-		TaxRate:       optional.GetOr((*decimal.Decimal)(input.TaxRate), defaultTaxRate),
-		DiscountCents: optional.GetOr(input.DiscountCents, 0),
-		Message:       optional.GetOr(input.Message, ""),
+		TaxRate:       fields.GetOr((*decimal.Decimal)(input.TaxRate), defaultTaxRate),
+		DiscountCents: fields.GetOrZero(input.DiscountCents),
+		Message:       fields.GetOrZero(input.Message),
 		Now:           tx.Now,
 	})
 	if err != nil {
 		return id, fmt.Errorf("insert estimate %s: %w", id, err)
 	}
-	if err := lineitem.InsertAll(ctx, tx, lineitem.NewEstimateParent(id), optional.GetOr(input.LineItems, nil)); err != nil {
+	if err := lineitem.InsertAll(ctx, tx, lineitem.NewEstimateParent(id), fields.GetOrZero(input.LineItems)); err != nil {
 		return id, err
 	}
 	if err := deriveTotals(ctx, tx, &estimate); err != nil {

@@ -12,9 +12,9 @@ import (
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/billing"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/pdf"
 	"tallyvan/internal/queries"
 )
@@ -32,7 +32,7 @@ func Update(ctx context.Context, tx *database.Tx, id uuid.UUID, update openapi.E
 	if err != nil {
 		return err
 	}
-	status := string(optional.GetOr(update.Status, ""))
+	status := string(fields.GetOrZero(update.Status))
 	if estimate.Status == StatusApproved {
 		// A second approval, or a Send that arrives late, keeps the first signature.
 		if status == StatusApproved || status == StatusSent {
@@ -75,10 +75,10 @@ func editFields(ctx context.Context, tx *database.Tx, estimate *queries.Estimate
 	if estimate.ExpiryDate, err = billing.ResolveDate("expiryDate", update.ExpiryDate, estimate.ExpiryDate); err != nil {
 		return err
 	}
-	estimate.Title = optional.GetOr(update.Title, estimate.Title)
-	estimate.Message = optional.GetOr(update.Message, estimate.Message)
-	estimate.DiscountCents = optional.GetOr(update.DiscountCents, estimate.DiscountCents)
-	estimate.TaxRate = optional.GetOr((*decimal.Decimal)(update.TaxRate), estimate.TaxRate)
+	fields.Assign(&estimate.Title, update.Title)
+	fields.Assign(&estimate.Message, update.Message)
+	fields.Assign(&estimate.DiscountCents, update.DiscountCents)
+	fields.Assign(&estimate.TaxRate, (*decimal.Decimal)(update.TaxRate))
 	if update.LineItems != nil {
 		if err := lineitem.ReplaceAll(ctx, tx, lineitem.NewEstimateParent(estimate.ID), *update.LineItems); err != nil {
 			return err
@@ -126,10 +126,10 @@ func changeStatus(ctx context.Context, tx *database.Tx, estimate *queries.Estima
 }
 
 func recordApproval(estimate *queries.Estimate, update openapi.EstimateUpdate) error {
-	signerName := strings.TrimSpace(optional.GetOr(optional.ToPointer(update.SignerName), ""))
-	signaturePath := optional.ToPointer(update.SignaturePath)
+	signerName := strings.TrimSpace(fields.GetOrZero(fields.ToPointer(update.SignerName)))
+	signaturePath := fields.ToPointer(update.SignaturePath)
 	switch {
-	case optional.GetOr(update.SignedTotalCents, estimate.TotalCents) != estimate.TotalCents:
+	case fields.GetOr(update.SignedTotalCents, estimate.TotalCents) != estimate.TotalCents:
 		return apperror.NewConflict("The total of this estimate changed before the approval arrived. Check it and approve again.")
 	case signerName == "":
 		return apperror.NewValidation("signerName", "Enter the name of the person who approves.")

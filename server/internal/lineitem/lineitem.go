@@ -12,15 +12,15 @@ import (
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
 const maxLineCount = 200
 
-// RecordType locates a line item's document.
-var RecordType = database.RecordType{Name: "line item", Table: "line_items", View: "line_item_documents"}
+// Record locates a line item's document.
+var Record = database.RecordType{Name: "line item", Table: "line_items", View: "line_item_documents"}
 
 // Insert adds one line, at the end unless input has a sort. An id that the parent already has changes nothing.
 func Insert(ctx context.Context, tx *database.Tx, input openapi.LineItemInput) (Parent, error) {
@@ -51,7 +51,7 @@ func Insert(ctx context.Context, tx *database.Tx, input openapi.LineItemInput) (
 func Update(ctx context.Context, tx *database.Tx, id uuid.UUID, update openapi.LineItemUpdate) (Parent, error) {
 	line, err := tx.GetLineItem(ctx, id)
 	if err != nil {
-		return Parent{}, database.WrapLookupError(err, RecordType.Name)
+		return Parent{}, database.WrapLookupError(err, Record.Name)
 	}
 	parent := getParent(line)
 	if err := parent.requireEditable(ctx, tx); err != nil {
@@ -63,11 +63,11 @@ func Update(ctx context.Context, tx *database.Tx, id uuid.UUID, update openapi.L
 	}
 	params := queries.UpdateLineItemParams{
 		ID:             id,
-		Description:    optional.GetOr(update.Description, line.Description),
-		Quantity:       optional.GetOr((*decimal.Decimal)(update.Quantity), line.Quantity),
-		UnitPriceCents: optional.GetOr(update.UnitPriceCents, line.UnitPriceCents),
-		Taxable:        optional.GetOr(update.Taxable, line.Taxable),
-		Sort:           optional.GetOr(update.Sort, line.Sort),
+		Description:    fields.GetOr(update.Description, line.Description),
+		Quantity:       fields.GetOr((*decimal.Decimal)(update.Quantity), line.Quantity),
+		UnitPriceCents: fields.GetOr(update.UnitPriceCents, line.UnitPriceCents),
+		Taxable:        fields.GetOr(update.Taxable, line.Taxable),
+		Sort:           fields.GetOr(update.Sort, line.Sort),
 	}
 	if err := validator.ValidateItem("", params.Description, params.UnitPriceCents); err != nil {
 		return parent, err

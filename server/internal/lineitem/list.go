@@ -4,15 +4,14 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/google/uuid"
 	"github.com/shopspring/decimal"
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/jsondecimal"
 	"tallyvan/internal/money"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -81,12 +80,12 @@ func InsertAll(ctx context.Context, tx *database.Tx, parent Parent, inputs []ope
 		if err := validator.ValidateItem(fmt.Sprintf("lineItems.%d.", index), input.Description, input.UnitPriceCents); err != nil {
 			return err
 		}
-		params.Ids = append(params.Ids, optional.GetOr(input.ID, uuid.New()))
+		params.Ids = append(params.Ids, fields.GetOrNewID(input.ID))
 		params.Descriptions = append(params.Descriptions, input.Description)
 		params.Quantities = append(params.Quantities, decimal.Decimal(input.Quantity))
 		params.UnitPricesCents = append(params.UnitPricesCents, input.UnitPriceCents)
-		params.Taxables = append(params.Taxables, optional.GetOr(input.Taxable, true))
-		params.Sorts = append(params.Sorts, optional.GetOr(input.Sort, int32(index)))
+		params.Taxables = append(params.Taxables, fields.GetOr(input.Taxable, true))
+		params.Sorts = append(params.Sorts, fields.GetOr(input.Sort, int32(index)))
 	}
 	insertedCount, err := tx.InsertLineItems(ctx, params)
 	if err != nil {

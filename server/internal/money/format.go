@@ -4,6 +4,7 @@ import (
 	"fmt"
 
 	"github.com/bojanz/currency"
+	"github.com/shopspring/decimal"
 )
 
 // GetCurrencyDigits returns the number of minor-unit digits of an ISO 4217 code, and false for an unknown code.
@@ -31,4 +32,15 @@ func (f Formatter) FormatCents(cents int64) string {
 		return fmt.Sprintf("%d minor units of %s", cents, f.currencyCode)
 	}
 	return f.formatter.Format(amount)
+}
+
+// FormatNumber returns a quantity or a rate with the separators that FormatCents uses, and no trailing zeros.
+func (f Formatter) FormatNumber(number decimal.Decimal) string {
+	amount, err := currency.NewAmount(number.String(), f.currencyCode)
+	if err != nil {
+		return number.String()
+	}
+	formatter := currency.NewFormatter(f.formatter.Locale())
+	formatter.CurrencyDisplay, formatter.MinDigits = currency.DisplayNone, 0
+	return formatter.Format(amount)
 }

@@ -82,3 +82,10 @@ func TestFormatCents(t *testing.T) {
 		})
 	}
 }
+
+func TestFormatNumberUsesTheSeparatorsOfAmounts(t *testing.T) {
+	number := decimal.RequireFromString("1250.500")
+
+	assert.Equal(t, "1,250.5", money.NewFormatter("USD", "US").FormatNumber(number))
+	assert.Equal(t, "1.250,5", money.NewFormatter("EUR", "DE").FormatNumber(number))
+}

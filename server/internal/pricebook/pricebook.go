@@ -8,24 +8,24 @@ import (
 	"github.com/google/uuid"
 
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
 const managerAction = "change the price book"
 
-// RecordType locates an item's document.
-var RecordType = database.RecordType{Name: "price book item", Table: "price_book_items", View: "price_book_item_documents"}
+// Record locates an item's document.
+var Record = database.RecordType{Name: "price book item", Table: "price_book_items", View: "price_book_item_documents"}
 
 // Create stores an item. An id that exists changes nothing.
 func Create(ctx context.Context, tx *database.Tx, input openapi.PriceBookItemInput) (uuid.UUID, error) {
 	item := queries.InsertPriceBookItemParams{
-		ID:             optional.GetOr(input.ID, uuid.New()),
+		ID:             fields.GetOrNewID(input.ID),
 		Description:    input.Description,
 		UnitPriceCents: input.UnitPriceCents,
-		Taxable:        optional.GetOr(input.Taxable, true),
+		Taxable:        fields.GetOr(input.Taxable, true),
 		Now:            tx.Now,
 	}
 	if err := validateWrite(ctx, tx, item.Description, item.UnitPriceCents); err != nil {
@@ -41,13 +41,13 @@ func Create(ctx context.Context, tx *database.Tx, input openapi.PriceBookItemInp
 func Update(ctx context.Context, tx *database.Tx, id uuid.UUID, update openapi.PriceBookItemUpdate) error {
 	stored, err := tx.GetPriceBookItem(ctx, id)
 	if err != nil {
-		return database.WrapLookupError(err, RecordType.Name)
+		return database.WrapLookupError(err, Record.Name)
 	}
 	item := queries.UpdatePriceBookItemParams{
 		ID:             id,
-		Description:    optional.GetOr(update.Description, stored.Description),
-		UnitPriceCents: optional.GetOr(update.UnitPriceCents, stored.UnitPriceCents),
-		Taxable:        optional.GetOr(update.Taxable, stored.Taxable),
+		Description:    fields.GetOr(update.Description, stored.Description),
+		UnitPriceCents: fields.GetOr(update.UnitPriceCents, stored.UnitPriceCents),
+		Taxable:        fields.GetOr(update.Taxable, stored.Taxable),
 		Now:            tx.Now,
 	}
 	if err := validateWrite(ctx, tx, item.Description, item.UnitPriceCents); err != nil {

@@ -33,3 +33,8 @@ UPDATE estimates SET job_id = jobs.id, is_converted = true, updated_at = @now
 FROM jobs
 WHERE estimates.org_id = get_org_id() AND estimates.id = @id
   AND jobs.org_id = estimates.org_id AND jobs.id = @job_id AND jobs.client_id = estimates.client_id;
+
+-- name: ListEstimateDocuments :many
+SELECT number::bigint AS position, id, document FROM estimate_documents
+WHERE org_id = get_org_id() AND number < sqlc.arg(before_number)::bigint AND client_id = coalesce(sqlc.narg(client_id)::uuid, client_id)
+ORDER BY number DESC LIMIT @row_limit;

@@ -30,13 +30,13 @@ SELECT coalesce(sum(total_cents), 0)::bigint FROM invoices
 WHERE org_id = get_org_id() AND job_id = @job_id AND invoice_type = 'deposit' AND status NOT IN ('draft', 'void');
 
 -- name: ListInvoiceDocuments :many
-SELECT number, document FROM invoice_documents
-WHERE org_id = get_org_id() AND number < sqlc.arg(before_number)::integer
+SELECT number::bigint AS position, id, document FROM invoice_documents
+WHERE org_id = get_org_id() AND number < sqlc.arg(before_number)::bigint
 ORDER BY number DESC LIMIT @row_limit;
 
 -- name: ListInvoiceDocumentsOfClient :many
-SELECT number, document FROM invoice_documents
-WHERE org_id = get_org_id() AND client_id = @client_id AND number < sqlc.arg(before_number)::integer
+SELECT number::bigint AS position, id, document FROM invoice_documents
+WHERE org_id = get_org_id() AND client_id = @client_id AND number < sqlc.arg(before_number)::bigint
 ORDER BY number DESC LIMIT @row_limit;
 
 -- name: InsertInvoice :one

@@ -1,0 +1,42 @@
+package httpapi
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"tallyvan/internal/database"
+	"tallyvan/internal/estimate"
+	"tallyvan/internal/openapi"
+	"tallyvan/internal/paging"
+)
+
+// ListEstimates implements GET /estimates.
+func (s *Server) ListEstimates(ctx context.Context, request openapi.ListEstimatesRequestObject) (openapi.ListEstimatesResponseObject, error) {
+	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
+		return estimate.List(ctx, tx, request.Params.ClientID, pageRequest)
+	})
+	return openapi.ListEstimates200JSONResponse(page), err
+}
+
+// CreateEstimate implements POST /estimates.
+func (s *Server) CreateEstimate(ctx context.Context, request openapi.CreateEstimateRequestObject) (openapi.CreateEstimateResponseObject, error) {
+	document, err := s.writeDocument(ctx, estimate.Record, func(tx *database.Tx) (uuid.UUID, error) {
+		return estimate.Create(ctx, tx, *request.Body)
+	})
+	return openapi.CreateEstimate201JSONResponse(document), err
+}
+
+// GetEstimate implements GET /estimates/{id}.
+func (s *Server) GetEstimate(ctx context.Context, request openapi.GetEstimateRequestObject) (openapi.GetEstimateResponseObject, error) {
+	document, err := s.readDocument(ctx, estimate.Record, request.ID)
+	return openapi.GetEstimate200JSONResponse(document), err
+}
+
+// UpdateEstimate implements PATCH /estimates/{id}.
+func (s *Server) UpdateEstimate(ctx context.Context, request openapi.UpdateEstimateRequestObject) (openapi.UpdateEstimateResponseObject, error) {
+	document, err := s.writeDocument(ctx, estimate.Record, func(tx *database.Tx) (uuid.UUID, error) {
+		return request.ID, estimate.Update(ctx, tx, request.ID, *request.Body)
+	})
+	return openapi.UpdateEstimate200JSONResponse(document), err
+}

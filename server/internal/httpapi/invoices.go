@@ -1,0 +1,55 @@
+package httpapi
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"tallyvan/internal/billing"
+	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
+	"tallyvan/internal/openapi"
+	"tallyvan/internal/paging"
+)
+
+// ListInvoices implements GET /invoices.
+func (s *Server) ListInvoices(ctx context.Context, request openapi.ListInvoicesRequestObject) (openapi.ListInvoicesResponseObject, error) {
+	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
+		return billing.ListInvoices(ctx, tx, request.Params.ClientID, pageRequest)
+	})
+	return openapi.ListInvoices200JSONResponse(page), err
+}
+
+// CreateInvoice implements POST /invoices.
+func (s *Server) CreateInvoice(ctx context.Context, request openapi.CreateInvoiceRequestObject) (openapi.CreateInvoiceResponseObject, error) {
+	document, err := s.writeDocument(ctx, billing.InvoiceRecord, func(tx *database.Tx) (uuid.UUID, error) {
+		return billing.CreateInvoice(ctx, tx, *request.Body)
+	})
+	return openapi.CreateInvoice201JSONResponse(document), err
+}
+
+// GetInvoice implements GET /invoices/{id}.
+func (s *Server) GetInvoice(ctx context.Context, request openapi.GetInvoiceRequestObject) (openapi.GetInvoiceResponseObject, error) {
+	document, err := s.readDocument(ctx, billing.InvoiceRecord, request.ID)
+	return openapi.GetInvoice200JSONResponse(document), err
+}
+
+// UpdateInvoice implements PATCH /invoices/{id}.
+func (s *Server) UpdateInvoice(ctx context.Context, request openapi.UpdateInvoiceRequestObject) (openapi.UpdateInvoiceResponseObject, error) {
+	document, err := s.writeDocument(ctx, billing.InvoiceRecord, func(tx *database.Tx) (uuid.UUID, error) {
+		return request.ID, billing.UpdateInvoice(ctx, tx, request.ID, *request.Body)
+	})
+	return openapi.UpdateInvoice200JSONResponse(document), err
+}
+
+// CreateInvoiceEmail implements POST /invoices/{id}/emails.
+func (s *Server) CreateInvoiceEmail(ctx context.Context, request openapi.CreateInvoiceEmailRequestObject) (openapi.CreateInvoiceEmailResponseObject, error) {
+	if !s.Config.SMTP.IsConfigured() {
+		return nil, billing.ErrMailNotConfigured
+	}
+	document, err := s.writeDocument(ctx, billing.EmailRecord, func(tx *database.Tx) (uuid.UUID, error) {
+		id := fields.GetOrNewID(request.Body.ID)
+		return id, billing.QueueEmail(ctx, tx, id, request.ID)
+	})
+	return openapi.CreateInvoiceEmail201JSONResponse(document), err
+}
