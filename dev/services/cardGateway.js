@@ -15,7 +15,7 @@ const sendJson = (response, status, body) => {
 
 /**
  * GET /ledger lists every movement of money. For tests, `setFault(operation, fault)`
- * makes an operation 'unavailable', 'refused', 'lost' (performed, then the
+ * makes an operation 'unavailable', 'lost' (performed, then the
  * connection drops) or 'delayed' (performed, never answered) until it is set to null.
  */
 export const startCardGateway = async ({ port = 0 } = {}) => {
@@ -26,8 +26,8 @@ export const startCardGateway = async ({ port = 0 } = {}) => {
   const handleOperation = async (request, response, id, operation) => {
     const body = request.method === 'POST' ? await json(request) : null;
     const fault = faults.get(operation);
-    if (fault === 'unavailable' || fault === 'refused') {
-      sendJson(response, fault === 'refused' ? 422 : 503, { error: fault });
+    if (fault === 'unavailable') {
+      sendJson(response, 503, { error: fault });
       return;
     }
     const result = processor[operation](id, body);
