@@ -7,18 +7,18 @@ import (
 	"github.com/oapi-codegen/nullable"
 
 	"tallyvan/internal/card"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/gateway"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/optional"
 )
 
 // CreateCardSession implements POST /payments/card-sessions.
 func (s *Server) CreateCardSession(ctx context.Context, request openapi.CreateCardSessionRequestObject) (openapi.CreateCardSessionResponseObject, error) {
 	session, readerData, err := s.newCardService().CreateSession(ctx, getPrincipal(ctx), card.Creation{
-		ID:          optional.GetOr(request.Body.ID, uuid.New()),
+		ID:          fields.GetOr(request.Body.ID, uuid.New()),
 		InvoiceID:   request.Body.InvoiceID,
 		AmountCents: request.Body.AmountCents,
-		ReaderType:  optional.GetOr(request.Body.ReaderType, card.ReaderProximity),
+		ReaderType:  fields.GetOr(request.Body.ReaderType, card.ReaderProximity),
 	})
 	response := buildCardSession(session)
 	response.ReaderData = toNullableString(readerData)
