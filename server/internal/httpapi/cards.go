@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 
-	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
 
 	"tallyvan/internal/card"
@@ -15,7 +14,7 @@ import (
 // CreateCardSession implements POST /payments/card-sessions.
 func (s *Server) CreateCardSession(ctx context.Context, request openapi.CreateCardSessionRequestObject) (openapi.CreateCardSessionResponseObject, error) {
 	session, readerData, err := s.newCardService().CreateSession(ctx, getPrincipal(ctx), card.Creation{
-		ID:          fields.GetOr(request.Body.ID, uuid.New()),
+		ID:          fields.GetOrNewID(request.Body.ID),
 		InvoiceID:   request.Body.InvoiceID,
 		AmountCents: request.Body.AmountCents,
 		ReaderType:  fields.GetOr(request.Body.ReaderType, card.ReaderProximity),
