@@ -7,6 +7,7 @@ import {
   isPaymentSucceeded,
 } from './invoiceRules';
 import { sumCents } from './money';
+import { formatCount } from './text';
 
 export const INVOICE_FILTERS = [
   'draft',
@@ -56,7 +57,7 @@ const getPaidDay = (invoice, timeZone) =>
 export const formatInvoiceTiming = (invoice, today, timeZone) => {
   if (isInvoiceOverdue(invoice, today)) {
     const dayCount = countDaysBetween(invoice.dueDate, today);
-    return dayCount === 1 ? '1 day late' : `${dayCount} days late`;
+    return `${formatCount(dayCount, 'day')} late`;
   }
   switch (invoice.status) {
     case 'draft':

@@ -42,18 +42,22 @@ export const calculateDepositCents = jobInvoices =>
     invoice => invoice.totalCents,
   );
 
-/**
- * Returns the deposits to credit. A draft follows the job's deposits, and an issued invoice keeps its credit. The
- * stored credit is a lower bound, because a credited deposit cannot be voided but can leave the cache.
- */
+/** Returns the deposits to credit. A draft follows the job's deposits, and an issued invoice keeps its credit. */
 export const getCreditableDepositCents = (invoice, jobInvoices) => {
   if (isDepositInvoice(invoice)) {
     return 0;
   }
-  const storedCents = invoice.depositCreditCents ?? 0;
-  return invoice.status === 'draft'
-    ? Math.max(storedCents, calculateDepositCents(jobInvoices))
-    : storedCents;
+  const storedCents =
+    (invoice.depositCreditCents ?? 0) + (invoice.depositExcessCents ?? 0);
+  if (invoice.status !== 'draft') {
+    return invoice.depositCreditCents ?? 0;
+  }
+  const cachedCents = calculateDepositCents(jobInvoices);
+  const hasVoidDeposit = jobInvoices.some(
+    other => isDepositInvoice(other) && other.status === 'void',
+  );
+  // The stored figure also covers a deposit that has left the cache, but can predate a void.
+  return hasVoidDeposit ? cachedCents : Math.max(storedCents, cachedCents);
 };
 
 const deriveInvoiceStatus = (status, totalCents, paidCents) => {

@@ -123,6 +123,19 @@ describe('Deposit: 1,000.00 of taxable work at 10%', () => {
     });
   });
 
+  test('a draft loses its stored credit when the deposit is voided', () => {
+    const deposit = {
+      invoiceType: 'deposit',
+      status: 'void',
+      totalCents: 40000,
+    };
+
+    expect(
+      deriveInvoice({ ...draft, depositCreditCents: 40000 }, [deposit])
+        .totalCents,
+    ).toBe(110000);
+  });
+
   test('an issued invoice keeps its credit when the deposit is not cached', () => {
     const invoice = { ...draft, status: 'sent', depositCreditCents: 40000 };
 

@@ -85,6 +85,12 @@ export const canRequestDeposit = (job, jobInvoices) =>
   ['scheduled', 'in_progress'].includes(job.status) &&
   areDepositsOpen(jobInvoices);
 
+/** Returns true for a draft deposit that can no longer be issued. */
+export const isDepositSuperseded = (invoice, jobInvoices) =>
+  isDepositInvoice(invoice) &&
+  invoice.status === 'draft' &&
+  !areDepositsOpen(jobInvoices);
+
 /** Returns the message that says why the invoice cannot be voided, or undefined. */
 export const validateVoid = (invoice, jobInvoices) => {
   if (invoice.payments.some(isPaymentPending)) {

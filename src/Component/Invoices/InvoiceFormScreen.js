@@ -3,6 +3,7 @@ import { useSelector, useStore } from 'react-redux';
 
 import { RecordRemovedScreen } from '../../Control';
 import { getCreditableDepositCents } from '../../Core/invoiceRules';
+import { formatCount } from '../../Core/text';
 import {
   buildDraftFields,
   selectInvoicesByJob,
@@ -14,12 +15,10 @@ import {
 import { ROUTES } from '../../routeNames';
 import DocumentForm from '../Documents/DocumentForm';
 
-const formatTerms = dayCount => {
-  if (dayCount === 0) {
-    return 'The day it is sent';
-  }
-  return `${dayCount} ${dayCount === 1 ? 'day' : 'days'} after it is sent`;
-};
+const formatTerms = dayCount =>
+  dayCount === 0
+    ? 'The day it is sent'
+    : `${formatCount(dayCount, 'day')} after it is sent`;
 
 const InvoiceFormScreen = ({ navigation, route }) => {
   const { invoiceId, jobId, clientId } = route.params ?? {};

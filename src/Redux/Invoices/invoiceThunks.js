@@ -76,7 +76,7 @@ export const voidAndCopyInvoice = invoice => async dispatch => {
     jobId: invoice.jobId,
     invoiceType: invoice.invoiceType,
     taxRate: invoice.taxRate,
-    discountCents: invoice.discountCents,
+    discountCents: Math.min(invoice.discountCents, invoice.subtotalCents),
     message: invoice.message,
     lineItems: copyLineItems(invoice.lineItems),
   });

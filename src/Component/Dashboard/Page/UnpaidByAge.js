@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ListCard, SectionHeading } from '../../../Control';
+import { formatCount } from '../../../Core/text';
 import { ROUTES } from '../../../routeNames';
 import BarRow from '../Items/BarRow';
 
@@ -32,9 +33,7 @@ const UnpaidByAge = ({ buckets }) => {
             <BarRow
               key={bucket}
               {...BUCKETS[bucket]}
-              detail={
-                invoiceCount === 1 ? '1 invoice' : `${invoiceCount} invoices`
-              }
+              detail={formatCount(invoiceCount, 'invoice')}
               cents={balanceCents}
               maxCents={maxCents}
               onPress={() => openInvoices(bucket)}

@@ -5,6 +5,7 @@ import { AppText, Avatar, ListRow, StatusChip } from '../../../Control';
 import { formatRelativeDay } from '../../../Core/dateFormat';
 import { getDay } from '../../../Core/dates';
 import { formatPaymentMethod } from '../../../Core/paymentRules';
+import { joinDetails } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectMemberById } from '../../../Redux/Records/recordSelectors';
@@ -38,12 +39,10 @@ const PaymentRow = ({ payment, onPress }) => {
   );
   const statusChip = getStatusChip(payment);
   const title = formatPaymentMethod(payment);
-  const subtitle = [
+  const subtitle = joinDetails(
     formatRelativeDay(getDay(payment.receivedAt, timeZone), today),
     member?.name,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const isCancelled = ['failed', 'refunded'].includes(payment.status);
 
   return (

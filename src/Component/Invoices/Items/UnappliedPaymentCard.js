@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText, Button, ButtonRow, Card, Notice } from '../../../Control';
+import { joinDetails } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import {
   selectClientById,
@@ -18,9 +19,7 @@ const UnappliedPaymentCard = ({ payment, onApply, onDismiss }) => {
   const invoice = useSelector(state =>
     selectInvoiceById(state, payment.invoiceId),
   );
-  const title = [client?.name ?? 'Unknown client', invoice?.number]
-    .filter(Boolean)
-    .join(' · ');
+  const title = joinDetails(client?.name ?? 'Unknown client', invoice?.number);
 
   return (
     <Card style={styles.card}>

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import {
   ListCard,
   ListRow,
@@ -16,10 +18,33 @@ const STATUS_CHIPS = {
 
 const KIND_LABELS = { invoice: 'Invoice', reminder: 'Reminder' };
 
+const EmailRow = ({ email }) => {
+  const time = formatDateTime(
+    email.sentAt ?? email.createdAt,
+    useTimeZone(),
+    useToday(),
+  );
+  const subtitle = `${KIND_LABELS[email.kind]} · ${time}`;
+  const statusChip = STATUS_CHIPS[email.status];
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${email.recipient}, ${subtitle}, ${statusChip.label}`}
+    >
+      <ListRow
+        title={email.recipient}
+        titleVariant="body"
+        subtitle={subtitle}
+        trailing={<StatusChip {...statusChip} />}
+      />
+    </View>
+  );
+};
+
 /** onResend, when given, is offered while the latest email has failed. */
 const EmailsSection = ({ emails, onResend }) => {
-  const today = useToday();
-  const timeZone = useTimeZone();
   const latestStatus = emails.at(-1)?.status;
   useAnnouncement(latestStatus && `Email ${latestStatus}`);
   if (emails.length === 0) {
@@ -35,13 +60,7 @@ const EmailsSection = ({ emails, onResend }) => {
       />
       <ListCard>
         {emails.map(email => (
-          <ListRow
-            key={email.id}
-            title={email.recipient}
-            titleVariant="body"
-            subtitle={`${KIND_LABELS[email.kind]} · ${formatDateTime(email.sentAt ?? email.createdAt, timeZone, today)}`}
-            trailing={<StatusChip {...STATUS_CHIPS[email.status]} />}
-          />
+          <EmailRow key={email.id} email={email} />
         ))}
       </ListCard>
     </>

@@ -9,6 +9,8 @@ import {
   isDepositInvoice,
   isInvoiceUnpaid,
 } from '../../../Core/invoiceRules';
+import { isDepositSuperseded } from '../../../Core/paymentRules';
+import { selectInvoicesByJob } from '../../../Redux/Invoices/invoiceSelectors';
 import { selectJobById } from '../../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../../routeNames';
 import CardConnectionNotice from '../../CardPayment/CardConnectionNotice';
@@ -32,6 +34,9 @@ const InvoiceDetail = ({ invoice, requestedAction }) => {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState(null);
   const job = useSelector(state => selectJobById(state, invoice.jobId));
+  const isSuperseded = useSelector(state =>
+    isDepositSuperseded(invoice, selectInvoicesByJob(state, invoice.jobId)),
+  );
   const canCollectCard = useCanCollectCard(invoice);
   const sharing = useDocumentSharing('invoice', invoice);
   const emailItem = useInvoiceEmail(invoice);
@@ -58,7 +63,7 @@ const InvoiceDetail = ({ invoice, requestedAction }) => {
 
   const menuItems = [
     ...sharing.menuItems,
-    emailItem,
+    !isSuperseded && emailItem,
     isInvoiceUnpaid(invoice) && {
       icon: 'calendar-edit',
       label: 'Change due date',
@@ -94,11 +99,17 @@ const InvoiceDetail = ({ invoice, requestedAction }) => {
           }
         />
       }
-      footer={buttons}
+      footer={!isSuperseded && buttons}
     >
       {sharing.notice && <Notice {...sharing.notice} />}
       <InvoiceSummaryCard invoice={invoice} />
       {canCollectCard && <CardConnectionNotice />}
+      {isSuperseded && (
+        <Notice
+          tone="warning"
+          message="The job has been invoiced, so this deposit is no longer needed."
+        />
+      )}
       <DepositExcessNotice invoice={invoice} />
       <DocumentPartyCard clientId={invoice.clientId} jobId={invoice.jobId} />
       <LineItemsCard lineItems={invoice.lineItems} totals={invoice} />

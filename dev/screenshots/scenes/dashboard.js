@@ -1,0 +1,20 @@
+const buildScene = (name, member, arrangeDashboard) => ({
+  name,
+  member,
+  arrange: async ({ device, page }) => {
+    await device.openTab('More');
+    await device.tap(/^Dashboard/);
+    await page.getByText('Revenue collected').waitFor();
+    await arrangeDashboard?.(device, page);
+  },
+});
+
+export default [
+  buildScene('30-days', 'owner'),
+  buildScene('lists', 'owner', (_device, page) =>
+    page.getByText(/^Changes compare/).scrollIntoViewIfNeeded(),
+  ),
+  buildScene('by-day', 'owner', device => device.tap('By day')),
+  buildScene('offline', 'owner', device => device.setOffline(true)),
+  buildScene('empty', 'emptyOwner'),
+];

@@ -1,0 +1,46 @@
+import { prepareBillingMember } from '../billingBusiness';
+
+const prepare = prepareBillingMember('owner');
+
+const buildScene = (name, buttonNames, memberFields = { prepare }) => ({
+  name,
+  ...memberFields,
+  arrange: async ({ device }) => {
+    await device.openTab('More');
+    for (const buttonName of buttonNames) {
+      await device.tap(buttonName);
+    }
+  },
+});
+
+export default [
+  buildScene('list', [/^Estimates/]),
+  buildScene('list-empty', [/^Estimates/], { member: 'emptyOwner' }),
+  buildScene('sent', [/^Estimates/, /^Marcus Oyelaran, EST/]),
+  buildScene(
+    'signature',
+    [/^Estimates/, /^Marcus Oyelaran, EST/, 'Get signature'],
+    {
+      prepare: prepareBillingMember('technician'),
+    },
+  ),
+  buildScene('approved', [/^Estimates/, /^Grace Lindqvist, EST/]),
+  buildScene('editor', [/^Estimates/, /^Émile Sauvé, EST/, 'Edit estimate']),
+  {
+    name: 'deposit',
+    prepare,
+    arrange: async ({ device }) => {
+      await device.openTab('More');
+      await device.tap(/^Estimates/);
+      await device.tap(/^Grace Lindqvist, EST/);
+      await device.setOffline(true);
+      await device.tap('Add to this job');
+      await device.tap('More actions');
+      await device.tap('Request deposit');
+      await device.tap('25%', 'radio');
+    },
+  },
+  buildScene('price-book', [/^Price book/]),
+  buildScene('price-book-item', [/^Price book/, /^After-hours/]),
+  buildScene('price-book-empty', [/^Price book/], { member: 'emptyOwner' }),
+];

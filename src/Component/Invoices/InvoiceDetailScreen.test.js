@@ -1,0 +1,260 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { getQueuedChanges } from '../../../test/createTestStore';
+import {
+  buildClient,
+  buildInvoice,
+  buildLineItem,
+  buildMember,
+  buildPayment,
+} from '../../../test/factories';
+import { buildResponse } from '../../../test/fakes/fetch';
+import { buildFileStore } from '../../../test/fakes/fileStore';
+import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { getToday } from '../../Core/dates';
+import { ROUTES } from '../../routeNames';
+
+const client = buildClient({ email: 'dana@client.example' });
+const technician = buildMember({ role: 'technician' });
+const DRAFT = { status: 'draft', issueDate: null, dueDate: null };
+
+const renderInvoice = (fields, { invoices = [], ...options } = {}) => {
+  const invoice = buildInvoice({ clientId: client.id, ...fields });
+  return renderScreen(ROUTES.INVOICE_DETAIL, {
+    params: { invoiceId: invoice.id },
+    clients: [client],
+    invoices: [invoice, ...invoices],
+    ...options,
+  });
+};
+
+const chooseMenuItem = async name => {
+  await pressButton('More actions');
+  await pressButton(name);
+};
+
+const expectSummary = async pattern =>
+  expect(await screen.findByLabelText(pattern)).toBeOnTheScreen();
+
+describe('Record payment', () => {
+  test('a backdated check issues a draft today and keeps its number and day', async () => {
+    const { store, user } = await renderInvoice(DRAFT);
+
+    await pressButton('Take payment');
+    await pressButton('Check', 'radio');
+    await user.paste(screen.getByLabelText('Check number'), '1042');
+    await pressButton(/^Date/);
+    fireEvent(
+      screen.getByTestId('DateTimePicker'),
+      'confirm',
+      new Date('2020-03-02T20:00:00Z'),
+    );
+    await pressButton('Save payment');
+
+    await expectSummary(/^Paid, Balance due \$0\.00/);
+    expect(getQueuedChanges(store)).toMatchObject([
+      {
+        payload: { changedFields: { issueDate: getToday('America/Chicago') } },
+      },
+      {
+        table: 'payments',
+        payload: {
+          amountCents: 11000,
+          method: 'check',
+          reference: '1042',
+          receivedAt: '2020-03-02T18:00:00.000Z',
+        },
+      },
+    ]);
+  });
+
+  test('a full disk keeps the sheet open with the typed amount', async () => {
+    const { store, user } = await renderInvoice();
+    store.storage.setIsFull(true);
+
+    await pressButton('Record payment');
+    await user.paste(await screen.findByLabelText('Amount'), '50');
+    await pressButton('Save payment');
+
+    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('50');
+  });
+});
+
+describe('sharing', () => {
+  test('Send offline issues the draft and shares a text summary', async () => {
+    const { platform } = await renderInvoice(
+      { ...DRAFT, discountCents: 2000 },
+      { isOnline: false },
+    );
+
+    await pressButton('Send');
+
+    await expectSummary(/^Sent, Balance due \$88\.00/);
+    await waitFor(() =>
+      expect(platform.fileSharer.sharedTexts).toHaveLength(1),
+    );
+    expect(platform.fileSharer.sharedTexts[0].message).toContain(
+      'Subtotal: $100.00\nDiscount: -$20.00\nTax (10%): $8.00\nTotal: $88.00',
+    );
+  });
+
+  test('a download that gets no answer falls back to text', async () => {
+    const download = () => Promise.reject(new Error('connection reset'));
+    const { platform } = await renderInvoice(
+      {},
+      { platform: { fileStore: buildFileStore({ download }) } },
+    );
+
+    await pressButton('Share');
+
+    await waitFor(() =>
+      expect(platform.fileSharer.sharedTexts).toHaveLength(1),
+    );
+  });
+
+  test('a receipt names the payment and the remaining balance', async () => {
+    const { platform } = await renderInvoice({ payments: [buildPayment()] });
+
+    await pressButton(/^Cash/);
+    await pressButton('Share receipt');
+
+    await waitFor(() =>
+      expect(platform.fileSharer.sharedTexts[0]?.message).toMatch(
+        /Received: \$50\.00[^]*Balance due: \$60\.00/,
+      ),
+    );
+  });
+});
+
+describe('email', () => {
+  test('Email to client shows as queued at once', async () => {
+    await renderInvoice();
+
+    await chooseMenuItem(/^Email to client/);
+    await pressButton('Send email');
+
+    await expectSummary(/^dana@client.example.*Queued$/);
+  });
+
+  test('a failed email offers another try', async () => {
+    const email = {
+      id: 'email',
+      kind: 'invoice',
+      recipient: client.email,
+      status: 'failed',
+      createdAt: '2027-03-09T15:00:00Z',
+    };
+    await renderInvoice({ emails: [email] });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Email this invoice?')).toBeOnTheScreen();
+  });
+
+  test('a server without mail says so', async () => {
+    await renderInvoice({}, { services: { mail: false } });
+
+    await pressButton('More actions');
+
+    expect(await screen.findByText(/Email isn't set up/)).toBeOnTheScreen();
+  });
+});
+
+describe('corrections', () => {
+  test('a reversal needs a reason', async () => {
+    const { store } = await renderInvoice({ payments: [buildPayment()] });
+
+    await pressButton(/^Cash/);
+    await pressButton('Reverse payment');
+    await screen.findByLabelText('Reason');
+    await pressButton('Reverse payment');
+
+    expect(
+      await screen.findByText('Choose or type a reason.'),
+    ).toBeOnTheScreen();
+    expect(getQueuedChanges(store)).toEqual([]);
+  });
+
+  test('Void asks first, then leaves nothing due', async () => {
+    await renderInvoice();
+
+    await chooseMenuItem('Void');
+    await pressButton('Void invoice');
+
+    await expectSummary(/^Void, Balance due \$0\.00/);
+    expect(screen.queryByRole('button', { name: 'Record payment' })).toBeNull();
+  });
+
+  test('an invoice with a payment cannot be voided', async () => {
+    await renderInvoice({ payments: [buildPayment()] });
+
+    await chooseMenuItem('Void');
+
+    expect(await screen.findByText(/^Reverse the payments/)).toBeOnTheScreen();
+  });
+
+  test('a technician is not offered Void', async () => {
+    await renderInvoice({}, { member: technician });
+
+    await pressButton('More actions');
+
+    await screen.findByRole('button', { name: 'Change due date' });
+    expect(screen.queryByRole('button', { name: /^Void/ })).toBeNull();
+  });
+});
+
+test('the menu opens the Assistant with the invoice attached', async () => {
+  const { navigation } = await renderInvoice({ id: 'invoice-1' });
+
+  await chooseMenuItem('Ask the assistant');
+
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: ROUTES.ASSISTANT,
+      params: { contextType: 'invoice', contextId: 'invoice-1' },
+    }),
+  );
+});
+
+test('the owner is told when the deposit exceeds the final invoice', async () => {
+  const deposit = buildInvoice({
+    jobId: 'job-1',
+    invoiceType: 'deposit',
+    lineItems: [buildLineItem({ unitPriceCents: 15000, taxable: false })],
+  });
+
+  await renderInvoice(
+    { jobId: 'job-1', depositCreditCents: 11000 },
+    { invoices: [deposit] },
+  );
+
+  expect(screen.getByText('Deposit is $40.00 too much')).toBeOnTheScreen();
+});
+
+test('a draft deposit takes no payment once its job is invoiced', async () => {
+  await renderInvoice(
+    { ...DRAFT, jobId: 'job-1', invoiceType: 'deposit' },
+    { invoices: [buildInvoice({ jobId: 'job-1' })] },
+  );
+
+  expect(screen.getByText(/no longer needed/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take payment' })).toBeNull();
+});
+
+test.each([
+  ['is fetched', buildInvoice({ id: 'old' }), 'INV-0001'],
+  [
+    'is reported as removed after a 404',
+    buildResponse(404, { code: 'not_found', message: 'Not found.' }),
+    'This invoice is no longer available.',
+  ],
+  ['offers Retry without a connection', undefined, 'Retry'],
+])('an uncached invoice %s', async (_title, response, expectedText) => {
+  await renderScreen(ROUTES.INVOICE_DETAIL, {
+    params: { invoiceId: 'old' },
+    routes: { 'GET /invoices/old': response },
+  });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
