@@ -40,6 +40,7 @@ const GroupedList = ({
   keyExtractor = getDefaultKey,
   hasFab = false,
   separateCards = false,
+  inSheet = false,
   scrollResetKey,
   contentContainerStyle,
   ...listProps
@@ -64,7 +65,7 @@ const GroupedList = ({
   const renderEntry = ({ item: entry, index }) => {
     if (entry.isHeading) {
       return (
-        <View style={[styles.heading, index > 0 && styles.laterHeading]}>
+        <View style={[styles.heading, index > 0 && styles.laterHeading, inSheet && styles.sheetHeading]}>
           <SectionHeading title={entry.section.title} />
         </View>
       );
@@ -98,7 +99,7 @@ const GroupedList = ({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
-        styles.content,
+        !inSheet && styles.content,
         { paddingBottom },
         contentContainerStyle,
       ]}
@@ -111,6 +112,7 @@ const useStyles = createStyles(colors => ({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   heading: { paddingBottom: SPACING.md },
   laterHeading: { paddingTop: SPACING.md },
+  sheetHeading: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
   cardGap: { paddingTop: SPACING.md },
   row: { backgroundColor: colors.card, overflow: 'hidden' },
   firstRow: {

@@ -1,16 +1,18 @@
+import assistantRoutes from '../Component/Assistant/routes';
 import cardPaymentRoutes from '../Component/CardPayment/routes';
 import clientRoutes from '../Component/Clients/routes';
 import invoiceRoutes from '../Component/Invoices/routes';
+import jobRoutes from '../Component/Jobs/routes';
 import moreRoutes from '../Component/More/routes';
 import syncRoutes from '../Component/Sync/routes';
 import { ROUTES } from '../routeNames';
 
 /** Each feature exports [{ name, component, options? }] from its routes.js. */
 const FEATURE_ROUTES = [
-  ...cardPaymentRoutes,
+  ...assistantRoutes, ...cardPaymentRoutes,
   ...clientRoutes,
   ...invoiceRoutes,
-  ...moreRoutes,
+  ...jobRoutes, ...moreRoutes,
   ...syncRoutes,
 ];
 

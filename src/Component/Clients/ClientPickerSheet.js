@@ -64,7 +64,7 @@ const ClientList = ({ onSelect, onCreate }) => {
           renderItem={client => (
             <ClientRow client={client} onSelect={onSelect} />
           )}
-          contentContainerStyle={styles.list}
+          inSheet
         />
       ) : (
         <EmptyState
@@ -150,7 +150,6 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs },
-  list: { paddingHorizontal: 0, paddingTop: 0 },
   form: { gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
 });
 
