@@ -6,6 +6,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import AppProviders from '../src/AppProviders';
 import StackNavigator from '../src/Navigation/StackNavigator';
 import { TAB_ROUTES } from '../src/Navigation/routeTables';
@@ -13,6 +14,10 @@ import RootNavigator from '../src/RootNavigator';
 import { ROUTES } from '../src/routeNames';
 import { createTestStore } from './createTestStore';
 import { buildPlatform } from './fakes/platform';
+
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -22,8 +27,10 @@ const WAIT_OPTIONS = { timeout: 10_000 };
 
 const renderWithProviders = async (
   renderNavigator,
-  { platform: platformOverrides, ...storeOptions },
+  { platform: platformOverrides, isMotionReduced = true, ...storeOptions },
 ) => {
+  // Without animations, transitions and sheets finish inside the press that starts them.
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(isMotionReduced);
   const platform = buildPlatform(platformOverrides);
   const store =
     storeOptions.store ?? createTestStore({ platform, ...storeOptions });
@@ -58,7 +65,7 @@ const buildInitialState = (name, params) => {
 };
 
 /**
- * Renders the whole app on the route `name`, above the More tab. Options are `params`, `platform`
+ * Renders the whole app on the route `name`, above the More tab. Options are `params`, `isMotionReduced`, `platform`
  * (overrides for buildPlatform), and `store` or the options of createTestStore.
  * Resolves to { store, platform, navigation, user }.
  */

@@ -65,7 +65,13 @@ const GroupedList = ({
   const renderEntry = ({ item: entry, index }) => {
     if (entry.isHeading) {
       return (
-        <View style={[styles.heading, index > 0 && styles.laterHeading, inSheet && styles.sheetHeading]}>
+        <View
+          style={[
+            styles.heading,
+            index > 0 && styles.laterHeading,
+            inSheet && styles.sheetHeading,
+          ]}
+        >
           <SectionHeading title={entry.section.title} />
         </View>
       );
@@ -112,7 +118,11 @@ const useStyles = createStyles(colors => ({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   heading: { paddingBottom: SPACING.md },
   laterHeading: { paddingTop: SPACING.md },
-  sheetHeading: { paddingHorizontal: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  sheetHeading: {
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
   cardGap: { paddingTop: SPACING.md },
   row: { backgroundColor: colors.card, overflow: 'hidden' },
   firstRow: {

@@ -1,6 +1,10 @@
 import { parseDecimal } from './decimal';
 import { MAX_LINE_ITEM_COUNT } from './limits';
-import { validateLineDescription, validateQuantity, validateUnitPrice } from './lineItemRules';
+import {
+  validateLineDescription,
+  validateQuantity,
+  validateUnitPrice,
+} from './lineItemRules';
 import { parseMoney } from './money';
 
 const BULLET_PATTERN = /^(?:[-*•]|\d+[.)])\s+/;
@@ -22,7 +26,11 @@ const parseLine = (line, organisation) => {
     !validateUnitPrice(unitPrice, organisation);
 
   return isValid
-    ? { description, quantity: parseDecimal(quantity), unitPriceCents: parseMoney(unitPrice, organisation) }
+    ? {
+        description,
+        quantity: parseDecimal(quantity),
+        unitPriceCents: parseMoney(unitPrice, organisation),
+      }
     : null;
 };
 
@@ -33,12 +41,23 @@ const parseLine = (line, organisation) => {
 export const parseSuggestedLineItems = (reply, organisation) => {
   const lines = reply.split('\n').map(line => line.trim());
   const lineItems = lines
-    .filter(line => line.includes('|') && !TABLE_RULE_PATTERN.test(line) && !TABLE_HEADER_PATTERN.test(line))
+    .filter(
+      line =>
+        line.includes('|') &&
+        !TABLE_RULE_PATTERN.test(line) &&
+        !TABLE_HEADER_PATTERN.test(line),
+    )
     .map(line => parseLine(line, organisation));
 
-  if (lineItems.length === 0 || lineItems.length > MAX_LINE_ITEM_COUNT || lineItems.includes(null)) {
+  if (
+    lineItems.length === 0 ||
+    lineItems.length > MAX_LINE_ITEM_COUNT ||
+    lineItems.includes(null)
+  ) {
     return null;
   }
-  const text = lines.filter(line => line && !line.includes('|') && !line.startsWith('```')).join('\n');
+  const text = lines
+    .filter(line => line && !line.includes('|') && !line.startsWith('```'))
+    .join('\n');
   return { lineItems, text };
 };

@@ -5,8 +5,8 @@ import { normalizeText } from './search';
 const MAX_PHONE_LENGTH = 50;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_ADDRESS_LENGTH = 500;
-export const MAX_TAG_COUNT = 50;
-export const MAX_ADDRESS_COUNT = 100;
+const MAX_TAG_COUNT = 50;
+export const MAX_ADDRESS_COUNT = 200;
 
 const EMAIL_PATTERN = /^[^\s@<>(),;:"]+@[^\s@<>(),;:"]+\.[^\s@<>(),;:".]+$/;
 

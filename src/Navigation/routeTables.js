@@ -9,10 +9,12 @@ import { ROUTES } from '../routeNames';
 
 /** Each feature exports [{ name, component, options? }] from its routes.js. */
 const FEATURE_ROUTES = [
-  ...assistantRoutes, ...cardPaymentRoutes,
+  ...assistantRoutes,
+  ...cardPaymentRoutes,
   ...clientRoutes,
   ...invoiceRoutes,
-  ...jobRoutes, ...moreRoutes,
+  ...jobRoutes,
+  ...moreRoutes,
   ...syncRoutes,
 ];
 

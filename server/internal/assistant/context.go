@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"tallyvan/internal/database"
+	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -146,7 +147,7 @@ func (r *contextReader) addClient(ctx context.Context, clientID uuid.UUID) error
 		return database.WrapLookupError(err, "client")
 	}
 	r.addRecord(priorityEssential, "client", fields{"name": row.Client.Name, "unpaidBalance": r.FormatCents(row.BalanceCents)})
-	r.addRecord(priorityRelated, "clientDetails", fields{"address": getText(row.Client.Address), "notes": row.Client.Notes})
+	r.addRecord(priorityRelated, "clientDetails", fields{"address": optional.GetOr(row.Client.Address, ""), "notes": row.Client.Notes})
 	return r.addUnpaidInvoices(ctx, &clientID)
 }
 

@@ -1,12 +1,12 @@
 package assistant
 
 import (
-	"cmp"
 	"strconv"
 	"strings"
 	"time"
 
 	"tallyvan/internal/money"
+	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -35,7 +35,7 @@ func (f recordFormatter) describeJob(job queries.Job, clientName string, assigne
 		"time":       f.formatTime(job.StartAt) + " to " + job.EndAt.In(f.now.Location()).Format(timeLayout),
 		"address":    job.Address,
 		"client":     clientName,
-		"technician": getText(assigneeName),
+		"technician": optional.GetOr(assigneeName, ""),
 	}
 }
 
@@ -62,5 +62,3 @@ func (f recordFormatter) describeInvoice(invoice queries.Invoice, number, client
 }
 
 func formatStatus(status string) string { return strings.ReplaceAll(status, "_", " ") }
-
-func getText(text *string) string { return *cmp.Or(text, new("")) }

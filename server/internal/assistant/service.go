@@ -16,6 +16,7 @@ import (
 	"tallyvan/internal/database"
 	"tallyvan/internal/llm"
 	"tallyvan/internal/money"
+	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -104,7 +105,7 @@ func buildConversation(ctx context.Context, tx *database.Tx, request Request) ([
 		now:       tx.Now.In(location),
 	}}
 	reader.addRecord(priorityEssential, "worker", fields{"name": member.Name, "role": member.Role, "now": reader.formatTime(tx.Now)})
-	reader.addRecord(priorityEssential, "business", fields{"name": organisation.Name, "phone": getText(organisation.Phone)})
+	reader.addRecord(priorityEssential, "business", fields{"name": organisation.Name, "phone": optional.GetOr(organisation.Phone, "")})
 	if err := reader.addAttachment(ctx, request.Attachment); err != nil {
 		return nil, err
 	}

@@ -28,7 +28,7 @@ func ListMessages(ctx context.Context, tx *database.Tx, cursor string, limit int
 	if cursor != "" {
 		var err error
 		if beforeIndex, err = strconv.ParseInt(cursor, 10, 64); err != nil {
-			return Page{}, apperror.NewValidation("cursor", "That page cursor isn't valid.")
+			return Page{}, apperror.NewValidation("cursor", "That page link isn't valid. Load the list again.")
 		}
 	}
 	messages, err := tx.ListAssistantMessages(ctx, queries.ListAssistantMessagesParams{BeforeIndex: beforeIndex, RowLimit: limit})

@@ -26,6 +26,9 @@ const (
 	maxReplyLength = 10_000
 )
 
+// Clients share their connections with each other, but not with the server's other HTTP calls.
+var transport = http.DefaultTransport.(*http.Transport).Clone()
+
 // The values of Message.Role.
 const (
 	RoleSystem    = "system"
@@ -63,7 +66,8 @@ func NewClient(settings config.Assistant, timeout time.Duration) *Client {
 	return &Client{
 		settings: settings,
 		httpClient: &http.Client{
-			Timeout: timeout,
+			Transport: transport,
+			Timeout:   timeout,
 			// A redirect would send business records to a host that the operator did not configure.
 			CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
 		},

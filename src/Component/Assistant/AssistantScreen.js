@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { EmptyState, Header, MenuSheet, Screen } from '../../Control';
-import { selectIsManager, selectServices } from '../../Redux/Records/recordSelectors';
+import {
+  selectIsManager,
+  selectServices,
+} from '../../Redux/Records/recordSelectors';
 import AttachmentSheet from './Page/AttachmentSheet';
 import Composer from './Page/Composer';
 import SuggestedLinesSheet from './Page/SuggestedLinesSheet';
@@ -38,9 +41,25 @@ const Conversation = ({ initialAttachment }) => {
           />
         }
       />
-      {isAttaching && <AttachmentSheet onSelect={attachRecord} onClose={() => setIsAttaching(false)} />}
-      {menuItems && <MenuSheet title="Use this reply" items={menuItems} onClose={() => setMenuItems(null)} />}
-      {suggestion && <SuggestedLinesSheet {...suggestion} onClose={() => setSuggestion(null)} />}
+      {isAttaching && (
+        <AttachmentSheet
+          onSelect={attachRecord}
+          onClose={() => setIsAttaching(false)}
+        />
+      )}
+      {menuItems && (
+        <MenuSheet
+          title="Use this reply"
+          items={menuItems}
+          onClose={() => setMenuItems(null)}
+        />
+      )}
+      {suggestion && (
+        <SuggestedLinesSheet
+          {...suggestion}
+          onClose={() => setSuggestion(null)}
+        />
+      )}
     </>
   );
 };
@@ -64,7 +83,9 @@ const AssistantScreen = ({ route }) => {
   return (
     <Screen header={<Header title="Assistant" />} scrollable={false}>
       {isConfigured ? (
-        <Conversation initialAttachment={contextId ? { contextType, contextId } : null} />
+        <Conversation
+          initialAttachment={contextId ? { contextType, contextId } : null}
+        />
       ) : (
         <NotConfigured />
       )}

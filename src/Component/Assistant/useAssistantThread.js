@@ -1,7 +1,12 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { announce } from '../../Hooks';
-import { askAssistant, fetchThreadPage, mergeMessages, selectRecentMessages } from '../../Redux/Assistant/assistantThread';
+import {
+  askAssistant,
+  fetchThreadPage,
+  mergeMessages,
+  selectRecentMessages,
+} from '../../Redux/Assistant/assistantThread';
 import { selectIsOnline } from '../../Redux/Sync/syncSelectors';
 
 /** The member's thread, newest first: the stored page at once, and the server's pages as they arrive. */
@@ -12,7 +17,10 @@ export const useAssistantThread = () => {
   const [fetchedMessages, setFetchedMessages] = useState([]);
   const [paging, setPaging] = useState({ cursor: null, status: 'idle' });
   const [pendingQuestion, setPendingQuestion] = useState(null);
-  const messages = useMemo(() => mergeMessages(recentMessages, fetchedMessages), [recentMessages, fetchedMessages]);
+  const messages = useMemo(
+    () => mergeMessages(recentMessages, fetchedMessages),
+    [recentMessages, fetchedMessages],
+  );
 
   const fetchPage = useCallback(
     async cursor => {
@@ -35,7 +43,13 @@ export const useAssistantThread = () => {
   }, [isOnline, fetchPage]);
 
   const askQuestion = async (content, attachment) => {
-    setPendingQuestion({ id: 'pending', role: 'user', content, createdAt: new Date().toISOString(), ...attachment });
+    setPendingQuestion({
+      id: 'pending',
+      role: 'user',
+      content,
+      createdAt: new Date().toISOString(),
+      ...attachment,
+    });
     try {
       const answer = await dispatch(askAssistant(content, attachment));
       setFetchedMessages(current => mergeMessages(current, answer.messages));
@@ -50,7 +64,8 @@ export const useAssistantThread = () => {
     pendingQuestion,
     askQuestion,
     pageStatus: paging.status,
-    hasEarlierPage: isOnline && (Boolean(paging.cursor) || paging.status === 'failed'),
+    hasEarlierPage:
+      isOnline && (Boolean(paging.cursor) || paging.status === 'failed'),
     fetchEarlierPage: () => fetchPage(paging.cursor),
   };
 };

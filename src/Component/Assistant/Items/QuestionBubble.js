@@ -7,7 +7,12 @@ import { SPACING } from '../../../Themes';
 import Bubble from './Bubble';
 
 const QuestionBubble = ({ message, showsAttachment }) => {
-  const attachmentLabel = useSelector(state => showsAttachment && message.contextId && selectAttachmentLabel(state, message));
+  const attachmentLabel = useSelector(
+    state =>
+      showsAttachment &&
+      message.contextId &&
+      selectAttachmentLabel(state, message),
+  );
 
   return (
     <View style={styles.question}>
@@ -16,7 +21,12 @@ const QuestionBubble = ({ message, showsAttachment }) => {
           {attachmentLabel}
         </AppText>
       )}
-      <Bubble isOwn accessible role="group" aria-label={`You: ${message.content}`}>
+      <Bubble
+        isOwn
+        accessible
+        role="group"
+        aria-label={`You: ${message.content}`}
+      >
         <AppText selectable color="onPrimary">
           {message.content}
         </AppText>

@@ -12,10 +12,23 @@ const TypingBubble = ({ style }) => {
   const animation = useReducedMotion() ? 'none' : 'pulse';
 
   return (
-    <View accessible role="progressbar" aria-label="The assistant is writing" style={style}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="The assistant is writing"
+      style={style}
+    >
       <Bubble aria-hidden style={styles.bubble}>
         {DOT_INDEXES.map(index => (
-          <Skeleton key={index} circle width={8} height={8} animation={animation} style={styles.dot} skeletonStyle={styles.highlight} />
+          <Skeleton
+            key={index}
+            circle
+            width={8}
+            height={8}
+            animation={animation}
+            style={styles.dot}
+            skeletonStyle={styles.highlight}
+          />
         ))}
         <AppText variant="caption" color="textMuted" style={styles.label}>
           Writing

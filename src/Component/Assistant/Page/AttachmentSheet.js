@@ -1,7 +1,14 @@
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Avatar, EmptyState, GroupedList, ListRow, SearchField, Sheet } from '../../../Control';
+import {
+  Avatar,
+  EmptyState,
+  GroupedList,
+  ListRow,
+  SearchField,
+  Sheet,
+} from '../../../Control';
 import { formatDateTime } from '../../../Core/dateFormat';
 import { formatDocumentNumber } from '../../../Core/documents';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
@@ -15,15 +22,23 @@ const CONTEXT_TYPES = { jobs: 'job', clients: 'client', invoices: 'invoice' };
 const RecordRow = ({ record, contextType, onSelect }) => {
   const timeZone = useTimeZone();
   const today = useToday();
-  const clientName = useSelector(state => record.clientId && selectClientById(state, record.clientId)?.name);
+  const clientName = useSelector(
+    state => record.clientId && selectClientById(state, record.clientId)?.name,
+  );
 
   const getRowProps = {
     job: () => ({
       title: record.title,
-      subtitle: [clientName, formatDateTime(record.startAt, timeZone, today)].filter(Boolean).join(' · '),
+      subtitle: [clientName, formatDateTime(record.startAt, timeZone, today)]
+        .filter(Boolean)
+        .join(' · '),
       leading: <Avatar icon="briefcase-outline" tone="info" />,
     }),
-    client: () => ({ title: record.name, subtitle: record.address, leading: <Avatar name={record.name} /> }),
+    client: () => ({
+      title: record.name,
+      subtitle: record.address,
+      leading: <Avatar name={record.name} />,
+    }),
     invoice: () => ({
       title: formatDocumentNumber(record),
       subtitle: clientName,
@@ -31,7 +46,12 @@ const RecordRow = ({ record, contextType, onSelect }) => {
     }),
   }[contextType];
 
-  return <ListRow {...getRowProps()} onPress={() => onSelect({ contextType, contextId: record.id })} />;
+  return (
+    <ListRow
+      {...getRowProps()}
+      onPress={() => onSelect({ contextType, contextId: record.id })}
+    />
+  );
 };
 
 /** Offers today's jobs, and any job, client or invoice by search. */
@@ -40,21 +60,40 @@ const AttachmentSheet = ({ onSelect, onClose }) => {
   const searchedQuery = useDeferredValue(query.trim());
   const today = useToday();
   const todayJobs = useSelector(state => selectJobsByDay(state, today));
-  const matchSections = useSearchSections(searchedQuery).filter(section => section.key in CONTEXT_TYPES);
-  const sections = searchedQuery ? matchSections : [{ key: 'jobs', title: "Today's jobs", data: todayJobs }];
+  const matchSections = useSearchSections(searchedQuery).filter(
+    section => section.key in CONTEXT_TYPES,
+  );
+  const sections = searchedQuery
+    ? matchSections
+    : [{ key: 'jobs', title: "Today's jobs", data: todayJobs }];
 
   return (
     <Sheet title="Attach a record" scrollable={false} onClose={onClose}>
-      <SearchField outlined placeholder="Jobs, clients and invoices" value={query} onChangeText={setQuery} style={styles.search} />
+      <SearchField
+        outlined
+        placeholder="Jobs, clients and invoices"
+        value={query}
+        onChangeText={setQuery}
+        style={styles.search}
+      />
       {sections.some(section => section.data.length > 0) ? (
         <GroupedList
           scrollResetKey={searchedQuery}
           sections={sections}
           inSheet
-          renderItem={(record, { key }) => <RecordRow record={record} contextType={CONTEXT_TYPES[key]} onSelect={onSelect} />}
+          renderItem={(record, { key }) => (
+            <RecordRow
+              record={record}
+              contextType={CONTEXT_TYPES[key]}
+              onSelect={onSelect}
+            />
+          )}
         />
       ) : (
-        <EmptyState icon="magnify" title={searchedQuery ? 'Nothing matches.' : 'Search for a record.'} />
+        <EmptyState
+          icon="magnify"
+          title={searchedQuery ? 'Nothing matches.' : 'Search for a record.'}
+        />
       )}
     </Sheet>
   );

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppTextInput, Chip, ChipScroller, FieldBox, IconButton, Notice } from '../../../Control';
+import {
+  AppTextInput,
+  Chip,
+  ChipScroller,
+  FieldBox,
+  IconButton,
+  Notice,
+} from '../../../Control';
 import { validateLength } from '../../../Core/limits';
 import { useBottomInset } from '../../../Hooks';
 import { selectIsManager } from '../../../Redux/Records/recordSelectors';
@@ -17,14 +24,22 @@ const REMINDER_PROMPT = 'Draft a payment reminder';
 const LINE_ITEMS_PROMPT = 'Suggest line items';
 const PROMPTS_BY_CONTEXT_TYPE = {
   job: [FOLLOW_UP_PROMPT, "Summarise this job's notes", LINE_ITEMS_PROMPT],
-  client: [FOLLOW_UP_PROMPT, "Summarise this client's history", REMINDER_PROMPT],
+  client: [
+    FOLLOW_UP_PROMPT,
+    "Summarise this client's history",
+    REMINDER_PROMPT,
+  ],
   invoice: [REMINDER_PROMPT, FOLLOW_UP_PROMPT, LINE_ITEMS_PROMPT],
 };
 
 const listPrompts = (attachment, isManager) =>
   attachment
     ? PROMPTS_BY_CONTEXT_TYPE[attachment.contextType]
-    : ["What's on today?", ...(isManager ? ["What's unpaid?"] : []), FOLLOW_UP_PROMPT];
+    : [
+        "What's on today?",
+        ...(isManager ? ["What's unpaid?"] : []),
+        FOLLOW_UP_PROMPT,
+      ];
 
 /** Returns what the member can do about error, beyond trying again. */
 const explainError = (error, isOnline) => {
@@ -71,22 +86,37 @@ const Composer = ({ attachment, isWaiting, onSend, onAttach, onDetach }) => {
           style={styles.notice}
         />
       )}
-      {lengthError && <Notice tone="danger" message={lengthError} style={styles.notice} />}
+      {lengthError && (
+        <Notice tone="danger" message={lengthError} style={styles.notice} />
+      )}
       {text === '' && (
         <ChipScroller style={styles.prompts}>
           {listPrompts(attachment, isManager).map(prompt => (
-            <Chip key={prompt} label={prompt} disabled={isWaiting} onPress={() => send(prompt)} />
+            <Chip
+              key={prompt}
+              label={prompt}
+              disabled={isWaiting}
+              onPress={() => send(prompt)}
+            />
           ))}
         </ChipScroller>
       )}
       <View style={[styles.toolbar, { paddingBottom }]}>
-        <AttachmentChip attachment={attachment} onAttach={onAttach} onDetach={onDetach} />
+        <AttachmentChip
+          attachment={attachment}
+          onAttach={onAttach}
+          onDetach={onDetach}
+        />
         <View style={styles.inputRow}>
           <FieldBox style={styles.box}>
             <AppTextInput
               multiline
               aria-label="Message"
-              placeholder={attachment ? `Ask about this ${attachment.contextType}` : 'Ask about your day'}
+              placeholder={
+                attachment
+                  ? `Ask about this ${attachment.contextType}`
+                  : 'Ask about your day'
+              }
               value={text}
               onChangeText={setText}
               maxScale={1.5}

@@ -1,9 +1,21 @@
 import { useFieldArray, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { AmountField, ButtonRow, Divider, FormSheet, IconButton, showToast, TextField } from '../../../Control';
+import {
+  AmountField,
+  ButtonRow,
+  Divider,
+  FormSheet,
+  IconButton,
+  showToast,
+  TextField,
+} from '../../../Control';
 import { formatDecimal, parseDecimal } from '../../../Core/decimal';
-import { validateLineDescription, validateQuantity, validateUnitPrice } from '../../../Core/lineItemRules';
+import {
+  validateLineDescription,
+  validateQuantity,
+  validateUnitPrice,
+} from '../../../Core/lineItemRules';
 import { formatMoneyInput, parseMoney } from '../../../Core/money';
 import { addLineItems } from '../../../Redux/Assistant/assistantTargets';
 import { selectOrganisation } from '../../../Redux/Records/recordSelectors';
@@ -34,7 +46,9 @@ const SuggestedLinesSheet = ({ lineItems, target, onClose }) => {
       unitPriceCents: parseMoney(line.unitPrice, organisation),
     }));
     await dispatch(addLineItems(target, confirmedLines));
-    showToast({ message: `Added ${formatLineCount(lines.length)} to the ${target.parentType}.` });
+    showToast({
+      message: `Added ${formatLineCount(lines.length)} to the ${target.parentType}.`,
+    });
   };
 
   return (
@@ -56,7 +70,11 @@ const SuggestedLinesSheet = ({ lineItems, target, onClose }) => {
             rules={{ validate: validateLineDescription }}
             trailing={
               fields.length > 1 && (
-                <IconButton icon="trash-can-outline" label={`Remove line ${index + 1}`} onPress={() => remove(index)} />
+                <IconButton
+                  icon="trash-can-outline"
+                  label={`Remove line ${index + 1}`}
+                  onPress={() => remove(index)}
+                />
               )
             }
           />
@@ -74,7 +92,9 @@ const SuggestedLinesSheet = ({ lineItems, target, onClose }) => {
               name={`lines.${index}.unitPrice`}
               label="Unit price"
               aria-label={`Unit price of line ${index + 1}`}
-              rules={{ validate: text => validateUnitPrice(text, organisation) }}
+              rules={{
+                validate: text => validateUnitPrice(text, organisation),
+              }}
             />
           </ButtonRow>
         </View>

@@ -23,13 +23,26 @@ const Introduction = ({ style }) => (
       What can I write for you?
     </AppText>
     <AppText color="textMuted" align="center">
-      I draft messages, summarise notes and suggest line items. Nothing is saved or sent until you say so.
+      I draft messages, summarise notes and suggest line items. Nothing is saved
+      or sent until you say so.
     </AppText>
   </View>
 );
 
-const Thread = ({ thread, attachment, composer, onOpenMenu, onReviewLines }) => {
-  const { messages, pendingQuestion, pageStatus, hasEarlierPage, fetchEarlierPage } = thread;
+const Thread = ({
+  thread,
+  attachment,
+  composer,
+  onOpenMenu,
+  onReviewLines,
+}) => {
+  const {
+    messages,
+    pendingQuestion,
+    pageStatus,
+    hasEarlierPage,
+    fetchEarlierPage,
+  } = thread;
   const listRef = useRef(null);
   const timeZone = useTimeZone();
   const today = useToday();
@@ -38,13 +51,15 @@ const Thread = ({ thread, attachment, composer, onOpenMenu, onReviewLines }) => 
   // Without createdAt the library draws no day separators, which would use the phone's time zone.
   const chatMessages = useMemo(
     () =>
-      (pendingQuestion ? [pendingQuestion, ...messages] : messages).map(message => ({
-        _id: message.id,
-        user: { _id: message.role },
-        text: message.content,
-        day: getDay(message.createdAt, timeZone),
-        message,
-      })),
+      (pendingQuestion ? [pendingQuestion, ...messages] : messages).map(
+        message => ({
+          _id: message.id,
+          user: { _id: message.role },
+          text: message.content,
+          day: getDay(message.createdAt, timeZone),
+          message,
+        }),
+      ),
     [messages, pendingQuestion, timeZone],
   );
 
@@ -52,7 +67,10 @@ const Thread = ({ thread, attachment, composer, onOpenMenu, onReviewLines }) => 
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [pendingQuestion]);
 
-  const renderMessage = ({ currentMessage: { message, day }, previousMessage }) => (
+  const renderMessage = ({
+    currentMessage: { message, day },
+    previousMessage,
+  }) => (
     <View style={styles.message}>
       {day !== previousMessage.day && (
         <AppText variant="chip" color="textMuted" align="center">
@@ -60,9 +78,17 @@ const Thread = ({ thread, attachment, composer, onOpenMenu, onReviewLines }) => 
         </AppText>
       )}
       {message.role === 'user' ? (
-        <QuestionBubble message={message} showsAttachment={message.contextId !== attachment?.contextId} />
+        <QuestionBubble
+          message={message}
+          showsAttachment={message.contextId !== attachment?.contextId}
+        />
       ) : (
-        <ReplyBubble message={message} currentAttachment={attachment} onOpenMenu={onOpenMenu} onReviewLines={onReviewLines} />
+        <ReplyBubble
+          message={message}
+          currentAttachment={attachment}
+          onOpenMenu={onOpenMenu}
+          onReviewLines={onReviewLines}
+        />
       )}
     </View>
   );
@@ -71,7 +97,11 @@ const Thread = ({ thread, attachment, composer, onOpenMenu, onReviewLines }) => 
     <Button
       variant="text"
       size="small"
-      label={pageStatus === 'failed' ? "Couldn't load earlier messages. Retry" : 'Show earlier messages'}
+      label={
+        pageStatus === 'failed'
+          ? "Couldn't load earlier messages. Retry"
+          : 'Show earlier messages'
+      }
       loading={pageStatus === 'loading'}
       onPress={fetchEarlierPage}
     />
@@ -83,22 +113,41 @@ const Thread = ({ thread, attachment, composer, onOpenMenu, onReviewLines }) => 
       user={CHAT_USER}
       messagesContainerRef={listRef}
       renderMessage={renderMessage}
-      renderTypingIndicator={() => pendingQuestion && <TypingBubble style={styles.message} />}
+      renderTypingIndicator={() =>
+        pendingQuestion && <TypingBubble style={styles.message} />
+      }
       renderLoadEarlier={renderLoadEarlier}
       renderInputToolbar={() => composer}
       loadEarlierMessagesProps={{ isAvailable: hasEarlierPage }}
-      listProps={{ ListEmptyComponent: <Introduction />, contentContainerStyle: styles.content }}
+      listProps={{
+        ListEmptyComponent: <Introduction />,
+        contentContainerStyle: styles.content,
+      }}
       isDayAnimationEnabled={false}
       disableKeyboardProvider
-      keyboardAvoidingViewProps={{ behavior: 'padding', automaticOffset: true, keyboardVerticalOffset: -bottomInset }}
+      keyboardAvoidingViewProps={{
+        behavior: 'padding',
+        automaticOffset: true,
+        keyboardVerticalOffset: -bottomInset,
+      }}
     />
   );
 };
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: SPACING.md },
-  message: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.xl },
+  message: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+  },
+  introduction: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
 });
 
 export default Thread;
