@@ -9,7 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"tallyvan/internal/database"
-	"tallyvan/internal/optional"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/queries"
 )
 
@@ -122,7 +122,7 @@ func (r *contextReader) addJob(ctx context.Context, jobID uuid.UUID) (queries.Jo
 		return queries.Job{}, database.WrapLookupError(err, "job")
 	}
 	r.addRecord(priorityEssential, "job", r.describeJob(row.Job, "", row.AssigneeName))
-	r.addRecord(priorityDetail, "jobDescription", fields{"text": row.Job.Description})
+	r.addRecord(priorityDetail, "jobDescription", recordFields{"text": row.Job.Description})
 	return row.Job, r.addNotes(ctx, []uuid.UUID{jobID}, priorityDetail)
 }
 
@@ -132,7 +132,7 @@ func (r *contextReader) addNotes(ctx context.Context, jobIDs []uuid.UUID, leadin
 		return fmt.Errorf("list notes of jobs %v: %w", jobIDs, err)
 	}
 	for index, note := range notes {
-		values := fields{"author": note.AuthorName, "time": r.formatTime(note.CreatedAt), "text": note.Body}
+		values := recordFields{"author": note.AuthorName, "time": r.formatTime(note.CreatedAt), "text": note.Body}
 		if len(jobIDs) > 1 {
 			values["job"] = note.JobTitle
 		}
@@ -146,8 +146,8 @@ func (r *contextReader) addClient(ctx context.Context, clientID uuid.UUID) error
 	if err != nil {
 		return database.WrapLookupError(err, "client")
 	}
-	r.addRecord(priorityEssential, "client", fields{"name": row.Client.Name, "unpaidBalance": r.FormatCents(row.BalanceCents)})
-	r.addRecord(priorityRelated, "clientDetails", fields{"address": optional.GetOr(row.Client.Address, ""), "notes": row.Client.Notes})
+	r.addRecord(priorityEssential, "client", recordFields{"name": row.Client.Name, "unpaidBalance": r.FormatCents(row.BalanceCents)})
+	r.addRecord(priorityRelated, "clientDetails", recordFields{"address": fields.GetOrZero(row.Client.Address), "notes": row.Client.Notes})
 	return r.addUnpaidInvoices(ctx, &clientID)
 }
 
@@ -158,7 +158,7 @@ func (r *contextReader) addUnpaidInvoices(ctx context.Context, clientID *uuid.UU
 		return fmt.Errorf("list unpaid invoices: %w", err)
 	}
 	if clientID == nil && len(rows) > 0 {
-		total := fields{"invoiceCount": strconv.FormatInt(rows[0].UnpaidCount, 10), "balance": r.FormatCents(rows[0].UnpaidCents)}
+		total := recordFields{"invoiceCount": strconv.FormatInt(rows[0].UnpaidCount, 10), "balance": r.FormatCents(rows[0].UnpaidCents)}
 		r.addRecord(priorityEssential, "unpaidTotal", total)
 	}
 	for index, row := range rows {
@@ -175,7 +175,7 @@ func (r *contextReader) addBilling(ctx context.Context, clientID, parentID uuid.
 		return fmt.Errorf("list line items of %s: %w", parentID, err)
 	}
 	for index, line := range lines {
-		values := fields{"description": line.Description, "quantity": line.Quantity.String(), "unitPrice": r.FormatCents(line.UnitPriceCents)}
+		values := recordFields{"description": line.Description, "quantity": line.Quantity.String(), "unitPrice": r.FormatCents(line.UnitPriceCents)}
 		r.addRecord(getRowPriority(index, leadingRowCount, priorityDetail), "lineItem", values)
 	}
 	prices, err := r.tx.ListAssistantPrices(ctx, queries.ListAssistantPricesParams{ServiceType: serviceType, RowLimit: maxRowCount})
@@ -183,7 +183,7 @@ func (r *contextReader) addBilling(ctx context.Context, clientID, parentID uuid.
 		return fmt.Errorf("list past prices: %w", err)
 	}
 	for index, price := range prices {
-		values := fields{"description": price.Description, "unitPrice": r.FormatCents(price.UnitPriceCents)}
+		values := recordFields{"description": price.Description, "unitPrice": r.FormatCents(price.UnitPriceCents)}
 		r.addRecord(getRowPriority(index, leadingRowCount, priorityRelated), "price", values)
 	}
 	return r.addClient(ctx, clientID)

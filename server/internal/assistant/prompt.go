@@ -41,8 +41,8 @@ const (
 	priorityBackground
 )
 
-// fields are the values of one record.
-type fields map[string]string
+// recordFields are the values of one record.
+type recordFields map[string]string
 
 // promptPart is either a record line or an exchange of a question and its reply.
 type promptPart struct {
@@ -65,7 +65,7 @@ type prompt struct {
 }
 
 // addRecord encodes a record as one line. JSON escapes line breaks and quotes, so its text cannot pose as another line.
-func (p *prompt) addRecord(recordPriority priority, kind string, values fields) {
+func (p *prompt) addRecord(recordPriority priority, kind string, values recordFields) {
 	maps.DeleteFunc(values, func(_, value string) bool { return value == "" })
 	if len(values) == 0 {
 		return
@@ -76,7 +76,7 @@ func (p *prompt) addRecord(recordPriority priority, kind string, values fields) 
 	var line strings.Builder
 	encoder := json.NewEncoder(&line)
 	encoder.SetEscapeHTML(false)
-	_ = encoder.Encode(map[string]fields{kind: values}) // Strings always encode, and a Builder never fails.
+	_ = encoder.Encode(map[string]recordFields{kind: values}) // Strings always encode, and a Builder never fails.
 	p.parts = append(p.parts, promptPart{priority: recordPriority, recordLine: line.String()})
 }
 

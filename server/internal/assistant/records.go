@@ -5,8 +5,8 @@ import (
 	"strings"
 	"time"
 
+	"tallyvan/internal/fields"
 	"tallyvan/internal/money"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -27,20 +27,20 @@ func (f recordFormatter) formatTime(instant time.Time) string {
 	return instant.In(f.now.Location()).Format(dateTimeLayout)
 }
 
-func (f recordFormatter) describeJob(job queries.Job, clientName string, assigneeName *string) fields {
-	return fields{
+func (f recordFormatter) describeJob(job queries.Job, clientName string, assigneeName *string) recordFields {
+	return recordFields{
 		"title":      job.Title,
 		"type":       job.ServiceType,
 		"status":     formatStatus(job.Status),
 		"time":       f.formatTime(job.StartAt) + " to " + job.EndAt.In(f.now.Location()).Format(timeLayout),
 		"address":    job.Address,
 		"client":     clientName,
-		"technician": optional.GetOr(assigneeName, ""),
+		"technician": fields.GetOrZero(assigneeName),
 	}
 }
 
-func (f recordFormatter) describeInvoice(invoice queries.Invoice, number, clientName string) fields {
-	values := fields{
+func (f recordFormatter) describeInvoice(invoice queries.Invoice, number, clientName string) recordFields {
+	values := recordFields{
 		"number": number,
 		"client": clientName,
 		"status": formatStatus(invoice.Status),

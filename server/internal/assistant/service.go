@@ -14,9 +14,9 @@ import (
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/config"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/llm"
 	"tallyvan/internal/money"
-	"tallyvan/internal/optional"
 	"tallyvan/internal/queries"
 )
 
@@ -29,6 +29,20 @@ var (
 type Attachment struct {
 	Type string
 	ID   uuid.UUID
+}
+
+// ParseAttachment returns nil when both values are nil, and refuses one without the other.
+func ParseAttachment(contextType *string, contextID *uuid.UUID) (*Attachment, error) {
+	switch {
+	case contextType == nil && contextID == nil:
+		return nil, nil
+	case contextType == nil:
+		return nil, apperror.NewValidation("contextType", "Say whether the attachment is a job, a client or an invoice.")
+	case contextID == nil:
+		return nil, apperror.NewValidation("contextId", "Choose the "+*contextType+" to attach.")
+	default:
+		return &Attachment{Type: *contextType, ID: *contextID}, nil
+	}
 }
 
 // Request is one question. Attachment may be nil.
@@ -104,12 +118,12 @@ func buildConversation(ctx context.Context, tx *database.Tx, request Request) ([
 		Formatter: money.NewFormatter(organisation.Currency, organisation.Country),
 		now:       tx.Now.In(location),
 	}}
-	reader.addRecord(priorityEssential, "worker", fields{"name": member.Name, "role": member.Role, "now": reader.formatTime(tx.Now)})
-	reader.addRecord(priorityEssential, "business", fields{"name": organisation.Name, "phone": optional.GetOr(organisation.Phone, "")})
+	reader.addRecord(priorityEssential, "worker", recordFields{"name": member.Name, "role": member.Role, "now": reader.formatTime(tx.Now)})
+	reader.addRecord(priorityEssential, "business", recordFields{"name": organisation.Name, "phone": fields.GetOrZero(organisation.Phone)})
 	if err := reader.addAttachment(ctx, request.Attachment); err != nil {
 		return nil, err
 	}
-	reader.addRecord(priorityRelated, "howToPay", fields{"text": organisation.PaymentInstructions})
+	reader.addRecord(priorityRelated, "howToPay", recordFields{"text": organisation.PaymentInstructions})
 	if err := reader.addHistory(ctx, request.Attachment); err != nil {
 		return nil, err
 	}

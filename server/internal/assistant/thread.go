@@ -16,18 +16,18 @@ import (
 
 const maxExchangeCount = 4
 
-// Page is a part of a member's thread, newest first. NextCursor is empty on the last page.
+// Page is a part of a member's thread, newest first. NextCursor is nil on the last page.
 type Page struct {
 	Messages   []queries.AssistantMessage
-	NextCursor string
+	NextCursor *string
 }
 
-// ListMessages returns up to limit of the member's messages that precede cursor. An empty cursor starts at the newest.
-func ListMessages(ctx context.Context, tx *database.Tx, cursor string, limit int32) (Page, error) {
+// ListMessages returns up to limit of the member's messages that precede cursor. A nil cursor starts at the newest.
+func ListMessages(ctx context.Context, tx *database.Tx, cursor *string, limit int32) (Page, error) {
 	beforeIndex := int64(math.MaxInt64)
-	if cursor != "" {
+	if cursor != nil {
 		var err error
-		if beforeIndex, err = strconv.ParseInt(cursor, 10, 64); err != nil {
+		if beforeIndex, err = strconv.ParseInt(*cursor, 10, 64); err != nil {
 			return Page{}, apperror.NewValidation("cursor", "That page link isn't valid. Load the list again.")
 		}
 	}
@@ -37,14 +37,14 @@ func ListMessages(ctx context.Context, tx *database.Tx, cursor string, limit int
 	}
 	page := Page{Messages: messages}
 	if count := len(messages); count > 0 && messages[count-1].ThreadIndex > 1 {
-		page.NextCursor = strconv.FormatInt(messages[count-1].ThreadIndex, 10)
+		page.NextCursor = new(strconv.FormatInt(messages[count-1].ThreadIndex, 10))
 	}
 	return page, nil
 }
 
 // addHistory adds the latest exchanges about the same attachment. Others would put one client's details in another's draft.
 func (r *contextReader) addHistory(ctx context.Context, attachment *Attachment) error {
-	page, err := ListMessages(ctx, r.tx, "", 2*maxExchangeCount)
+	page, err := ListMessages(ctx, r.tx, nil, 2*maxExchangeCount)
 	if err != nil {
 		return err
 	}
