@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { getQueuedChanges } from '../../../test/createTestStore';
+import { buildClient, buildInvoice, buildJob, buildMember } from '../../../test/factories';
+import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { ROUTES } from '../../routeNames';
+
+const client = buildClient({ phone: '(937) 555-0142' });
+const job = buildJob({ clientId: client.id });
+const EMPTY_PAGE = { items: [], nextCursor: null };
+
+const renderDetail = ({ routes, ...options } = {}) =>
+  renderScreen(ROUTES.CLIENT_DETAIL, {
+    params: { clientId: client.id },
+    clients: [client],
+    routes: { 'GET /jobs': EMPTY_PAGE, 'GET /invoices': EMPTY_PAGE, ...routes },
+    ...options,
+  });
+
+test('Call dials the client', async () => {
+  await renderDetail();
+
+  await pressButton('Call');
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith('tel:9375550142');
+});
+
+test("a technician's balance is labelled as covering their jobs", async () => {
+  await renderDetail({ member: buildMember({ role: 'technician' }), invoices: [buildInvoice({ clientId: client.id, dueDate: '2999-01-01' })] });
+
+  expect(screen.getByLabelText('Unpaid balance on your jobs, $110.00')).toBeOnTheScreen();
+});
+
+test('older jobs are fetched on demand', async () => {
+  const oldJob = buildJob({ clientId: client.id, title: 'Original install', startAt: '2020-03-09T16:00:00Z', endAt: '2020-03-09T17:00:00Z' });
+  const getJobs = ({ query }) => (query.cursor ? { items: [oldJob], nextCursor: null } : { items: [job], nextCursor: 'older' });
+  await renderDetail({ jobs: [job], routes: { 'GET /jobs': getJobs } });
+
+  await pressButton('Show older jobs');
+
+  expect(await screen.findByText('Original install')).toBeOnTheScreen();
+});
+
+test('offline, the history says that older jobs need a connection', async () => {
+  await renderDetail({ isOnline: false });
+
+  expect(screen.getByText('Connect to see older jobs.')).toBeOnTheScreen();
+});
+
+test('a client without history is deleted after a confirmation', async () => {
+  const { store } = await renderDetail();
+
+  await pressButton('More actions');
+  await pressButton('Delete client');
+  await pressButton('Delete');
+
+  await screen.findByText('Client deleted.');
+  expect(getQueuedChanges(store)).toEqual([{ table: 'clients', op: 'delete', payload: { id: client.id } }]);
+});
+
+test('a client whose only job is outside the cache can be archived but not deleted', async () => {
+  await renderDetail({ routes: { 'GET /jobs': { items: [job], nextCursor: null } } });
+  await screen.findByText(job.title);
+
+  await pressButton('More actions');
+
+  expect(screen.getByRole('button', { name: 'Archive client' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete client' })).toBeNull();
+});
+
+test('an archived client is restored', async () => {
+  const { store } = await renderDetail({ clients: [{ ...client, archived: true }] });
+
+  await pressButton('Restore client');
+
+  expect(getQueuedChanges(store)[0].payload.changedFields).toEqual({ archived: false });
+});
+
+test('a removed client is explained', async () => {
+  await renderDetail({ clients: [] });
+
+  expect(screen.getByText('This client is no longer available.')).toBeOnTheScreen();
+});

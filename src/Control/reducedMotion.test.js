@@ -1,0 +1,37 @@
+import { screen } from '@testing-library/react-native';
+import ActionSheet from 'react-native-actions-sheet';
+import Toast from 'react-native-toast-message';
+import { renderElement } from '../../test/renderScreen';
+import TypingBubble from '../Component/Assistant/Items/TypingBubble';
+import { Sheet, Skeleton } from '.';
+
+describe.each([
+  ['stand still', true],
+  ['move', false],
+])('controls %s when reduced motion is %s', (_name, isMotionReduced) => {
+  const getProps = type => screen.UNSAFE_getAllByType(type)[0].props;
+
+  test('screen transitions', async () => {
+    const { navigation } = await renderElement(null, { isMotionReduced });
+
+    expect(navigation.getCurrentOptions().animation === 'none').toBe(isMotionReduced);
+  });
+
+  test('sheets', async () => {
+    await renderElement(<Sheet title="Note" onClose={jest.fn()} />, { isMotionReduced });
+
+    expect(getProps(ActionSheet).animated).toBe(!isMotionReduced);
+  });
+
+  test('toasts', async () => {
+    await renderElement(null, { isMotionReduced });
+
+    expect(getProps(Toast).animationConfig.duration === 0).toBe(isMotionReduced);
+  });
+
+  test.each([Skeleton, TypingBubble])('%p', async Component => {
+    await renderElement(<Component />, { isMotionReduced });
+
+    expect(screen.UNSAFE_queryAllByProps({ animation: 'pulse' }).length === 0).toBe(isMotionReduced);
+  });
+});
