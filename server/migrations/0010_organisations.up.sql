@@ -98,8 +98,7 @@ SELECT enable_tenant_isolation('sync_tombstones');
 CREATE TRIGGER set_synced_at BEFORE INSERT ON sync_tombstones FOR EACH ROW EXECUTE FUNCTION set_synced_at();
 GRANT SELECT, INSERT ON sync_tombstones TO app_member;
 CREATE POLICY member_select ON sync_tombstones FOR SELECT TO app_member
-  USING (member_id = (SELECT get_member_id())
-    OR (member_id IS NULL AND ((SELECT is_manager()) OR table_name = 'price_book_items')));
+  USING (member_id = (SELECT get_member_id()) OR (member_id IS NULL AND (SELECT is_manager())));
 CREATE POLICY manager_insert ON sync_tombstones FOR INSERT TO app_member WITH CHECK ((SELECT is_manager()));
 
 -- The counter row's lock orders synced_at by commit, and serialises document numbers and payments.

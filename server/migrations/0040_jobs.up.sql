@@ -4,8 +4,12 @@ CREATE TABLE job_series (
   recurrence jsonb NOT NULL,
   -- The local date from which the recurrence is counted.
   first_date date NOT NULL,
-  -- The job fields and line items that a new visit receives.
+  -- The fields and line items that a new visit receives, in the JobUpdate schema.
   template jsonb NOT NULL,
+  -- A visit starts day_offset days after its occurrence date, when the local clock shows start_second after midnight.
+  day_offset integer NOT NULL DEFAULT 0,
+  start_second integer NOT NULL,
+  duration_ms bigint NOT NULL,
   -- Every occurrence on or before this date has a job.
   generated_through date NOT NULL,
   -- True once the series was cancelled or has no further occurrence.
@@ -14,6 +18,8 @@ CREATE TABLE job_series (
 );
 CREATE INDEX job_series_open_index ON job_series (generated_through) WHERE NOT ended;
 SELECT enable_tenant_isolation('job_series');
+GRANT SELECT, INSERT, UPDATE ON job_series TO app_member;
+CREATE POLICY manager_access ON job_series TO app_member USING ((SELECT is_manager()));
 
 CREATE TABLE jobs (
   org_id uuid NOT NULL DEFAULT get_org_id(),
@@ -36,6 +42,8 @@ CREATE TABLE jobs (
   status_changed_by uuid,
   invoice_waived boolean NOT NULL DEFAULT false,
   series_id uuid,
+  -- The series' recurrence as it describes this visit, with its weekdays moved by any reschedule of the series.
+  recurrence jsonb,
   -- The date that the recurrence gave this visit. It does not follow a reschedule.
   occurrence_date date,
   individually_moved boolean NOT NULL DEFAULT false,
@@ -69,11 +77,6 @@ CREATE POLICY manager_insert ON jobs AS RESTRICTIVE FOR INSERT TO app_member WIT
 CREATE POLICY member_access ON clients TO app_member
   USING ((SELECT is_manager()) OR EXISTS (
     SELECT FROM jobs WHERE jobs.client_id = clients.id AND jobs.assignee_id = (SELECT get_member_id())));
-
-GRANT SELECT, INSERT, UPDATE ON job_series TO app_member;
-CREATE POLICY manager_access ON job_series TO app_member USING ((SELECT is_manager()));
-CREATE POLICY assignee_select ON job_series FOR SELECT TO app_member
-  USING (EXISTS (SELECT FROM jobs WHERE jobs.series_id = job_series.id));
 
 CREATE TABLE job_notes (
   org_id uuid NOT NULL DEFAULT get_org_id(),

@@ -17,8 +17,22 @@ LANGUAGE sql STABLE AS $$
   SELECT 'jobs', id, updated_at, ARRAY[assignee_id], true, false FROM jobs
     WHERE org_id = request_org_id AND synced_at = sync_timestamp
   UNION ALL
-  SELECT table_name, record_id, synced_at, ARRAY[member_id], member_id IS NULL, false FROM sync_tombstones
+  SELECT 'invoices', id, updated_at,
+      ARRAY(SELECT assignee_id FROM jobs WHERE jobs.org_id = invoices.org_id AND jobs.id = invoices.job_id), true, false
+    FROM invoices WHERE org_id = request_org_id AND synced_at = sync_timestamp
+  UNION ALL
+  SELECT 'estimates', id, updated_at,
+      ARRAY(SELECT assignee_id FROM jobs WHERE jobs.org_id = estimates.org_id AND jobs.id = estimates.job_id), true, false
+    FROM estimates WHERE org_id = request_org_id AND synced_at = sync_timestamp
+  UNION ALL
+  SELECT 'price_book_items', id, updated_at, NULL, true, true FROM price_book_items
     WHERE org_id = request_org_id AND synced_at = sync_timestamp
+  UNION ALL
+  SELECT 'unapplied_payments', id, updated_at, NULL, true, false FROM unapplied_payments
+    WHERE org_id = request_org_id AND synced_at = sync_timestamp AND status = 'open'
+  UNION ALL
+  SELECT table_name, record_id, synced_at, ARRAY[member_id], member_id IS NULL, table_name = 'price_book_items'
+    FROM sync_tombstones WHERE org_id = request_org_id AND synced_at = sync_timestamp
 $$;
 
 -- Runs after the commit, outside the write lock. A record that a later transaction has already changed again is

@@ -42,7 +42,7 @@ func (s *Service) IssueTokens(ctx context.Context, principal database.Principal)
 // Refresh issues a successor of refreshToken. The token stays valid until a successor is used, so a lost response
 // signs nobody out. Using it after that ends the session, because a copy of it must be in other hands.
 func (s *Service) Refresh(ctx context.Context, refreshToken string) (openapi.Tokens, error) {
-	tokenHash := hashToken(refreshToken)
+	tokenHash := HashToken(refreshToken)
 	var tokens openapi.Tokens
 	isReused := false
 	err := s.db.RunAcrossOrganisations(ctx, func(tx *database.Tx) error {
@@ -74,7 +74,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (openapi.Tok
 // Logout ends the session of refreshToken. An unknown token is not an error.
 func (s *Service) Logout(ctx context.Context, refreshToken string) error {
 	return s.db.RunAcrossOrganisations(ctx, func(tx *database.Tx) error {
-		return tx.DeleteDeviceSessionByToken(ctx, hashToken(refreshToken))
+		return tx.DeleteDeviceSessionByToken(ctx, HashToken(refreshToken))
 	})
 }
 
@@ -100,7 +100,7 @@ func (s *Service) createTokens(
 ) (openapi.Tokens, error) {
 	refreshToken := rand.Text()
 	err := tx.InsertRefreshToken(ctx, queries.InsertRefreshTokenParams{
-		TokenHash: hashToken(refreshToken), SessionID: sessionID, ParentTokenHash: parentTokenHash, Now: tx.Now,
+		TokenHash: HashToken(refreshToken), SessionID: sessionID, ParentTokenHash: parentTokenHash, Now: tx.Now,
 	})
 	if err != nil {
 		return openapi.Tokens{}, fmt.Errorf("insert refresh token for session %s: %w", sessionID, err)
@@ -109,7 +109,8 @@ func (s *Service) createTokens(
 	return openapi.Tokens{AccessToken: accessToken, RefreshToken: refreshToken, MemberID: principal.MemberID, OrgID: principal.OrgID}, err
 }
 
-func hashToken(token string) []byte {
+// HashToken returns the form in which a random token is stored.
+func HashToken(token string) []byte {
 	hash := sha256.Sum256([]byte(token))
 	return hash[:]
 }

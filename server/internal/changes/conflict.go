@@ -11,8 +11,6 @@ import (
 	"strings"
 	"time"
 
-	"github.com/google/uuid"
-
 	"tallyvan/internal/database"
 	"tallyvan/internal/openapi"
 )
@@ -38,17 +36,17 @@ type merge struct {
 	storedEditTimes map[string]time.Time
 }
 
-// resolveConflicts returns the changed fields that are to be applied to the record recordID.
+// resolveConflicts returns the changed fields that are to be applied to the record payload.ID.
 func (c *change) resolveConflicts(
-	ctx context.Context, recordType database.RecordType, recordID uuid.UUID, payload openapi.UpdatePayload, groups []fieldGroup,
+	ctx context.Context, recordType database.RecordType, payload openapi.UpdatePayload, groups []fieldGroup,
 ) (fieldValues, error) {
-	document, editTimes, err := c.tx.GetEditedDocument(ctx, recordType, recordID)
+	document, editTimes, err := c.tx.GetEditedDocument(ctx, recordType, payload.ID)
 	if err != nil {
 		return nil, err
 	}
 	m := merge{changed: payload.ChangedFields, previous: payload.PreviousValues, editedAt: c.editedAt, storedEditTimes: editTimes}
 	if err := json.Unmarshal(document.RawMessage, &m.stored); err != nil {
-		return nil, fmt.Errorf("decode %s %s: %w", recordType.Name, recordID, err)
+		return nil, fmt.Errorf("decode %s %s: %w", recordType.Name, payload.ID, err)
 	}
 
 	winningValues, resolvedFields := fieldValues{}, map[string]bool{}
@@ -78,7 +76,7 @@ func (m merge) resolveGroup(group fieldGroup) (fieldValues, *openapi.ChangeConfl
 
 	switch {
 	case len(pickValues(group.fields, m.stored)) == 0:
-		return changedValues, nil // The document has no such field, so the schema decides.
+		return changedValues, nil // The document has no such field, so there is nothing to compare.
 	case m.matchesStored(group, deviceValues), m.hasAnchorChanged(group):
 		return nil, nil
 	case m.matchesStored(group, m.previous) && (hasPreviousValues || !isServerLater):

@@ -41,11 +41,19 @@ func decodeUpdate[T any](c *change) (update[T], error) {
 // resolveUpdate is decodeUpdate without the fields that lose to a later edit of the stored record, or that already
 // have their new value. It adds the conflicts to c. The fields of each group win or lose together.
 func resolveUpdate[T any](ctx context.Context, c *change, recordType database.RecordType, groups ...fieldGroup) (update[T], error) {
-	payload, err := contract.Decode[openapi.UpdatePayload](c.payload)
+	requested, err := decodeUpdate[T](c)
 	if err != nil {
 		return update[T]{}, err
 	}
-	if payload.ChangedFields, err = c.resolveConflicts(ctx, recordType, payload.ID, payload, groups); err != nil {
+	return resolveDecodedUpdate(ctx, c, recordType, requested, groups)
+}
+
+func resolveDecodedUpdate[T any](
+	ctx context.Context, c *change, recordType database.RecordType, requested update[T], groups []fieldGroup,
+) (update[T], error) {
+	payload := requested.UpdatePayload
+	var err error
+	if payload.ChangedFields, err = c.resolveConflicts(ctx, recordType, payload, groups); err != nil {
 		return update[T]{}, err
 	}
 	return decodeChangedFields[T](payload)

@@ -3,7 +3,9 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net"
 	"net/mail"
+	"net/url"
 	"slices"
 	"time"
 )
@@ -69,5 +71,15 @@ func (g CardGateway) validate() error {
 	if !g.IsConfigured() {
 		return nil
 	}
+	if g.Timeout <= 0 {
+		return fmt.Errorf("CARD_GATEWAY_TIMEOUT must be positive, got %s", g.Timeout)
+	}
+	if parsed, err := url.Parse(g.URL); err == nil && parsed.Scheme == "http" && !isLoopbackHost(parsed.Hostname()) {
+		return fmt.Errorf("CARD_GATEWAY_URL must use https unless its host is a loopback address, got %q", g.URL)
+	}
 	return validateURL("CARD_GATEWAY_URL", g.URL)
+}
+
+func isLoopbackHost(host string) bool {
+	return host == "localhost" || net.ParseIP(host).IsLoopback()
 }

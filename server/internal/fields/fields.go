@@ -45,6 +45,14 @@ func ToPointer[T any](value nullable.Nullable[T]) *T {
 	return nil
 }
 
+// ToNullable returns an explicit null for nil.
+func ToNullable[T any](value *T) nullable.Nullable[T] {
+	if value == nil {
+		return nullable.NewNullNullable[T]()
+	}
+	return nullable.NewNullableWithValue(*value)
+}
+
 // Assign sets *target to *value unless value is nil.
 func Assign[T any](target *T, value *T) {
 	if value != nil {

@@ -15,7 +15,9 @@ import (
 	"tallyvan/internal/config"
 	"tallyvan/internal/contract"
 	"tallyvan/internal/database"
+	"tallyvan/internal/filestore"
 	"tallyvan/internal/openapi"
+	"tallyvan/internal/photo"
 )
 
 // Dependencies holds what the handlers need.
@@ -31,6 +33,7 @@ type Server struct {
 	Dependencies
 	db      *database.DB
 	changes *changes.Processor
+	photos  *photo.Service
 	routes  map[string]*routers.Route
 }
 
@@ -40,6 +43,7 @@ func Register(mux *http.ServeMux, dependencies Dependencies) {
 		Dependencies: dependencies,
 		db:           dependencies.DB,
 		changes:      &changes.Processor{Config: dependencies.Config, Logger: dependencies.Logger},
+		photos:       photo.NewService(dependencies.DB, filestore.New(dependencies.Config.UploadDirectory)),
 		routes:       contract.ListRoutes(),
 	}
 	handler := openapi.NewStrictHandlerWithOptions(server, nil, openapi.StrictHTTPServerOptions{

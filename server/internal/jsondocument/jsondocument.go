@@ -11,3 +11,12 @@ type Document struct {
 
 // New wraps encoded JSON.
 func New(data []byte) Document { return Document{RawMessage: data} }
+
+// NewList wraps each row. It never returns nil, which would be encoded as null.
+func NewList(rows [][]byte) []Document {
+	documents := make([]Document, len(rows))
+	for index, row := range rows {
+		documents[index] = New(row)
+	}
+	return documents
+}

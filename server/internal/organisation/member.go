@@ -29,7 +29,7 @@ type MemberInput struct {
 
 // CreateMember adds a member. An email that belongs to a member of any organisation is refused.
 func CreateMember(ctx context.Context, tx *database.Tx, input MemberInput) (uuid.UUID, error) {
-	if err := requireAuthorityOver(tx, input.Role); err != nil {
+	if err := RequireAuthorityOver(tx, input.Role); err != nil {
 		return uuid.Nil, err
 	}
 	update := openapi.MemberUpdate{Name: &input.Name, Role: new(openapi.MemberRole(input.Role))}
@@ -73,11 +73,7 @@ func ListMembers(ctx context.Context, tx *database.Tx) ([]jsondocument.Document,
 	if err != nil {
 		return nil, fmt.Errorf("list members: %w", err)
 	}
-	documents := make([]jsondocument.Document, len(rows))
-	for index, row := range rows {
-		documents[index] = jsondocument.New(row)
-	}
-	return documents, nil
+	return jsondocument.NewList(rows), nil
 }
 
 // UpdateMember changes a member. Deactivation revokes their sessions, so that reactivation revives no token.
@@ -90,7 +86,7 @@ func UpdateMember(ctx context.Context, tx *database.Tx, memberID uuid.UUID, upda
 	if err := applyMemberUpdate(&row, update); err != nil {
 		return err
 	}
-	if err := requireAuthorityOver(tx, row.Role); err != nil {
+	if err := RequireAuthorityOver(tx, row.Role); err != nil {
 		return err
 	}
 	if isActiveOwner(stored) && !isActiveOwner(row) {
@@ -123,7 +119,7 @@ func getManagedMember(ctx context.Context, tx *database.Tx, memberID uuid.UUID) 
 	if err != nil {
 		return member, database.WrapLookupError(err, MemberRecord.Name)
 	}
-	return member, requireAuthorityOver(tx, member.Role)
+	return member, RequireAuthorityOver(tx, member.Role)
 }
 
 func applyMemberUpdate(row *queries.Member, update openapi.MemberUpdate) error {
@@ -138,7 +134,8 @@ func applyMemberUpdate(row *queries.Member, update openapi.MemberUpdate) error {
 	return nil
 }
 
-func requireAuthorityOver(tx *database.Tx, role string) error {
+// RequireAuthorityOver refuses a caller who may not manage members of role.
+func RequireAuthorityOver(tx *database.Tx, role string) error {
 	if role == database.RoleOwner {
 		return tx.RequireOwner("manage owners")
 	}

@@ -40,7 +40,9 @@ type registry struct {
 // NewClient returns a River client with every task registered. The caller starts and stops it.
 func NewClient(dependencies Dependencies) (*river.Client[pgx.Tx], error) {
 	r := &registry{Dependencies: dependencies, workers: river.NewWorkers()}
+	registerCards(r)
 	registerPurge(r)
+	registerSeriesExtension(r)
 
 	client, err := river.NewClient(riverpgxv5.New(r.DB.Pool()), &river.Config{
 		Logger:               r.Logger,
