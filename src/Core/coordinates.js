@@ -23,15 +23,14 @@ const LINK_PATTERNS = [
   `^geo:(?!0,0)${DECIMAL_PAIR}`,
 ].map(source => new RegExp(source, 'i'));
 
-const roundDegrees = degrees => Number(degrees.toFixed(6));
+/** Rounds to about 10 cm. */
+export const roundDegrees = degrees => Number(degrees.toFixed(6));
 
 const buildCoordinates = (lat, lng) =>
-  Math.abs(lat) <= 90 && Math.abs(lng) <= 180
-    ? { lat: roundDegrees(lat), lng: roundDegrees(lng) }
-    : null;
+  Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 
 const convertAngle = ([degrees, minutes = 0, seconds = 0, hemisphere]) =>
-  (Number(degrees) + minutes / 60 + seconds / 3600) *
+  roundDegrees(Number(degrees) + minutes / 60 + seconds / 3600) *
   (/[SW]/i.test(hemisphere) ? -1 : 1);
 
 /**
@@ -61,6 +60,4 @@ export const parseCoordinates = text => {
 
 /** Returns text that parseCoordinates reads back, or '' without coordinates. */
 export const formatCoordinates = ({ lat, lng }) =>
-  Number.isFinite(lat) && Number.isFinite(lng)
-    ? `${roundDegrees(lat)}, ${roundDegrees(lng)}`
-    : '';
+  Number.isFinite(lat) && Number.isFinite(lng) ? `${lat}, ${lng}` : '';

@@ -1,4 +1,4 @@
-import Clipboard from '@react-native-clipboard/clipboard';
+import Clipboard from '@react-native-clipboard/clipboard/jest/clipboard-mock';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getQueuedChanges } from '../../../test/createTestStore';
@@ -9,7 +9,10 @@ import { ROUTES } from '../../routeNames';
 
 const REPLY = 'Hi Dana, thanks for having us.';
 const client = buildClient({ phone: '555-0142' });
-const job = buildJob({ clientId: client.id, description: 'Furnace short-cycles.' });
+const job = buildJob({
+  clientId: client.id,
+  description: 'Furnace short-cycles.',
+});
 const attachment = { contextType: 'job', contextId: job.id };
 
 const buildMessage = (threadIndex, content) => ({
@@ -21,9 +24,18 @@ const buildMessage = (threadIndex, content) => ({
   ...attachment,
 });
 
-const buildAnswer = reply => ({ body }) => ({ reply, messages: [buildMessage(2, reply), buildMessage(1, body.message)] });
+const buildAnswer =
+  reply =>
+  ({ body }) => ({
+    reply,
+    messages: [buildMessage(2, reply), buildMessage(1, body.message)],
+  });
 
-const renderAssistant = async ({ answer = buildAnswer(REPLY), getPage = { items: [], nextCursor: null }, ...options } = {}) => {
+const renderAssistant = async ({
+  answer = buildAnswer(REPLY),
+  getPage = { items: [], nextCursor: null },
+  ...options
+} = {}) => {
   const result = await renderScreen(ROUTES.ASSISTANT, {
     params: attachment,
     clients: [client],
@@ -31,7 +43,9 @@ const renderAssistant = async ({ answer = buildAnswer(REPLY), getPage = { items:
     routes: { 'POST /assistant': answer, 'GET /assistant/messages': getPage },
     ...options,
   });
-  fireEvent(screen.getByTestId('GC_WRAPPER'), 'layout', { nativeEvent: { layout: { height: 700 } } });
+  fireEvent(screen.getByTestId('GC_WRAPPER'), 'layout', {
+    nativeEvent: { layout: { height: 700 } },
+  });
   return result;
 };
 
@@ -47,21 +61,32 @@ const sendMessage = async text => {
   await pressButton('Send');
 };
 
-const getLastQuestion = store => store.fetch.requests.findLast(request => request.method === 'POST').body;
+const getLastQuestion = store =>
+  store.fetch.requests.findLast(request => request.method === 'POST').body;
 
 test('a suggested prompt is sent with the attachment and changes no record', async () => {
   const { store } = await renderWithReply();
 
-  expect(getLastQuestion(store)).toEqual({ message: 'Draft a follow-up message', ...attachment });
+  expect(getLastQuestion(store)).toEqual({
+    message: 'Draft a follow-up message',
+    ...attachment,
+  });
   expect(getQueuedChanges(store)).toEqual([]);
 });
 
 test('a typing indicator shows until the reply arrives', async () => {
   let resolveAnswer;
-  await renderAssistant({ answer: request => new Promise(resolve => (resolveAnswer = () => resolve(buildAnswer(REPLY)(request)))) });
+  await renderAssistant({
+    answer: request =>
+      new Promise(
+        resolve => (resolveAnswer = () => resolve(buildAnswer(REPLY)(request))),
+      ),
+  });
 
   await sendMessage('Hello');
-  expect(screen.getByRole('progressbar', { name: 'The assistant is writing' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('progressbar', { name: 'The assistant is writing' }),
+  ).toBeOnTheScreen();
   resolveAnswer();
 
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
@@ -80,8 +105,12 @@ test("Insert adds the reply to the job's notes, once", async () => {
 
   await pressButton(/^Insert/);
 
-  expect(await screen.findByRole('button', { name: /^Inserted/ })).toBeDisabled();
-  expect(getQueuedChanges(store)).toMatchObject([{ table: 'notes', payload: { jobId: job.id, body: REPLY } }]);
+  expect(
+    await screen.findByRole('button', { name: /^Inserted/ }),
+  ).toBeDisabled();
+  expect(getQueuedChanges(store)).toMatchObject([
+    { table: 'notes', payload: { jobId: job.id, body: REPLY } },
+  ]);
 });
 
 test('a reply is appended to the description', async () => {
@@ -91,7 +120,9 @@ test('a reply is appended to the description', async () => {
   await pressButton("Add to the job's description");
 
   await screen.findByText("Added to the job's description.");
-  expect(getQueuedChanges(store)[0].payload.changedFields).toEqual({ description: `Furnace short-cycles.\n\n${REPLY}` });
+  expect(getQueuedChanges(store)[0].payload.changedFields).toEqual({
+    description: `Furnace short-cycles.\n\n${REPLY}`,
+  });
 });
 
 test('a reply opens as a text to the client', async () => {
@@ -100,7 +131,11 @@ test('a reply opens as a text to the client', async () => {
   await pressButton('More ways to use this reply');
   await pressButton('Text Dana Reyes');
 
-  await waitFor(() => expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(/^sms:5550142.body=Hi%20Dana/)));
+  await waitFor(() =>
+    expect(Linking.openURL).toHaveBeenCalledWith(
+      expect.stringMatching(/^sms:5550142.body=Hi%20Dana/),
+    ),
+  );
 });
 
 describe('suggested line items', () => {
@@ -115,30 +150,52 @@ describe('suggested line items', () => {
     await pressButton('Add 1 line');
 
     expect(getQueuedChanges(store)).toMatchObject([
-      { table: 'line_items', payload: { parentId: job.id, description: 'Labor', quantity: 1.5, unitPriceCents: 4500 } },
+      {
+        table: 'line_items',
+        payload: {
+          parentId: job.id,
+          description: 'Labor',
+          quantity: 1.5,
+          unitPriceCents: 4500,
+        },
+      },
     ]);
   });
 
   test('cannot be added once the invoice is sent', async () => {
     const invoice = buildInvoice({ clientId: client.id, jobId: job.id });
 
-    await renderWithReply({ answer, jobs: [{ ...job, invoiceId: invoice.id }], invoices: [invoice] });
+    await renderWithReply({
+      answer,
+      jobs: [{ ...job, invoiceId: invoice.id }],
+      invoices: [invoice],
+    });
 
     expect(screen.queryByRole('button', { name: 'Review and add' })).toBeNull();
   });
 });
 
 test('an error keeps what was typed', async () => {
-  await renderAssistant({ answer: buildResponse(503, { code: 'unavailable' }) });
+  await renderAssistant({
+    answer: buildResponse(503, { code: 'unavailable' }),
+  });
 
   await sendMessage('Write a thank-you');
 
-  expect(await screen.findByText('Assistant unavailable, try again.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Write a thank-you');
+  expect(
+    await screen.findByText('Assistant unavailable, try again.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue(
+    'Write a thank-you',
+  );
 });
 
 test('Retry sends the message again', async () => {
-  await renderAssistant({ answer: jest.fn(buildAnswer(REPLY)).mockReturnValueOnce(buildResponse(500, {})) });
+  await renderAssistant({
+    answer: jest
+      .fn(buildAnswer(REPLY))
+      .mockReturnValueOnce(buildResponse(500, {})),
+  });
   await sendMessage('Write a thank-you');
 
   await pressButton('Retry');
@@ -147,16 +204,28 @@ test('Retry sends the message again', async () => {
 });
 
 test('at the limit the error says when it resets', async () => {
-  await renderAssistant({ answer: buildResponse(429, { code: 'rate_limited', message: 'You can ask again in 20 minutes.' }) });
+  await renderAssistant({
+    answer: buildResponse(429, {
+      code: 'rate_limited',
+      message: 'You can ask again in 20 minutes.',
+    }),
+  });
 
   await sendMessage('Hello');
 
-  expect(await screen.findByText('You can ask again in 20 minutes.')).toBeOnTheScreen();
-  expect(screen.getByText('Assistant unavailable, try again.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('You can ask again in 20 minutes.'),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('Assistant unavailable, try again.'),
+  ).toBeOnTheScreen();
 });
 
 test('the stored thread is readable offline', async () => {
-  await renderAssistant({ isOnline: false, memberValues: { assistantThread: [buildMessage(2, REPLY)] } });
+  await renderAssistant({
+    isOnline: false,
+    memberValues: { assistantThread: [buildMessage(2, REPLY)] },
+  });
 
   expect(screen.getByText(REPLY)).toBeOnTheScreen();
 });
@@ -164,7 +233,9 @@ test('the stored thread is readable offline', async () => {
 test('earlier messages are fetched on demand', async () => {
   await renderAssistant({
     getPage: ({ query }) =>
-      query.cursor ? { items: [buildMessage(1, 'First question')], nextCursor: null } : { items: [buildMessage(2, REPLY)], nextCursor: '2' },
+      query.cursor
+        ? { items: [buildMessage(1, 'First question')], nextCursor: null }
+        : { items: [buildMessage(2, REPLY)], nextCursor: '2' },
   });
 
   await pressButton('Show earlier messages');

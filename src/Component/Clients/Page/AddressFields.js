@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../Context';
 import { Button, Notice, TextField } from '../../../Control';
 import { CLIENT_RULES } from '../../../Core/clientForm';
-import { formatCoordinates, parseCoordinates } from '../../../Core/coordinates';
+import {
+  formatCoordinates,
+  parseCoordinates,
+  roundDegrees,
+} from '../../../Core/coordinates';
 import { SPACING } from '../../../Themes';
 
 const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -30,10 +34,13 @@ const AddressFields = ({ form, isRequired = false }) => {
     }
   };
 
+  const setCoordinates = coordinates =>
+    setValue('coordinates', formatCoordinates(coordinates), SET_OPTIONS);
+
   const shortenLink = () => {
     const coordinates = parseCoordinates(getValues('coordinates'));
     if (coordinates) {
-      setValue('coordinates', formatCoordinates(coordinates), SET_OPTIONS);
+      setCoordinates(coordinates);
     }
   };
 
@@ -44,11 +51,8 @@ const AddressFields = ({ form, isRequired = false }) => {
         setLocationStatus('denied');
         return;
       }
-      setValue(
-        'coordinates',
-        formatCoordinates(await location.getPosition()),
-        SET_OPTIONS,
-      );
+      const { lat, lng } = await location.getPosition();
+      setCoordinates({ lat: roundDegrees(lat), lng: roundDegrees(lng) });
       setLocationStatus(null);
     } catch {
       setLocationStatus('failed');

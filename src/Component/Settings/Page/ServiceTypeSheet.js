@@ -1,5 +1,5 @@
 import { useForm } from 'react-hook-form';
-import { Button, Sheet, TextField } from '../../../Control';
+import { FormSheet, TextField } from '../../../Control';
 import { MAX_NAME_LENGTH, validateLength } from '../../../Core/limits';
 import { normalizeText } from '../../../Core/search';
 
@@ -19,33 +19,25 @@ const validateName = (name, otherNames) => {
 
 /** Renames `name`, or adds a type when it is ''. onSave(name) may reject with a message for the user. */
 const ServiceTypeSheet = ({ name, otherNames, onSave, onClose }) => {
-  const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { name },
-  });
-
-  const save = handleSubmit(values =>
-    onSave(values.name.trim()).then(onClose, ({ message }) =>
-      setError('name', { message }),
-    ),
-  );
+  const form = useForm({ defaultValues: { name } });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={name ? 'Rename service type' : 'New service type'}
-      isDirty={formState.isDirty}
-      footer={<Button label="Save" onPress={save} />}
+      submitLabel="Save"
+      onSave={values => onSave(values.name.trim())}
       onClose={onClose}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="name"
         label="Name"
         rules={{ validate: text => validateName(text.trim(), otherNames) }}
         autoFocus
         returnKeyType="done"
-        onSubmitEditing={save}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,32 +1,27 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
-import { Button, Sheet, TextField } from '../../../Control';
+import { FormSheet, TextField } from '../../../Control';
 import { formatDecimal, parseDecimal } from '../../../Core/decimal';
 import { validateTaxRate } from '../../../Core/lineItemRules';
 import { updateOrganisation } from '../../../Redux/Organisation/organisationThunks';
 
 const TaxRateSheet = ({ taxRate, onClose }) => {
   const dispatch = useDispatch();
-  const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { rate: formatDecimal(taxRate) },
-  });
+  const form = useForm({ defaultValues: { rate: formatDecimal(taxRate) } });
 
-  const save = handleSubmit(({ rate }) =>
-    dispatch(updateOrganisation({ defaultTaxRate: parseDecimal(rate) })).then(
-      onClose,
-      ({ message }) => setError('rate', { message }),
-    ),
-  );
+  const saveRate = ({ rate }) =>
+    dispatch(updateOrganisation({ defaultTaxRate: parseDecimal(rate) }));
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title="Default tax rate"
-      isDirty={formState.isDirty}
-      footer={<Button label="Save" onPress={save} />}
+      submitLabel="Save"
+      onSave={saveRate}
       onClose={onClose}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="rate"
         label="Tax rate (%)"
         hint="For new invoices and estimates. Existing ones keep their rate."
@@ -35,9 +30,8 @@ const TaxRateSheet = ({ taxRate, onClose }) => {
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
-        onSubmitEditing={save}
       />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -1,0 +1,22 @@
+import { submitSignIn } from '../../browser/device';
+import { UNAFFILIATED_LOGIN } from '../../seed/logins';
+import { TEST_PASSWORD } from '../../stack/accounts';
+
+export default [
+  { name: 'form', arrange: ({ page }) => page.getByLabel('Email').waitFor() },
+  {
+    name: 'no-organisation',
+    arrange: async ({ page }) => {
+      await submitSignIn(page, {
+        ...UNAFFILIATED_LOGIN,
+        password: TEST_PASSWORD,
+      });
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  { name: 'server', arrange: ({ device }) => device.tap('Change server') },
+  {
+    name: 'hosted-page',
+    arrange: ({ device }) => device.tap('Use the sign-in page'),
+  },
+];
