@@ -78,7 +78,7 @@ CREATE TABLE invoice_files (
   -- Relative to the upload directory.
   file_path text NOT NULL,
   byte_count bigint NOT NULL,
-  missing_glyph_count integer NOT NULL,
+  missing_glyph_count bigint NOT NULL,
   -- The due date that the file shows; the invoice's own stays editable.
   due_date date NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),

@@ -44,10 +44,15 @@ type Document struct {
 
 	formatter money.Formatter
 	location  *time.Location
+	// storedFile is nil unless a stored PDF shows this content.
+	storedFile *queries.InvoiceFile
 }
 
 // GetFileName returns the name of the document's PDF.
 func (d *Document) GetFileName() string { return d.Number + ".pdf" }
+
+// GetContentDisposition returns the header value that has a browser show the PDF, and save it under its file name.
+func (d *Document) GetContentDisposition() string { return `inline; filename="` + d.GetFileName() + `"` }
 
 // FormatCents formats an amount in the organisation's currency.
 func (d *Document) FormatCents(cents int64) string { return d.formatter.FormatCents(cents) }

@@ -2,10 +2,14 @@ package document
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"strings"
 	"time"
 
+	"github.com/jackc/pgx/v5"
+
+	"tallyvan/internal/apperror"
 	"tallyvan/internal/billing"
 	"tallyvan/internal/database"
 	"tallyvan/internal/lineitem"
@@ -23,8 +27,41 @@ var invoiceStatuses = map[string]pdf.Status{
 
 var paymentMethodLabels = map[string]string{"card_present": "Card", "cash": "Cash", "check": "Check", "other": "Other"}
 
-// BuildInvoice presents invoice with its succeeded payments.
+// BuildInvoice presents invoice as it stands, with its succeeded payments.
 func BuildInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice) (*Document, error) {
+	if invoice.Status != billing.StatusSent {
+		return presentInvoice(ctx, tx, invoice)
+	}
+	d, err := BuildIssuedInvoice(ctx, tx, invoice)
+	// A file with missing glyphs is rendered again, because a fallback font may have been configured since.
+	if err == nil && d.storedFile != nil && (d.storedFile.MissingGlyphCount > 0 || !d.storedFile.DueDate.Equal(*invoice.DueDate)) {
+		d.storedFile = nil
+	}
+	return d, err
+}
+
+// BuildIssuedInvoice presents invoice as it was issued, before any payment or void.
+func BuildIssuedInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice) (*Document, error) {
+	if invoice.IssueDate == nil {
+		return nil, apperror.NewConflict("This invoice hasn't been issued.")
+	}
+	invoice.Status, invoice.PaidCents = billing.StatusSent, 0
+	d, err := presentInvoice(ctx, tx, invoice)
+	if err != nil {
+		return nil, err
+	}
+	file, err := tx.GetInvoiceFile(ctx, invoice.ID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return d, nil
+	}
+	if err != nil {
+		return nil, fmt.Errorf("read file metadata of invoice %s: %w", invoice.ID, err)
+	}
+	d.storedFile = &file
+	return d, nil
+}
+
+func presentInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice) (*Document, error) {
 	d, err := startDocument(ctx, tx, queries.GetDocumentHeadingParams{
 		Prefix: "INV", Number: invoice.Number, StoredParties: invoice.Parties, ClientID: invoice.ClientID, JobID: invoice.JobID,
 	}, lineitem.NewInvoiceParent(invoice.ID), !invoice.TaxRate.IsZero())

@@ -1,6 +1,12 @@
 package task
 
-import "github.com/google/uuid"
+import (
+	"github.com/google/uuid"
+	"github.com/riverqueue/river"
+)
+
+// PDFQueue keeps the rendering of many invoices from delaying other tasks.
+const PDFQueue = "pdf"
 
 // StoreInvoiceFile renders and stores the PDF of an invoice that was just issued.
 type StoreInvoiceFile struct {
@@ -10,3 +16,6 @@ type StoreInvoiceFile struct {
 
 // Kind implements river.JobArgs.
 func (StoreInvoiceFile) Kind() string { return "store_invoice_file" }
+
+// InsertOpts implements river.JobArgsWithInsertOpts.
+func (StoreInvoiceFile) InsertOpts() river.InsertOpts { return river.InsertOpts{Queue: PDFQueue} }

@@ -5,10 +5,11 @@ import (
 	"github.com/riverqueue/river"
 )
 
-// MailAttemptCount makes the delivery of a message span about three days.
-const MailAttemptCount = 80
+// MailQueue keeps a slow mail server from delaying other tasks.
+const MailQueue = "mail"
 
-var mailOptions = river.InsertOpts{MaxAttempts: MailAttemptCount}
+// With the worker's back-off, 300 attempts span about three days.
+var mailOptions = river.InsertOpts{Queue: MailQueue, MaxAttempts: 300}
 
 // SendMail delivers a row of mails.
 type SendMail struct {
