@@ -33,20 +33,26 @@ type Dependencies struct {
 // registry collects the workers and their schedules.
 type registry struct {
 	Dependencies
-	workers      *river.Workers
+	workers *river.Workers
+	// queues separates slow kinds of task from the others.
+	queues       map[string]river.QueueConfig
 	periodicJobs []*river.PeriodicJob
 }
 
 // NewClient returns a River client with every task registered. The caller starts and stops it.
 func NewClient(dependencies Dependencies) (*river.Client[pgx.Tx], error) {
-	r := &registry{Dependencies: dependencies, workers: river.NewWorkers()}
+	r := &registry{
+		Dependencies: dependencies,
+		workers:      river.NewWorkers(),
+		queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentTasks}},
+	}
 	registerCards(r)
 	registerPurge(r)
 	registerSeriesExtension(r)
 
 	client, err := river.NewClient(riverpgxv5.New(r.DB.Pool()), &river.Config{
 		Logger:               r.Logger,
-		Queues:               map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentTasks}},
+		Queues:               r.queues,
 		Workers:              r.workers,
 		PeriodicJobs:         r.periodicJobs,
 		JobTimeout:           taskTimeout,
