@@ -32,6 +32,8 @@ var commands = []struct {
 	{"migrate", "bring the database schema up to date", runMigrate},
 	{"create-organisation", "create an organisation and print its id", runCreateOrganisation},
 	{"create-member", "create a member with the password on standard input and print their id", runCreateMember},
+	{"import-clients", "add clients from a CSV or XLSX file", runImportClients},
+	{"finish-restore", "prepare a restored database for serving", runFinishRestore},
 }
 
 // errUsage means that the usage text has been printed.

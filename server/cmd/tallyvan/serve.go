@@ -15,6 +15,7 @@ import (
 	"tallyvan/internal/app"
 	"tallyvan/internal/config"
 	"tallyvan/internal/database"
+	"tallyvan/internal/website"
 )
 
 const (
@@ -43,6 +44,9 @@ func runServe(ctx context.Context, call *invocation) error {
 	}
 	defer db.Close()
 	if err := db.VerifySchema(ctx); err != nil {
+		return err
+	}
+	if err := website.LogSetupLink(ctx, db, settings.PublicURL, logger); err != nil {
 		return err
 	}
 	instance, err := app.New(settings, db, logger)

@@ -12,9 +12,11 @@ import (
 	"tallyvan/internal/auth"
 	"tallyvan/internal/config"
 	"tallyvan/internal/database"
+	"tallyvan/internal/filestore"
 	"tallyvan/internal/httpapi"
 	"tallyvan/internal/middleware"
 	"tallyvan/internal/realtime"
+	"tallyvan/internal/website"
 	"tallyvan/internal/worker"
 )
 
@@ -40,6 +42,9 @@ func New(settings config.Config, db *database.DB, logger *slog.Logger) (*App, er
 
 	routes := http.NewServeMux()
 	httpapi.Register(routes, httpapi.Dependencies{Config: settings, Logger: logger, DB: db, Auth: authService})
+	routes.Handle("/", website.NewHandler(website.Dependencies{
+		Config: settings, Logger: logger, DB: db, Auth: authService, Files: filestore.New(settings.UploadDirectory),
+	}))
 
 	compressed, err := middleware.Compress(routes)
 	if err != nil {

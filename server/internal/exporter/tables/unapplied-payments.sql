@@ -1,0 +1,9 @@
+SELECT NULL, payment.id,
+  format_export_time(payment.received_at, @timezone) AS "Received",
+  format_export_amount(payment.amount_cents, @digits) AS "Amount", @currency::text AS "Currency",
+  payment.method AS "Method", payment.reference AS "Reference", payment.reason AS "Reason", members.name AS "Recorded by",
+  payment.id AS "Payment ID", payment.client_id AS "Client ID"
+FROM unapplied_payments payment
+JOIN members ON members.org_id = payment.org_id AND members.id = payment.recorded_by
+WHERE payment.org_id = get_org_id() AND payment.status = 'open' AND payment.id > @after_id
+ORDER BY payment.id LIMIT @page_size

@@ -1,0 +1,100 @@
+package website
+
+import (
+	"errors"
+	"fmt"
+	"io"
+	"mime"
+	"net/http"
+	"strings"
+	"unicode/utf8"
+
+	"tallyvan/internal/apperror"
+)
+
+const maxFormSize = 1 << 20
+
+var errUnreadableForm = apperror.NewValidation("", "That form is too long, or has a character that can't be saved.")
+
+// submitForm parses the form and calls action. When action is refused, show renders the page with what was typed.
+func submitForm(action, show handler) handler {
+	return showRefusal(func(r *request) error {
+		if err := r.parseForm(); err != nil {
+			return err
+		}
+		return action(r)
+	}, show)
+}
+
+// showRefusal calls action and, when it is refused, calls show with the refusal as the form's error.
+func showRefusal(action, show handler) handler {
+	return func(r *request) error {
+		if err := r.keepRefusal(action(r)); err != nil || r.form.ErrorMessage == "" {
+			return err
+		}
+		return show(r)
+	}
+}
+
+// keepRefusal makes a refusal the form's error and returns nil. It returns any other err.
+func (r *request) keepRefusal(err error) error {
+	appError, isRefusal := apperror.As(err)
+	if !isRefusal || appError.Code == apperror.CodeNotFound {
+		return err
+	}
+	r.form.ErrorField, r.form.ErrorMessage = appError.Field, appError.Message
+	// The app's web view would treat an error status as a page that failed to load.
+	if r.Method == http.MethodPost && !strings.HasPrefix(r.URL.Path, "/app/") {
+		r.statusCode = appError.HTTPStatus()
+	}
+	return nil
+}
+
+func (r *request) parseForm() error {
+	r.Body = http.MaxBytesReader(r.writer, r.Body, maxFormSize)
+	if r.ParseForm() != nil {
+		return errUnreadableForm
+	}
+	for name := range r.Form {
+		value := r.Form.Get(name)
+		if !utf8.ValidString(value) || strings.ContainsRune(value, 0) {
+			return errUnreadableForm
+		}
+		r.form.Set(name, strings.ReplaceAll(value, "\r\n", "\n"))
+	}
+	return nil
+}
+
+// readUpload returns the file of a form whose only field is fieldName.
+func (r *request) readUpload(fieldName string, maxSize int64) (fileName string, content []byte, err error) {
+	errNoFile := apperror.NewValidation(fieldName, "Choose a file first.")
+	reader, err := r.MultipartReader()
+	if err != nil {
+		return "", nil, errNoFile
+	}
+	part, err := reader.NextPart()
+	if err != nil || part.FormName() != fieldName || part.FileName() == "" {
+		return "", nil, errNoFile
+	}
+	content, err = io.ReadAll(http.MaxBytesReader(r.writer, part, maxSize))
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		message := fmt.Sprintf("That file is over the limit of %d MB.", maxSize>>20)
+		return "", nil, &apperror.Error{Code: apperror.CodeTooLarge, Field: fieldName, Message: message}
+	}
+	if err != nil {
+		return "", nil, apperror.NewValidation(fieldName, "The upload was interrupted. Try again.")
+	}
+	return part.FileName(), content, nil
+}
+
+// streamDownload sends what write produces as an attachment.
+func (s *server) streamDownload(r *request, fileName, contentType string, write func(io.Writer) error) error {
+	r.writer.Header().Set("Content-Type", contentType)
+	r.writer.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": fileName}))
+	if err := write(r.writer); err != nil {
+		s.logFailure(r, err)
+		// The status has been sent. Only a broken connection tells the browser that the file is incomplete.
+		panic(http.ErrAbortHandler)
+	}
+	return nil
+}

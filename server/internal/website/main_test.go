@@ -1,0 +1,9 @@
+package website_test
+
+import (
+	"testing"
+
+	"tallyvan/internal/dbtest"
+)
+
+func TestMain(m *testing.M) { dbtest.Main(m) }
