@@ -1,0 +1,142 @@
+package job_test
+
+import (
+	"net/http"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"tallyvan/internal/apitest"
+)
+
+// createWeeklyVisits returns the visits of a series on Tuesdays at 09:00 from 2 March 2027.
+func createWeeklyVisits(server *apitest.Server, visitCount int) []object {
+	createJob(server, object{
+		"title": "Old", "startAt": "2027-03-02T15:00:00Z", "endAt": "2027-03-02T16:00:00Z",
+		"recurrence": object{"frequency": "weekly", "weekdays": []int{2}, "count": visitCount},
+	})
+	return listVisits(server)
+}
+
+func buildSeriesUpdate(server *apitest.Server, from, changedFields object) object {
+	previousValues := object{}
+	for field := range changedFields {
+		previousValues[field] = from[field]
+	}
+	change := server.BuildUpdate("job_series", from["seriesId"], changedFields, previousValues)
+	change.GetObject("payload")["fromJobId"] = from.GetID()
+	return change
+}
+
+func TestSeriesEditChangesThisAndLaterVisits(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 3)
+
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, visits[1], object{"title": "New"}))
+
+	require.Equal(t, []string{"Old", "New", "New"}, listVisitValues(server, "title"))
+}
+
+func TestSeriesEditKeepsStartedCancelledAndMovedVisits(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 6)
+	for index, update := range []object{
+		{"status": "in_progress"}, {"status": "cancelled"}, {"endAt": "2027-03-23T17:00:00Z"}, {"description": "Edited, not moved"},
+	} {
+		server.Owner.Patch("/jobs/"+visits[index+1].GetID(), update).Expect(http.StatusOK)
+	}
+
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, visits[0], object{"title": "New"}))
+
+	require.Equal(t, []string{"New", "Old", "Old", "Old", "New", "New"}, listVisitValues(server, "title"))
+}
+
+func TestSeriesRescheduleMovesLaterVisitsToTheSameLocalTime(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 3)
+	wednesdayAtTwo := object{"startAt": "2027-03-10T14:00:00-06:00", "endAt": "2027-03-10T16:00:00-06:00"}
+
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, visits[1], wednesdayAtTwo))
+
+	require.Equal(t, []string{"2027-03-02T15:00:00.000Z", "2027-03-10T20:00:00.000Z", "2027-03-17T19:00:00.000Z"}, listVisitValues(server, "startAt"))
+	last := listVisits(server)[2]
+	require.Equal(t, "2027-03-17T21:00:00.000Z", last["endAt"])
+	require.Equal(t, []any{3.0}, last.GetObject("recurrence")["weekdays"])
+}
+
+func TestSeriesEditReplacesTheLinesOfLaterVisits(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 2)
+	lines := []object{{"description": "Clean", "quantity": 1, "unitPriceCents": 4500}}
+
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, visits[0], object{"lineItems": lines}))
+
+	visits = listVisits(server)
+	require.Empty(t, visits[0]["lineItems"])
+	require.Equal(t, []string{"Clean"}, visits[1].Pluck("lineItems", "description"))
+}
+
+func TestVisitsCreatedAfterASeriesEditFollowIt(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	first := createJob(server, object{"recurrence": object{"frequency": "yearly"}, "address": "1 Oak Road", "lat": 41.5, "lng": -87.25})
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, first, object{
+		"title": "New", "address": "2 Pine Road", "assigneeId": nil, "startAt": "2027-03-10T17:00:00Z", "endAt": "2027-03-10T17:30:00Z",
+	}))
+	server.Clock.Advance(400 * 24 * time.Hour)
+
+	extendSeries(t, server, first.GetID())
+
+	require.Subset(t, listVisits(server)[2], object{
+		"title": "New", "address": "2 Pine Road", "lat": nil, "assigneeId": nil,
+		"startAt": "2029-03-10T17:00:00.000Z", "endAt": "2029-03-10T17:30:00.000Z",
+	})
+}
+
+func TestSeriesCancellationSparesEarlierAndStartedVisits(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 4)
+	server.Owner.Patch("/jobs/"+visits[2].GetID(), object{"status": "in_progress"}).Expect(http.StatusOK)
+	server.Owner.Patch("/jobs/"+visits[3].GetID(), object{"endAt": "2027-03-23T17:00:00Z"}).Expect(http.StatusOK)
+
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, visits[1], object{"status": "cancelled"}))
+
+	require.Equal(t, []string{"scheduled", "cancelled", "in_progress", "cancelled"}, listVisitValues(server, "status"))
+}
+
+func TestCancelledSeriesIsNotExtended(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	first := createJob(server, object{"recurrence": object{"frequency": "yearly"}})
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, first, object{"status": "cancelled"}))
+	server.Clock.Advance(400 * 24 * time.Hour)
+
+	extendSeries(t, server, first.GetID())
+
+	require.Len(t, listVisits(server), 2)
+}
+
+func TestTechnicianCannotEditASeries(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 2)
+
+	server.Technician.ExpectRejected(buildSeriesUpdate(server, visits[0], object{"description": "New"}), "forbidden")
+	server.Technician.ExpectRejected(buildSeriesUpdate(server, visits[0], object{"status": "cancelled"}), "forbidden")
+}
+
+func TestSeriesEditFromAJobOutsideTheSeriesIsRejected(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	seriesID := createWeeklyVisits(server, 2)[0].GetID()
+	outsider := createJob(server, nil)
+	outsider["seriesId"] = seriesID
+
+	server.Owner.ExpectRejected(buildSeriesUpdate(server, outsider, object{"title": "New"}), "validation")
+}
