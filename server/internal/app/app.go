@@ -10,8 +10,10 @@ import (
 	"github.com/riverqueue/river"
 
 	"tallyvan/internal/auth"
+	"tallyvan/internal/clientpage"
 	"tallyvan/internal/config"
 	"tallyvan/internal/database"
+	"tallyvan/internal/document"
 	"tallyvan/internal/filestore"
 	"tallyvan/internal/httpapi"
 	"tallyvan/internal/middleware"
@@ -35,13 +37,18 @@ func New(settings config.Config, db *database.DB, logger *slog.Logger) (*App, er
 	realtimeServer := realtime.NewServer(db, authService, logger)
 	metrics := newMetricsRegistry(db, realtimeServer)
 
+	printer, err := document.NewPrinter(settings)
+	if err != nil {
+		return nil, err
+	}
 	workerClient, err := worker.NewClient(worker.Dependencies{Config: settings, Logger: logger, DB: db})
 	if err != nil {
 		return nil, err
 	}
 
 	routes := http.NewServeMux()
-	httpapi.Register(routes, httpapi.Dependencies{Config: settings, Logger: logger, DB: db, Auth: authService})
+	httpapi.Register(routes, httpapi.Dependencies{Config: settings, Logger: logger, DB: db, Auth: authService, Printer: printer})
+	clientpage.Register(routes, db, printer, logger)
 	routes.Handle("/", website.NewHandler(website.Dependencies{
 		Config: settings, Logger: logger, DB: db, Auth: authService, Files: filestore.New(settings.UploadDirectory),
 	}))

@@ -15,6 +15,7 @@ import (
 	"tallyvan/internal/config"
 	"tallyvan/internal/contract"
 	"tallyvan/internal/database"
+	"tallyvan/internal/document"
 	"tallyvan/internal/filestore"
 	"tallyvan/internal/openapi"
 	"tallyvan/internal/photo"
@@ -22,10 +23,11 @@ import (
 
 // Dependencies holds what the handlers need.
 type Dependencies struct {
-	Config config.Config
-	Logger *slog.Logger
-	DB     *database.DB
-	Auth   *auth.Service
+	Config  config.Config
+	Logger  *slog.Logger
+	DB      *database.DB
+	Auth    *auth.Service
+	Printer *document.Printer
 }
 
 // Server implements openapi.StrictServerInterface.
