@@ -70,8 +70,11 @@ export const {
   members: selectMembers,
 } = collectionSelectors;
 
+export const selectCollection = (state, collection) =>
+  collectionSelectors[collection](state);
+
 export const selectRecord = (state, collection, id) =>
-  collectionSelectors[collection](state).get(id);
+  selectCollection(state, collection).get(id);
 
 export const selectClientById = (state, id) => selectClients(state).get(id);
 
