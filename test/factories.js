@@ -6,6 +6,9 @@ export const ORGANISATION_ID = '00000000-0000-4000-8000-000000000001';
 
 const TIMESTAMP = '2027-03-09T15:00:00Z';
 
+// Above the sequences that a test store allocates.
+let lastSequence = 1000;
+
 const buildCommonFields = () => ({
   id: createId(),
   orgId: ORGANISATION_ID,
@@ -233,5 +236,15 @@ export const buildPriceBookItem = overrides => ({
   unitPriceCents: 1000,
   taxable: true,
   updatedAt: TIMESTAMP,
+  ...overrides,
+});
+
+/** Returns `change`, from src/Core/changes, as the queue holds it. */
+export const buildPendingChange = (change, overrides) => ({
+  ...change,
+  sequence: ++lastSequence,
+  label: 'No heat upstairs · Dana Reyes',
+  status: 'pending',
+  attempts: 0,
   ...overrides,
 });

@@ -1,0 +1,36 @@
+import { buildInvoice, buildJob } from '../../test/factories';
+import { findEvictableIds } from './cacheWindow';
+import { EMPTY_COLLECTIONS, updateCollections } from './collections';
+
+const NOW_MS = Date.parse('2027-09-01T12:00:00Z');
+const RECENT_TIME = '2027-06-04T12:00:00Z';
+
+const findIds = records =>
+  findEvictableIds(updateCollections(EMPTY_COLLECTIONS, { records }), NOW_MS);
+
+test.each([
+  ['cancelled', { status: 'cancelled' }, true],
+  ['invoiced', { status: 'completed', invoiceId: 'invoice' }, true],
+  ['not to be invoiced', { status: 'completed', invoiceWaived: true }, true],
+  ['not invoiced', { status: 'completed' }, false],
+  ['still scheduled', { status: 'scheduled' }, false],
+  ['within 90 days', { status: 'cancelled', endAt: RECENT_TIME }, false],
+])('a past job that is %s: %j is evicted: %s', (_, fields, isEvicted) => {
+  expect(findIds({ jobs: [buildJob(fields)] }).jobs).toHaveLength(
+    Number(isEvicted),
+  );
+});
+
+test.each([
+  ['paid', 1],
+  ['void', 1],
+  ['sent', 0],
+  ['draft', 0],
+])('an old %s invoice and its job are evicted together', (status, count) => {
+  const job = buildJob({ status: 'completed', invoiceId: 'invoice' });
+  const invoice = buildInvoice({ status, jobId: job.id });
+
+  const ids = findIds({ jobs: [job], invoices: [invoice] });
+
+  expect([ids.jobs.length, ids.invoices.length]).toEqual([count, count]);
+});
