@@ -51,9 +51,6 @@ test('an offline edit survives a restart and is sent afterwards', async () => {
 test('a conflict shows the value that lost', async () => {
   const fixture = await createAssignedJob(stack);
   const device = await describeJobOffline(fixture);
-  const savedTime = Date.now();
-  // The server corrects a device's time by the request's latency, so the later edit must be later than that.
-  await waitUntil(() => Date.now() > savedTime + 3_000);
   await fixture.updateJob({ description: 'Bring a ladder' });
 
   await device.setOffline(false);
