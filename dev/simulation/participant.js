@@ -14,12 +14,12 @@ const FAULT_PROBABILITIES = {
   droppedResponse: 0.08,
   expiredToken: 0.02,
   appKill: 0.004,
-  lostSignal: 0.02,
+  lostSignal: 0.03,
   fullDisk: 0.005,
 };
-const RECOVERY_PROBABILITY = 0.15;
+const RECOVERY_PROBABILITY = 0.1;
 const REVIEW_PROBABILITY = 0.2;
-const SYNC_PROBABILITY = 0.4;
+const SYNC_PROBABILITY = 0.15;
 const OFFLINE_STEP_MS = 5;
 
 const selectChanges = state => state.queue.changes;
@@ -88,11 +88,11 @@ export const createParticipant = async (
       await device.launch();
     }
     changeConditions();
-    const isSaved =
-      !device.select(selectIsLoading) && (await performOperation());
+    const isLoading = device.select(selectIsLoading);
+    const isSaved = !isLoading && (await performOperation());
     if (!device.isOnline()) {
       await sleep(OFFLINE_STEP_MS);
-    } else if (!isSaved || random.datatype.boolean(SYNC_PROBABILITY)) {
+    } else if (isLoading || random.datatype.boolean(SYNC_PROBABILITY)) {
       await device.sync();
     }
     return isSaved;

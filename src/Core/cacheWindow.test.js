@@ -34,3 +34,19 @@ test.each([
 
   expect([ids.jobs.length, ids.invoices.length]).toEqual([count, count]);
 });
+
+test.each([
+  ['sent', 0],
+  ['paid', 2],
+])(
+  'with a %s final invoice, an old paid deposit and it make %i evictions',
+  (status, count) => {
+    const job = buildJob({ status: 'completed', invoiceId: 'final' });
+    const invoices = [
+      buildInvoice({ id: 'final', status, jobId: job.id }),
+      buildInvoice({ invoiceType: 'deposit', status: 'paid', jobId: job.id }),
+    ];
+
+    expect(findIds({ jobs: [job], invoices }).invoices).toHaveLength(count);
+  },
+);

@@ -91,7 +91,12 @@ export const describeFailure = ({ error, status, attempts }) => {
   if (status !== 'rejected') {
     return `The server didn't answer after ${attempts} tries. This phone keeps trying.`;
   }
-  return error?.existingInvoiceId
-    ? 'This job was already invoiced on another phone.'
-    : (error?.message ?? "The server didn't accept this change.");
+  if (error?.existingInvoiceId) {
+    return 'This job was already invoiced on another phone.';
+  }
+  const message = error?.message ?? "The server didn't accept this change.";
+  // The server answers alike for a deleted record and for one that the member may no longer see.
+  return error?.code === 'not_found'
+    ? `${message} It may have been reassigned or removed.`
+    : message;
 };

@@ -113,10 +113,14 @@ test('an inactive member is signed out and can share their unsent changes', asyn
   });
 
   await device.setOffline(false);
-  await expectVisible(device.page.getByText('Your account is no longer active'));
+  await expectVisible(
+    device.page.getByText('Your account is no longer active'),
+  );
   await device.tap('Share');
 
   await expectVisible(
-    device.page.getByRole('dialog', { name: 'Share' }).getByText(/Cracked flue/),
+    device.page
+      .getByRole('dialog', { name: 'Share' })
+      .getByText(/Cracked flue/),
   );
 });

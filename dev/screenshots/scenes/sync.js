@@ -10,7 +10,11 @@ const prepare = ({ stack }) => createAssignedJob(stack);
 const workOffline = async ({ device }) => {
   await openAssignedJob(device);
   await device.setOffline(true);
-  await saveJobText(device, 'Description', 'Cracked flue. Needs a new section.');
+  await saveJobText(
+    device,
+    'Description',
+    'Cracked flue. Needs a new section.',
+  );
   await saveJobText(device, 'Note', 'Left the system off at the breaker.');
 };
 

@@ -8,7 +8,7 @@ import {
 } from './changeResults';
 
 const MISSING_FILE_ERROR = {
-  code: 'not_found',
+  code: 'missing_file',
   message: 'The photo is no longer on this phone.',
 };
 
