@@ -52,7 +52,9 @@ type Document struct {
 func (d *Document) GetFileName() string { return d.Number + ".pdf" }
 
 // GetContentDisposition returns the header value that has a browser show the PDF, and save it under its file name.
-func (d *Document) GetContentDisposition() string { return `inline; filename="` + d.GetFileName() + `"` }
+func (d *Document) GetContentDisposition() string {
+	return `inline; filename="` + d.GetFileName() + `"`
+}
 
 // FormatCents formats an amount in the organisation's currency.
 func (d *Document) FormatCents(cents int64) string { return d.formatter.FormatCents(cents) }
