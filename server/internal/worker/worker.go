@@ -13,6 +13,7 @@ import (
 
 	"tallyvan/internal/config"
 	"tallyvan/internal/database"
+	"tallyvan/internal/document"
 )
 
 const (
@@ -25,9 +26,10 @@ const (
 
 // Dependencies holds what the tasks need.
 type Dependencies struct {
-	Config config.Config
-	Logger *slog.Logger
-	DB     *database.DB
+	Config  config.Config
+	Logger  *slog.Logger
+	DB      *database.DB
+	Printer *document.Printer
 }
 
 // registry collects the workers and their schedules.
@@ -47,6 +49,7 @@ func NewClient(dependencies Dependencies) (*river.Client[pgx.Tx], error) {
 		queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: maxConcurrentTasks}},
 	}
 	registerCards(r)
+	registerImports(r)
 	registerPurge(r)
 	registerSeriesExtension(r)
 
