@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { watchDevelopmentBundle } from '../preview/bundle';
 import { startPreviewServer } from '../preview/previewServer';
+import { ALL_LOGINS } from '../seed/logins';
 import { TEST_PASSWORD } from '../stack/accounts';
 import { findFreePort, LOOPBACK_ADDRESS } from '../stack/network';
 import { ROOT_DIRECTORY } from '../stack/paths';
@@ -67,13 +68,13 @@ export const stopOnSignal = components => {
   process.once('SIGINT', stopAll).once('SIGTERM', stopAll);
 };
 
-export const printSummary = (addresses, logins) => {
+export const printSummary = addresses => {
   console.log('\nTallyvan is running. Ctrl-C stops it.\n');
   for (const [label, address] of Object.entries(addresses)) {
     console.log(`  ${label.padEnd(20)}${address}`);
   }
   console.log(`\nTest logins, all with the password ${TEST_PASSWORD}:\n`);
-  for (const { email, role } of logins) {
+  for (const { email, role } of ALL_LOGINS) {
     console.log(`  ${email.padEnd(34)}${role}`);
   }
 };

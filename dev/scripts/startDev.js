@@ -2,7 +2,6 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { CREW, EMPTY_BUSINESS_OWNER, UNAFFILIATED_LOGIN } from '../seed/logins';
 import { isDatabaseEmpty, seedDatabase } from '../seed/seedDatabase';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../stack/database';
 import { buildServer, runServerCommand, startServer } from '../stack/goServer';
@@ -51,20 +50,16 @@ runScript(async () => {
   const server = await startServer(environment, LOG_FILE);
   if (await isDatabaseEmpty(databaseUrl)) {
     console.log('Creating the sample business…');
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    await seedDatabase({ url: server.url, environment }, timeZone);
+    await seedDatabase({ url: server.url, environment });
   }
 
   const bundlers = await startBundlers(server.url);
   stopOnSignal([bundlers, server, standIns]);
-  printSummary(
-    {
-      'App preview': bundlers.previewUrl,
-      'API and website': server.url,
-      'Mail sink': standIns.services.mail.url,
-      'Metro, for a phone': bundlers.metroUrl,
-      'Server log': path.relative(ROOT_DIRECTORY, LOG_FILE),
-    },
-    [...Object.values(CREW), EMPTY_BUSINESS_OWNER, UNAFFILIATED_LOGIN],
-  );
+  printSummary({
+    'App preview': bundlers.previewUrl,
+    'API and website': server.url,
+    'Mail sink': standIns.services.mail.url,
+    'Metro, for a phone': bundlers.metroUrl,
+    'Server log': path.relative(ROOT_DIRECTORY, LOG_FILE),
+  });
 });

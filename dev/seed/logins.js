@@ -31,3 +31,9 @@ export const UNAFFILIATED_LOGIN = {
   email: 'pat@nobusiness.example',
   role: 'no business',
 };
+
+export const ALL_LOGINS = [
+  ...Object.values(CREW),
+  EMPTY_BUSINESS_OWNER,
+  UNAFFILIATED_LOGIN,
+];

@@ -1,4 +1,5 @@
 import { faker } from '@faker-js/faker/locale/en';
+import moment from 'moment-timezone';
 import { createBusiness, createUnaffiliatedLogin } from '../stack/accounts';
 import { buildInsertChange, sendChanges } from '../stack/changes';
 import { withSystemRole } from '../stack/database';
@@ -35,7 +36,7 @@ const createCrew = async (stack, timezone) => {
  * Creates the sample heating business through the public API, as its members would, plus an empty
  * business and a login with no business. Returns `{members, clients, timezone}`.
  */
-export const seedDatabase = async (stack, timezone) => {
+export const seedDatabase = async (stack, timezone = moment.tz.guess()) => {
   faker.seed(RANDOM_SEED);
   const members = await createCrew(stack, timezone);
   const { api } = members.owner;

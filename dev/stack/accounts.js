@@ -10,9 +10,34 @@ const toFlags = options =>
 
 const generateEmail = () => `${randomBytes(6).toString('hex')}@test.example`;
 
+/** The in-memory API has its own `administration`; the Go server's is its commands. */
+const getAdministration = ({ administration, environment }) =>
+  administration ?? {
+    createOrganisation: options =>
+      runServerCommand(environment, [
+        'create-organisation',
+        ...toFlags(options),
+      ]),
+    createMember: (options, password) =>
+      runServerCommand(
+        environment,
+        ['create-member', ...toFlags(options)],
+        `${password}\n`,
+      ),
+    // No command creates a login without a member.
+    createLogin: (email, member) =>
+      withSystemRole(environment.DATABASE_URL, client =>
+        client.query(
+          `INSERT INTO users (id, email, password_hash)
+            SELECT gen_random_uuid(), $1, password_hash FROM users WHERE email = $2`,
+          [email, member.email],
+        ),
+      ),
+  };
+
 /**
- * Creates an organisation and its owner with the server's own commands.
- * Returns `{id, timezone, owner, addMember}`; a member is `{id, name, email, password, api}`.
+ * Creates an organisation and its owner. Returns `{id, timezone, owner, addMember}`;
+ * a member is `{id, name, email, password, api}`.
  */
 export const createBusiness = async (
   stack,
@@ -23,20 +48,16 @@ export const createBusiness = async (
     owner = { name: 'Alex Morgan' },
   } = {},
 ) => {
-  const id = await runServerCommand(stack.environment, [
-    'create-organisation',
-    ...toFlags({ name, currency, timezone }),
-  ]);
+  const { createOrganisation, createMember } = getAdministration(stack);
+  const id = await createOrganisation({ name, currency, timezone });
 
   const addMember = async member => {
     const { email = generateEmail(), role = 'technician' } = member;
-    const flags = toFlags({ organisation: id, name: member.name, email, role });
     const login = { email, password: TEST_PASSWORD };
     return {
-      id: await runServerCommand(
-        stack.environment,
-        ['create-member', ...flags],
-        `${TEST_PASSWORD}\n`,
+      id: await createMember(
+        { organisation: id, name: member.name, email, role },
+        TEST_PASSWORD,
       ),
       name: member.name,
       ...login,
@@ -52,18 +73,12 @@ export const createBusiness = async (
   };
 };
 
-/** Creates a login with `member`'s password and no organisation, which no server command can do. */
+/** Creates a login that has `member`'s password and belongs to no organisation. */
 export const createUnaffiliatedLogin = async (
   stack,
   member,
   email = generateEmail(),
 ) => {
-  await withSystemRole(stack.environment.DATABASE_URL, client =>
-    client.query(
-      `INSERT INTO users (id, email, password_hash)
-        SELECT gen_random_uuid(), $1, password_hash FROM users WHERE email = $2`,
-      [email, member.email],
-    ),
-  );
+  await getAdministration(stack).createLogin(email, member);
   return { email, password: member.password };
 };
