@@ -36,7 +36,11 @@ export const createAccounts = onCommit => {
   };
 
   const createMember = ({ organisation: orgId, ...fields }, password) => {
-    const member = buildMember({ id: randomUUID(), orgId, ...fields });
+    const member = buildMember({
+      orgId,
+      updatedAt: new Date().toISOString(),
+      ...fields,
+    });
     const tenant = tenants.get(orgId);
     tenant.commit(
       updateCollections(tenant.snapshots.at(-1), {

@@ -44,13 +44,11 @@ const emitChanges = (sockets, previous, next) => {
       member,
     )) {
       for (const id of [...records.map(record => record.id), ...removedIds]) {
-        sockets
-          .to(member.id)
-          .emit('record:changed', {
-            table,
-            id,
-            updatedAt: new Date().toISOString(),
-          });
+        sockets.to(member.id).emit('record:changed', {
+          table,
+          id,
+          updatedAt: new Date().toISOString(),
+        });
       }
     }
   }

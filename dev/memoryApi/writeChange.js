@@ -16,7 +16,7 @@ const TABLES = {
   clients: { schema: 'Client' },
   client_addresses: { schema: 'ClientAddress', field: 'additionalAddresses' },
   jobs: { schema: 'Job' },
-  notes: { schema: 'Note', field: 'notes' },
+  notes: { schema: 'JobNote', field: 'notes' },
   invoices: { schema: 'Invoice' },
   payments: { schema: 'Payment', field: 'payments' },
   line_items: { schema: 'LineItem', field: 'lineItems' },
