@@ -4,7 +4,12 @@ import { findExecutable, PrerequisiteError } from '../stack/prerequisites';
 export const launchChromium = () => {
   const executablePath =
     process.env.CHROMIUM_PATH ||
-    findExecutable('chromium', 'chromium-browser', 'google-chrome');
+    findExecutable(
+      'chromium-headless-shell',
+      'chromium',
+      'chromium-browser',
+      'google-chrome',
+    );
   if (!executablePath) {
     throw new PrerequisiteError(
       'Chromium is not on PATH: install it, or set CHROMIUM_PATH.',
