@@ -41,7 +41,7 @@ func New(settings config.Config, db *database.DB, logger *slog.Logger) (*App, er
 	if err != nil {
 		return nil, err
 	}
-	workerClient, err := worker.NewClient(worker.Dependencies{Config: settings, Logger: logger, DB: db})
+	workerClient, err := worker.NewClient(worker.Dependencies{Config: settings, Logger: logger, DB: db, Printer: printer})
 	if err != nil {
 		return nil, err
 	}

@@ -50,8 +50,12 @@ func NewClient(dependencies Dependencies) (*river.Client[pgx.Tx], error) {
 	}
 	registerCards(r)
 	registerImports(r)
+	registerInvoiceFiles(r)
 	registerPurge(r)
 	registerSeriesExtension(r)
+	if err := registerMail(r); err != nil {
+		return nil, err
+	}
 
 	client, err := river.NewClient(riverpgxv5.New(r.DB.Pool()), &river.Config{
 		Logger:               r.Logger,
