@@ -1,9 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useIsLargeText } from '../Hooks';
 import { createStyles, SPACING } from '../Themes';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+
+const NARROW_WIDTH = 360;
 
 /**
  * A row of ListCard or GroupedList. trailing and value move below the title at
@@ -19,6 +21,7 @@ const ListRow = ({
   value,
   tone,
   hasChevron = false,
+  stacksWhenNarrow = false,
   label = [title, subtitle, value].filter(Boolean).join(', '),
   onPress,
   style,
@@ -27,14 +30,16 @@ const ListRow = ({
 }) => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isStacked = isLargeText || (isNarrow && stacksWhenNarrow);
   const numberOfLines = isLargeText ? undefined : 2;
 
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} size={24} color={tone ?? 'primary'} />}
-      <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={!isLargeText && styles.text}>
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && styles.text}>
           <AppText
             variant={titleVariant}
             color={tone}
@@ -54,12 +59,12 @@ const ListRow = ({
           {children}
         </View>
         {Boolean(value) && (
-          <AppText color="textMuted" style={!isLargeText && styles.value}>
+          <AppText color="textMuted" style={!isStacked && styles.value}>
             {value}
           </AppText>
         )}
         {trailing && (
-          <View style={isLargeText ? styles.stackedTrailing : styles.trailing}>
+          <View style={isStacked ? styles.stackedTrailing : styles.trailing}>
             {trailing}
           </View>
         )}

@@ -6,7 +6,7 @@ import Touchable from './Touchable';
 // The header does not scroll, so its text must leave room for the content.
 const MAX_TEXT_SCALE = 1.3;
 
-const StatTile = ({ value, label, onPress }) => {
+const StatTile = ({ value, label, onPress, minWidth }) => {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   const containerProps = onPress
@@ -16,7 +16,7 @@ const StatTile = ({ value, label, onPress }) => {
   return (
     <Container
       aria-label={`${value} ${label}`}
-      style={styles.tile}
+      style={[styles.tile, { minWidth }]}
       {...containerProps}
     >
       <AppText variant="headline" color="onHeader" maxScale={MAX_TEXT_SCALE}>
@@ -37,11 +37,13 @@ const StatTile = ({ value, label, onPress }) => {
 /** The figures in a TabHeader: [{ value, label, onPress? }]. */
 const StatTiles = ({ stats }) => {
   const styles = useStyles();
+  // Tiles share the row equally unless a long figure needs more.
+  const minWidth = stats.length > 2 ? '30.5%' : '48%';
 
   return (
     <View style={styles.tiles}>
       {stats.map(stat => (
-        <StatTile key={stat.label} {...stat} />
+        <StatTile key={stat.label} minWidth={minWidth} {...stat} />
       ))}
     </View>
   );
@@ -51,7 +53,6 @@ const useStyles = createStyles(colors => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '28%',
     gap: 2,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

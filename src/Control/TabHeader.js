@@ -18,7 +18,7 @@ const TabHeader = ({
   children,
 }) => {
   const styles = useStyles();
-  const paddingTop = useSafeAreaInsets().top + SPACING.sm;
+  const paddingTop = useSafeAreaInsets().top + SPACING.md;
 
   const heading = (
     <AppText
@@ -78,6 +78,7 @@ const useStyles = createStyles(colors => ({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

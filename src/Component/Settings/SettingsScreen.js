@@ -58,7 +58,7 @@ const SettingsScreen = ({ navigation }) => {
     <Screen header={<Header title="Settings" />}>
       <ListCard>
         <ListRow
-          leading={<Avatar name={member.name} size={48} />}
+          leading={<Avatar name={member.name} />}
           title={member.name}
           subtitle={member.email}
         />

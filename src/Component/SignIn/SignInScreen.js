@@ -40,7 +40,7 @@ const SignInScreen = () => {
           >
             Tallyvan
           </AppText>
-          <AppText color="onHeaderMuted">
+          <AppText color="onHeaderMuted" maxScale={1.5}>
             Jobs, clients and payments on the go.
           </AppText>
         </View>

@@ -1,5 +1,5 @@
 import { Switch } from '@rneui/themed';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET, useColors } from '../../Themes';
 import AppText from '../AppText';
 
@@ -21,6 +21,10 @@ const SwitchRow = ({ label, hint, value, onChange, disabled, style }) => {
         value={value}
         disabled={disabled}
         color={colors.primary}
+        {...(Platform.OS !== 'ios' && {
+          thumbColor: value ? colors.primary : colors.inputBorder,
+          trackColor: { false: colors.border, true: colors.switchTrack },
+        })}
         onValueChange={onChange}
         hitSlop={SPACING.md}
       />

@@ -62,6 +62,7 @@ const ClientRow = ({ client, onSelect }) => {
         .join(', ')}
       leading={<Avatar name={client.name} />}
       trailing={status && <StatusChip {...status} />}
+      stacksWhenNarrow
       onPress={handlePress}
     >
       <SyncMark recordId={client.id} />
