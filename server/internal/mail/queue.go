@@ -53,6 +53,8 @@ func (sender *Sender) SendQueued(ctx context.Context, db *database.DB, id uuid.U
 	if !IsFinal(sendErr, isLastAttempt) {
 		return sendErr
 	}
+	// The row must be deleted even during shutdown, or a delivered message would be sent again.
+	ctx = context.WithoutCancel(ctx)
 	if err := db.RunAcrossOrganisations(ctx, func(tx *database.Tx) error { return tx.DeleteMail(ctx, id) }); err != nil {
 		return fmt.Errorf("delete mail %s: %w", id, err)
 	}

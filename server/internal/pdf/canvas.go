@@ -42,7 +42,7 @@ func (c *canvas) recordError(err error) {
 func (c *canvas) selectFont(family string, size float64) {
 	if !c.addedFonts[family] {
 		c.addedFonts[family] = true
-		c.recordError(c.output.AddTTFFontFromFontContainer(family, &c.renderer.fonts))
+		c.recordError(c.output.AddTTFFontFromFontContainer(family, c.renderer.fonts[family]))
 	}
 	c.recordError(c.output.SetFont(family, "", size))
 }
@@ -63,20 +63,20 @@ func (c *canvas) fillRectangle(x, y, width, height, radius float64, fill colour)
 	c.recordError(c.output.Rectangle(x, y, x+width, y+height, "F", radius, cornerPointCount))
 }
 
-// drawImage scales a PNG to fit maxWidth and maxHeight, and returns the height that it took.
-func (c *canvas) drawImage(content []byte, x, y, maxWidth, maxHeight float64) float64 {
+// drawImage scales a PNG to fit maxWidth and maxHeight, and returns the size that it took.
+func (c *canvas) drawImage(content []byte, x, y, maxWidth, maxHeight float64) gopdf.Rect {
 	size, err := png.DecodeConfig(bytes.NewReader(content))
 	if err != nil {
 		c.recordError(fmt.Errorf("read image size: %w", err))
-		return 0
+		return gopdf.Rect{}
 	}
 	holder, err := gopdf.ImageHolderByBytes(content)
 	if err != nil {
 		c.recordError(fmt.Errorf("load image: %w", err))
-		return 0
+		return gopdf.Rect{}
 	}
 	scale := min(maxWidth/float64(size.Width), maxHeight/float64(size.Height))
 	bounds := gopdf.Rect{W: float64(size.Width) * scale, H: float64(size.Height) * scale}
 	c.recordError(c.output.ImageByHolder(holder, x, y, &bounds))
-	return bounds.H
+	return bounds
 }

@@ -3,20 +3,23 @@ package pdf
 import "strings"
 
 func (l *layout) drawLetterhead() {
-	const logoWidth, logoHeight, logoGap, titleWidth = 160, 52, 10, 200
-	businessY := l.y
+	const logoWidth, logoHeight, logoGap, minTitleWidth = 120, 72, 14, 110
+	businessX, logoBottom := pageMargin, l.y
 	if l.document.Logo != nil {
-		businessY += l.drawImage(l.document.Logo, pageMargin, l.y, logoWidth, logoHeight) + logoGap
+		bounds := l.drawImage(l.document.Logo, pageMargin, l.y, logoWidth, logoHeight)
+		businessX += bounds.W + logoGap
+		logoBottom += bounds.H
 	}
-	businessLines := l.wrapParty(l.document.Business, businessStyle, l.getContentWidth()-titleWidth-columnGap)
-	businessBottom := l.drawTextBlock(businessLines, pageMargin, businessY)
+	title := l.shapeText(l.document.Heading, titleStyle)
+	businessWidth := l.getRightEdge() - max(title.measureWidth(), minTitleWidth) - columnGap - businessX
+	businessBottom := l.drawTextBlock(l.wrapParty(l.document.Business, businessStyle, businessWidth), businessX, l.y)
 
-	l.drawTextRightAligned(l.fitText(l.document.Heading, titleStyle, titleWidth), l.getRightEdge(), l.y)
+	l.drawTextRightAligned(title, l.getRightEdge(), l.y)
 	l.y += titleStyle.lineHeight
 	l.drawTextRightAligned(l.shapeText(l.document.Number, numberStyle), l.getRightEdge(), l.y)
 	l.y += numberStyle.lineHeight
 	l.drawStatus()
-	l.y = max(l.y, businessBottom) + blockGap
+	l.y = max(l.y, businessBottom, logoBottom) + blockGap
 }
 
 func (l *layout) drawStatus() {

@@ -27,9 +27,9 @@ func (l *layout) drawDocument() {
 	l.drawParties()
 	l.drawSummary()
 	l.drawLines()
-	l.drawTotals()
+	remainingSections := l.drawTotalsWithSections()
 	l.drawPayments()
-	l.drawSections()
+	l.drawSections(remainingSections)
 	l.drawSignature()
 	l.drawFooters()
 }
@@ -50,8 +50,27 @@ func (l *layout) reserveHeight(height float64) bool {
 	return isPageFull
 }
 
-func (l *layout) drawSections() {
-	for _, section := range l.document.Sections {
+// drawTotalsWithSections uses the space left of the totals, which keeps a usual invoice on one page.
+// It returns the sections that did not fit there.
+func (l *layout) drawTotalsWithSections() []Section {
+	l.y += cellGap
+	l.reserveHeight(float64(len(l.document.Totals)) * (totalsRowHeight + emphasisGap))
+	sectionY, sections := l.y, l.document.Sections
+	l.drawTotals()
+	width := l.getContentWidth() - totalsWidth - columnGap
+	for ; len(sections) > 0; sections = sections[1:] {
+		lines := append(l.wrapText(sections[0].Heading, labelStyle, width), l.wrapText(sections[0].Text, bodyStyle, width)...)
+		if sectionY+measureHeight(lines) > l.pageSize.H-footerHeight {
+			break
+		}
+		sectionY = l.drawTextBlock(lines, pageMargin, sectionY) + cellGap
+	}
+	l.y = max(l.y, sectionY-cellGap)
+	return sections
+}
+
+func (l *layout) drawSections(sections []Section) {
+	for _, section := range sections {
 		l.drawHeading(section.Heading, 2*bodyStyle.lineHeight)
 		for _, line := range l.wrapText(section.Text, bodyStyle, l.getContentWidth()) {
 			l.reserveHeight(line.style.lineHeight)

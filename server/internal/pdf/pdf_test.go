@@ -8,6 +8,7 @@ import (
 	"image/gif"
 	"image/png"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -103,6 +104,23 @@ func TestLongTextStaysOnThePages(t *testing.T) {
 	for letter, expectedCount := range map[string]int{"W": 200, "Z": 100, "X": 5000, "Y": 200} {
 		assert.Equal(t, expectedCount, strings.Count(text, letter), letter)
 	}
+}
+
+func TestConcurrentRendersAreIdentical(t *testing.T) {
+	renderer, err := pdf.NewRenderer(fallbackFontPath)
+	require.NoError(t, err)
+	document := buildDocument("王秀英", 3)
+	expected := renderDocument(t, fallbackFontPath, document)
+
+	var group sync.WaitGroup
+	for range 4 {
+		group.Go(func() {
+			file, err := renderer.Render(document)
+			assert.NoError(t, err)
+			assert.True(t, bytes.Equal(expected.Content, file.Content))
+		})
+	}
+	group.Wait()
 }
 
 func TestPageSizeFollowsCountry(t *testing.T) {

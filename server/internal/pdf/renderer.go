@@ -2,8 +2,10 @@ package pdf
 
 import (
 	_ "embed"
+	"errors"
 	"fmt"
 	"slices"
+	"sync"
 
 	"github.com/signintech/gopdf"
 )
@@ -24,10 +26,14 @@ var (
 // letterCountries are the territories whose paper size is US Letter in the Unicode CLDR.
 var letterCountries = []string{"BZ", "CA", "CL", "CO", "CR", "GT", "MX", "NI", "PA", "PH", "PR", "SV", "US", "VE"}
 
-// Renderer holds the parsed fonts. It is safe for concurrent use.
+var parseEmbeddedFonts = sync.OnceValues(func() (*gopdf.FontContainer, error) {
+	fonts := &gopdf.FontContainer{}
+	return fonts, errors.Join(fonts.AddTTFFontData(regularFamily, regularFont), fonts.AddTTFFontData(semiBoldFamily, semiBoldFont))
+})
+
+// Renderer holds the parsed fonts by family. It is safe for concurrent use.
 type Renderer struct {
-	fonts           gopdf.FontContainer
-	hasFallbackFont bool
+	fonts map[string]*gopdf.FontContainer
 }
 
 // File is a rendered document.
@@ -39,18 +45,18 @@ type File struct {
 
 // NewRenderer parses the embedded fonts. fallbackFontPath is empty, or a TrueType file for characters that they lack.
 func NewRenderer(fallbackFontPath string) (*Renderer, error) {
-	renderer := &Renderer{hasFallbackFont: fallbackFontPath != ""}
-	for family, data := range map[string][]byte{regularFamily: regularFont, semiBoldFamily: semiBoldFont} {
-		if err := renderer.fonts.AddTTFFontData(family, data); err != nil {
-			return nil, fmt.Errorf("parse font %s: %w", family, err)
-		}
+	embeddedFonts, err := parseEmbeddedFonts()
+	if err != nil {
+		return nil, fmt.Errorf("parse embedded fonts: %w", err)
 	}
-	if renderer.hasFallbackFont {
-		if err := renderer.fonts.AddTTFFont(fallbackFamily, fallbackFontPath); err != nil {
+	fonts := map[string]*gopdf.FontContainer{regularFamily: embeddedFonts, semiBoldFamily: embeddedFonts}
+	if fallbackFontPath != "" {
+		fonts[fallbackFamily] = &gopdf.FontContainer{}
+		if err := fonts[fallbackFamily].AddTTFFont(fallbackFamily, fallbackFontPath); err != nil {
 			return nil, fmt.Errorf("parse fallback font %s as TrueType: %w", fallbackFontPath, err)
 		}
 	}
-	return renderer, nil
+	return &Renderer{fonts: fonts}, nil
 }
 
 // Render lays document out over as many pages as it needs.

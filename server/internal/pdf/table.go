@@ -9,6 +9,7 @@ const (
 	rowPadding      = 7.0
 	totalsWidth     = quantityWidth + 2*priceWidth
 	totalsRowHeight = 19.0
+	emphasisGap     = 4.0
 )
 
 func (l *layout) drawLines() {
@@ -45,10 +46,7 @@ func (l *layout) drawFigures(line Line, style textStyle, y float64) {
 }
 
 func (l *layout) drawTotals() {
-	const emphasisGap = 4
 	left := l.getRightEdge() - totalsWidth
-	l.y += cellGap
-	l.reserveHeight(float64(len(l.document.Totals)) * (totalsRowHeight + emphasisGap))
 	for _, row := range l.document.Totals {
 		rowLabelStyle, valueStyle := mutedStyle, bodyStyle
 		if row.IsEmphasised {

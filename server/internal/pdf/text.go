@@ -59,7 +59,7 @@ func (c *canvas) resolveGlyph(family string, character rune) glyph {
 	resolved := glyph{family: family, character: character}
 	switch {
 	case c.hasGlyph(family, character):
-	case c.renderer.hasFallbackFont && c.hasGlyph(fallbackFamily, character):
+	case c.renderer.fonts[fallbackFamily] != nil && c.hasGlyph(fallbackFamily, character):
 		resolved.family = fallbackFamily
 	default:
 		c.missingRunes[character] = true
