@@ -1,4 +1,6 @@
+import { useMemo, useSyncExternalStore } from 'react';
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import App from '../../App';
 import { name as appName } from '../../app.json';
 import { createCardReader } from './standIns/cardReader';
@@ -11,19 +13,22 @@ import { setSafeAreaInsets } from './standIns/safeArea';
 import { secureStore } from './standIns/secureStore';
 import { WebView } from './standIns/WebView';
 
-// Example: /?textScale=2&insetTop=47&insetBottom=34&card=decline
-const query = new URLSearchParams(window.location.search);
+// Example: /preview/?textScale=2&insetTop=47&insetBottom=34&card=decline
+const getParameter = name =>
+  new URLSearchParams(window.location.search).get(name);
+
+// As on a phone, a screen that is covered or in another tab leaves the view hierarchy.
+enableScreens();
 
 setSafeAreaInsets({
-  top: Number(query.get('insetTop')),
-  bottom: Number(query.get('insetBottom')),
+  top: Number(getParameter('insetTop')),
+  bottom: Number(getParameter('insetBottom')),
 });
 
-const platform = {
+const standIns = {
   defaultServerUrl: window.location.origin,
   allowsInsecureServer: true,
-  textScale: Number(query.get('textScale') ?? 1),
-  cardReader: createCardReader(query.get('card')),
+  cardReader: createCardReader(getParameter('card')),
   fileSharer,
   fileStore,
   location,
@@ -33,7 +38,19 @@ const platform = {
   WebView,
 };
 
-const PreviewApp = () => <App platform={platform} />;
+const getTextScale = () => Number(getParameter('textScale') ?? 1);
+
+const subscribeToHistory = onChange => {
+  window.addEventListener('popstate', onChange);
+  return () => window.removeEventListener('popstate', onChange);
+};
+
+// The text scale follows the URL without a reload, as the system text size does.
+const PreviewApp = () => {
+  const textScale = useSyncExternalStore(subscribeToHistory, getTextScale);
+  const platform = useMemo(() => ({ ...standIns, textScale }), [textScale]);
+  return <App platform={platform} />;
+};
 
 AppRegistry.registerComponent(appName, () => PreviewApp);
 AppRegistry.runApplication(appName, {

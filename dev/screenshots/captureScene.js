@@ -5,40 +5,63 @@ import {
   PHONE_VIEWPORT,
 } from '../browser/device';
 
-// Lists measure their rows over a few frames after the data arrives.
-const LAYOUT_DELAY_MS = 350;
+// Lists measure their rows over a few frames after a change.
+const LAYOUT_DELAY_MS = 300;
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
-/** Each layout is one page load; its colour schemes are captured without reloading. */
-const APP_LAYOUTS = [
-  { name: 'phone', viewport: PHONE_VIEWPORT, colorSchemes: ['light', 'dark'] },
-  { name: 'narrow', viewport: NARROW_VIEWPORT, colorSchemes: ['light'] },
+const PHONE_VARIANTS = [
+  { layout: 'phone', viewport: PHONE_VIEWPORT, isAudited: true },
   {
-    name: 'large-text',
+    layout: 'phone',
     viewport: PHONE_VIEWPORT,
-    colorSchemes: ['light'],
-    query: { textScale: '2' },
+    colorScheme: 'dark',
+    isAudited: true,
   },
+  { layout: 'narrow', viewport: NARROW_VIEWPORT },
+];
+const APP_VARIANTS = [
+  ...PHONE_VARIANTS,
+  { layout: 'large-text', viewport: PHONE_VIEWPORT, textScale: 2 },
+];
+const WEBSITE_VARIANTS = [
+  { layout: 'desktop', viewport: DESKTOP_VIEWPORT },
+  ...PHONE_VARIANTS,
 ];
 
-const WEBSITE_LAYOUTS = [
-  { name: 'desktop', viewport: DESKTOP_VIEWPORT, colorSchemes: ['light'] },
-  ...APP_LAYOUTS.slice(0, 2),
-];
+/** The preview entry reads the text scale from the URL whenever the history changes. */
+const setTextScale = (page, textScale) =>
+  page.evaluate(value => {
+    const url = new URL(window.location.href);
+    url.searchParams.set('textScale', value);
+    window.history.replaceState(null, '', url);
+    window.dispatchEvent(new PopStateEvent('popstate'));
+  }, textScale);
 
-export const getLayouts = scene =>
-  scene.isWebsite ? WEBSITE_LAYOUTS : APP_LAYOUTS;
+const applyVariant = async (
+  page,
+  { viewport, colorScheme = 'light', textScale },
+) => {
+  await page.setViewportSize(viewport);
+  await page.emulateMedia({ colorScheme });
+  if (textScale) {
+    await setTextScale(page, textScale);
+  }
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+};
 
-/** Returns `{images: [{name, png}], problems}` for one layout of `scene`. */
-export const captureScene = async (scene, layout, { browser, stack, seed }) => {
+/** Returns `{images, problems}`: a PNG buffer for each variant of `scene`, or only those of `layout`. */
+export const captureScene = async (scene, { browser, stack, seed, layout }) => {
+  const variants = (scene.isWebsite ? WEBSITE_VARIANTS : APP_VARIANTS).filter(
+    variant => !layout || variant.layout === layout,
+  );
   const fixture = await scene.prepare?.({ stack, seed });
   const device = await openBrowserDevice(browser, {
     url: scene.isWebsite ? stack.url : stack.previewUrl,
-    viewport: layout.viewport,
     member: fixture?.member ?? seed.members[scene.member],
     location: scene.location,
-    query: { ...scene.query, ...layout.query },
+    query: scene.query,
   });
   const { page } = device;
   const images = [];
@@ -48,15 +71,10 @@ export const captureScene = async (scene, layout, { browser, stack, seed }) => {
   } catch (error) {
     problems.push(error.message);
   }
-  for (const colorScheme of layout.colorSchemes) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => document.fonts.ready);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    images.push({
-      name: `${layout.name}-${colorScheme}`,
-      png: await page.screenshot({ fullPage: scene.isWebsite }),
-    });
-    if (layout.name === 'phone') {
+  for (const variant of variants) {
+    await applyVariant(page, variant);
+    images.push(await page.screenshot({ fullPage: scene.isWebsite }));
+    if (variant.isAudited) {
       problems.push(...(await findAccessibilityViolations(page)));
     }
   }

@@ -7,7 +7,7 @@ const SHEET_STYLE = `
 export const writeContactSheet = async (browser, images, file) => {
   const page = await browser.newPage();
   const elements = images.map(
-    ({ png }) => `<img src="data:image/png;base64,${png.toString('base64')}">`,
+    png => `<img src="data:image/png;base64,${png.toString('base64')}">`,
   );
   await page.setContent(
     `<style>${SHEET_STYLE}</style><main>${elements.join('')}</main>`,

@@ -23,7 +23,7 @@ import { startPreviewStack } from '../browser/startPreviewStack';
 import { seedDatabase } from '../seed/seedDatabase';
 import { BUILD_DIRECTORY } from '../stack/paths';
 import { runScript } from '../stack/prerequisites';
-import { captureScene, getLayouts } from './captureScene';
+import { captureScene } from './captureScene';
 import { writeContactSheet } from './contactSheet';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
@@ -48,21 +48,12 @@ const findMorningTimeZone = () =>
     );
   });
 
-const writeScene = async (scene, layoutName, context) => {
-  const layouts = getLayouts(scene).filter(
-    layout => !layoutName || layout.name === layoutName,
-  );
-  const captures = await Promise.all(
-    layouts.map(layout => captureScene(scene, layout, context)),
-  );
+const writeScene = async (scene, context) => {
+  const { images, problems } = await captureScene(scene, context);
   const file = path.join(OUTPUT_DIRECTORY, `${scene.name}.png`);
-  await writeContactSheet(
-    context.browser,
-    captures.flatMap(capture => capture.images),
-    file,
-  );
+  await writeContactSheet(context.browser, images, file);
   console.log(path.relative(process.cwd(), file));
-  for (const problem of new Set(captures.flatMap(each => each.problems))) {
+  for (const problem of new Set(problems)) {
     console.error(`  ${problem}`);
     process.exitCode = 1;
   }
@@ -80,7 +71,7 @@ runScript(async () => {
   try {
     const seed = await seedDatabase(stack, findMorningTimeZone());
     for (const scene of scenes) {
-      await writeScene(scene, values.layout, { browser, stack, seed });
+      await writeScene(scene, { browser, stack, seed, ...values });
     }
   } finally {
     await browser.close();
