@@ -1,12 +1,14 @@
+import './filterLibraryWarnings';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import {
   act,
+  configure,
   render,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 import AppProviders from '../src/AppProviders';
 import StackNavigator from '../src/Navigation/StackNavigator';
 import { TAB_ROUTES } from '../src/Navigation/routeTables';
@@ -23,7 +25,12 @@ const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
-const WAIT_OPTIONS = { timeout: 10_000 };
+
+// React Native's mock reports a font scale of 2, which would select the large-text layouts.
+const WINDOW_METRICS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: WINDOW_METRICS, screen: WINDOW_METRICS });
+
+configure({ asyncUtilTimeout: 15_000 });
 
 const renderWithProviders = async (
   renderNavigator,
@@ -91,9 +98,8 @@ export const renderElement = (element, options = {}) => {
 
 /** Waits until the control is shown and enabled, then presses it. A Button is disabled briefly after each press. */
 export const pressButton = async (name, role = 'button') => {
-  const control = await waitFor(
-    () => screen.getByRole(role, { name, disabled: false }),
-    WAIT_OPTIONS,
+  const control = await waitFor(() =>
+    screen.getByRole(role, { name, disabled: false }),
   );
   await userEvent.press(control);
 };

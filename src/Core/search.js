@@ -14,6 +14,8 @@ const LETTER_FOLDINGS = {
 };
 const FOLDED_LETTER_PATTERN = /[ßæœøđłıς]/g;
 
+const EMPTY_DOCUMENT = { text: '', phone: '' };
+
 const PHONE_QUERY_PATTERN = /^\+?[\d\s().\-\u2010-\u2015]+$/;
 const MIN_PHONE_QUERY_LENGTH = 3;
 const MIN_PHONE_LENGTH = 7;
@@ -65,7 +67,7 @@ const buildPhoneMatcher = query => {
 
 /**
  * Returns a predicate that is true for a document whose phone matches query,
- * or that contains every word of query. Several documents count as one.
+ * or that contains every word of query. relatedDocument counts as part of it.
  */
 export const buildMatcher = query => {
   const words = normalizeText(query)
@@ -73,13 +75,20 @@ export const buildMatcher = query => {
     .filter(Boolean);
   const matchesPhone = buildPhoneMatcher(query.trim());
 
-  return (document, relatedDocument) =>
-    words.every(
-      word =>
-        document.text.includes(word) || relatedDocument?.text.includes(word),
-    ) ||
+  // A plain loop: this runs for every cached record on each keystroke.
+  const containsAllWords = (text, relatedText) => {
+    for (let index = 0; index < words.length; index++) {
+      if (!text.includes(words[index]) && !relatedText.includes(words[index])) {
+        return false;
+      }
+    }
+    return true;
+  };
+
+  return (document, relatedDocument = EMPTY_DOCUMENT) =>
+    containsAllWords(document.text, relatedDocument.text) ||
     (matchesPhone !== null &&
-      matchesPhone(document.phone || (relatedDocument?.phone ?? '')));
+      matchesPhone(document.phone || relatedDocument.phone));
 };
 
 /**

@@ -89,7 +89,8 @@ test('a typing indicator shows until the reply arrives', async () => {
   ).toBeOnTheScreen();
   resolveAnswer();
 
-  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  await screen.findByText(REPLY);
+  expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
 });
 
 test('Copy puts the reply on the clipboard', async () => {
