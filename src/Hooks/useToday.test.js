@@ -9,7 +9,9 @@ import { useToday } from './useToday';
 
 const renderToday = () => {
   const store = createTestStore();
-  const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+  const wrapper = ({ children }) => (
+    <Provider store={store}>{children}</Provider>
+  );
   return renderHook(useToday, { wrapper }).result;
 };
 

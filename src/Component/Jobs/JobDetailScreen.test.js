@@ -2,10 +2,22 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getQueuedChanges } from '../../../test/createTestStore';
-import { buildInvoice, buildLineItem, buildPhoto } from '../../../test/factories';
+import {
+  buildInvoice,
+  buildLineItem,
+  buildPhoto,
+} from '../../../test/factories';
 import { buildLocation } from '../../../test/fakes/location';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
-import { AS_OWNER, AS_SAM, buildTime, buildVisit, jo, sam, startClockInEachTest } from '../../../test/workday';
+import {
+  AS_OWNER,
+  AS_SAM,
+  buildTime,
+  buildVisit,
+  jo,
+  sam,
+  startClockInEachTest,
+} from '../../../test/workday';
 import { ROUTES } from '../../routeNames';
 
 startClockInEachTest();
@@ -16,11 +28,19 @@ const STARTED = {
   statusChangedAt: buildTime('09:15'),
   statusChangedBy: sam.id,
 };
-const COMPLETED = { ...STARTED, status: 'completed', completedAt: buildTime('09:35') };
+const COMPLETED = {
+  ...STARTED,
+  status: 'completed',
+  completedAt: buildTime('09:35'),
+};
 
 const renderJob = (fields, options = AS_SAM) => {
   const job = buildVisit('09:00', '11:00', fields);
-  return renderScreen(ROUTES.JOB_DETAIL, { jobs: [job], params: { jobId: job.id }, ...options });
+  return renderScreen(ROUTES.JOB_DETAIL, {
+    jobs: [job],
+    params: { jobId: job.id },
+    ...options,
+  });
 };
 const pressMenuItem = async name => {
   await pressButton('More actions');
@@ -28,7 +48,10 @@ const pressMenuItem = async name => {
 };
 const expectChanges = (store, changes) =>
   waitFor(() => expect(getQueuedChanges(store)).toMatchObject(changes));
-const buildJobUpdate = changedFields => ({ table: 'jobs', payload: { changedFields } });
+const buildJobUpdate = changedFields => ({
+  table: 'jobs',
+  payload: { changedFields },
+});
 
 describe('status', () => {
   test('the primary button advances from Start to Create invoice', async () => {
@@ -37,13 +60,17 @@ describe('status', () => {
     await pressButton('Start job');
     await pressButton('Complete job');
 
-    expect(await screen.findByRole('button', { name: 'Create invoice' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Create invoice' }),
+    ).toBeOnTheScreen();
   });
 
   test('a started job says who started it, when, and the time on site', async () => {
     await renderJob(STARTED);
 
-    expect(screen.getByText('Started by Sam Okafor · 9:15 AM')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Started by Sam Okafor · 9:15 AM'),
+    ).toBeOnTheScreen();
     expect(screen.getByText(/^2\d min on site$/)).toBeOnTheScreen();
   });
 
@@ -65,7 +92,10 @@ describe('status', () => {
     await pressButton(/^This and later jobs/);
 
     await expectChanges(store, [
-      { table: 'job_series', payload: { id: 'series', changedFields: { status: 'cancelled' } } },
+      {
+        table: 'job_series',
+        payload: { id: 'series', changedFields: { status: 'cancelled' } },
+      },
     ]);
   });
 
@@ -76,7 +106,9 @@ describe('status', () => {
     await screen.findByText('Reopen this job?');
     await pressButton('Reopen job');
 
-    await expectChanges(store, [buildJobUpdate({ status: 'in_progress', completedAt: null })]);
+    await expectChanges(store, [
+      buildJobUpdate({ status: 'in_progress', completedAt: null }),
+    ]);
   });
 });
 
@@ -111,12 +143,17 @@ describe('roles', () => {
     await screen.findByText('No invoice needed?');
     await pressButton('No invoice needed');
 
-    expect(await screen.findByRole('button', { name: 'Book again' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Book again' }),
+    ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Create invoice' })).toBeNull();
   });
 
   test('"Book again" copies a cancelled job into a new one of the same length', async () => {
-    const { store } = await renderJob({ status: 'cancelled', lineItems: [buildLineItem()] }, AS_OWNER);
+    const { store } = await renderJob(
+      { status: 'cancelled', lineItems: [buildLineItem()] },
+      AS_OWNER,
+    );
 
     await pressButton('Book again');
     await pressButton('Save job');
@@ -124,7 +161,12 @@ describe('roles', () => {
     await expectChanges(store, [
       {
         op: 'insert',
-        payload: { title: 'No heat upstairs', assigneeId: sam.id, endAt: buildTime('11:45'), lineItems: [{ description: 'Labor' }] },
+        payload: {
+          title: 'No heat upstairs',
+          assigneeId: sam.id,
+          endAt: buildTime('11:45'),
+          lineItems: [{ description: 'Labor' }],
+        },
       },
     ]);
   });
@@ -144,7 +186,10 @@ describe('on site', () => {
   test('a note appears with its author', async () => {
     const { user } = await renderJob();
     await pressButton('Add note');
-    await user.paste(await screen.findByLabelText('Note'), 'Replaced the sensor');
+    await user.paste(
+      await screen.findByLabelText('Note'),
+      'Replaced the sensor',
+    );
 
     await pressButton('Save note');
 
@@ -163,28 +208,47 @@ describe('on site', () => {
   });
 
   test("an invoiced job shows its invoice's lines, read-only", async () => {
-    const invoice = buildInvoice({ status: 'sent', lineItems: [buildLineItem({ description: 'Igniter' })] });
-    await renderJob({ ...COMPLETED, invoiceId: invoice.id }, { ...AS_SAM, invoices: [invoice] });
+    const invoice = buildInvoice({
+      status: 'sent',
+      lineItems: [buildLineItem({ description: 'Igniter' })],
+    });
+    await renderJob(
+      { ...COMPLETED, invoiceId: invoice.id },
+      { ...AS_SAM, invoices: [invoice] },
+    );
 
     expect(screen.getByText('Igniter')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Add line item|Igniter/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Add line item|Igniter/ }),
+    ).toBeNull();
   });
 
   test('"Save this location" sets the job and its client\'s address', async () => {
     const position = { lat: 1, lng: 2 };
-    const { store } = await renderJob(STARTED, { ...AS_SAM, platform: { location: buildLocation({ position }) } });
+    const { store } = await renderJob(STARTED, {
+      ...AS_SAM,
+      platform: { location: buildLocation({ position }) },
+    });
 
     await pressButton('Save this location');
 
-    await expectChanges(store, [buildJobUpdate(position), { table: 'clients', payload: { changedFields: position } }]);
+    await expectChanges(store, [
+      buildJobUpdate(position),
+      { table: 'clients', payload: { changedFields: position } },
+    ]);
   });
 
   test('a refused location says how to allow it', async () => {
-    await renderJob(STARTED, { ...AS_SAM, platform: { location: buildLocation({ permission: 'denied' }) } });
+    await renderJob(STARTED, {
+      ...AS_SAM,
+      platform: { location: buildLocation({ permission: 'denied' }) },
+    });
 
     await pressButton('Save this location');
 
-    expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Open phone settings' }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -195,17 +259,24 @@ describe('photos', () => {
     await pressButton('Add photo');
     await pressButton('Take photo');
 
-    expect(await screen.findByRole('button', { name: 'Photo 1 of 1, Waiting' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Photo 1 of 1, Waiting' }),
+    ).toBeOnTheScreen();
   });
 
   test('a refused camera says how to allow it', async () => {
     const pickPhotos = () => Promise.reject({ code: 'permission' });
-    await renderJob({}, { ...AS_SAM, platform: { photoPicker: { pickPhotos } } });
+    await renderJob(
+      {},
+      { ...AS_SAM, platform: { photoPicker: { pickPhotos } } },
+    );
 
     await pressButton('Add photo');
     await pressButton('Take photo');
 
-    expect(await screen.findByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Open phone settings' }),
+    ).toBeOnTheScreen();
   });
 
   test('the viewer moves to the next photo', async () => {
@@ -214,12 +285,16 @@ describe('photos', () => {
     await pressButton('Photo 1 of 2');
     await pressButton('Next photo');
 
-    expect(await screen.findByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('heading', { name: 'Photo 2 of 2' }),
+    ).toBeOnTheScreen();
   });
 });
 
 test('a job that left the cache says so', async () => {
   await renderJob({}, { ...AS_SAM, jobs: [] });
 
-  expect(screen.getByText('This job is no longer available.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('This job is no longer available.'),
+  ).toBeOnTheScreen();
 });

@@ -1,15 +1,33 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getQueuedChanges } from '../../../test/createTestStore';
-import { buildClient, buildClientAddress, buildEstimate, buildLineItem } from '../../../test/factories';
-import { chooseDate, chooseOption, chooseTime } from '../../../test/formActions';
+import {
+  buildClient,
+  buildClientAddress,
+  buildEstimate,
+  buildLineItem,
+} from '../../../test/factories';
+import {
+  chooseDate,
+  chooseOption,
+  chooseTime,
+} from '../../../test/formActions';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
-import { AS_OWNER, buildTime, buildVisit, dana, owner, sam, startClockInEachTest } from '../../../test/workday';
+import {
+  AS_OWNER,
+  buildTime,
+  buildVisit,
+  dana,
+  owner,
+  sam,
+  startClockInEachTest,
+} from '../../../test/workday';
 import { ROUTES } from '../../routeNames';
 
 startClockInEachTest();
 
-const renderForm = (params, options) => renderScreen(ROUTES.JOB_FORM, { ...AS_OWNER, params, ...options });
+const renderForm = (params, options) =>
+  renderScreen(ROUTES.JOB_FORM, { ...AS_OWNER, params, ...options });
 const renderNewJob = options => renderForm({ clientId: dana.id }, options);
 const saveJob = async store => {
   await pressButton('Save job');
@@ -55,18 +73,40 @@ describe('New Job', () => {
   });
 
   test("copies the chosen one of the client's addresses", async () => {
-    const rental = buildClientAddress({ lat: 1, lng: 2, accessNotes: 'Gate 4410' });
-    const client = buildClient({ address: '1 Main Street', additionalAddresses: [rental] });
-    const { store } = await renderForm({ clientId: client.id }, { clients: [client] });
+    const rental = buildClientAddress({
+      lat: 1,
+      lng: 2,
+      accessNotes: 'Gate 4410',
+    });
+    const client = buildClient({
+      address: '1 Main Street',
+      additionalAddresses: [rental],
+    });
+    const { store } = await renderForm(
+      { clientId: client.id },
+      { clients: [client] },
+    );
 
     await pressButton('Rental', 'radio');
 
-    expect(await saveJob(store)).toMatchObject({ address: '77 Alder Court', accessNotes: 'Gate 4410', lat: 1, lng: 2 });
+    expect(await saveJob(store)).toMatchObject({
+      address: '77 Alder Court',
+      accessNotes: 'Gate 4410',
+      lat: 1,
+      lng: 2,
+    });
   });
 
   test('takes its client, title and lines from an estimate', async () => {
-    const estimate = buildEstimate({ clientId: dana.id, title: 'New furnace', lineItems: [buildLineItem({ description: 'Furnace' })] });
-    const { store } = await renderForm({ estimateId: estimate.id }, { estimates: [estimate] });
+    const estimate = buildEstimate({
+      clientId: dana.id,
+      title: 'New furnace',
+      lineItems: [buildLineItem({ description: 'Furnace' })],
+    });
+    const { store } = await renderForm(
+      { estimateId: estimate.id },
+      { estimates: [estimate] },
+    );
 
     expect(await saveJob(store)).toMatchObject({
       estimateId: estimate.id,
@@ -77,11 +117,15 @@ describe('New Job', () => {
   });
 
   test('an overlap names the other job and does not block saving', async () => {
-    const { store } = await renderNewJob({ jobs: [buildVisit('10:00', '11:00')] });
+    const { store } = await renderNewJob({
+      jobs: [buildVisit('10:00', '11:00')],
+    });
 
     await chooseOption('Assignee', sam.name);
 
-    expect(screen.getByText(/Overlaps “No heat upstairs”, 10:00 – 11:00 AM/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Overlaps “No heat upstairs”, 10:00 – 11:00 AM/),
+    ).toBeOnTheScreen();
     expect(await saveJob(store)).toMatchObject({ assigneeId: sam.id });
   });
 
@@ -92,7 +136,12 @@ describe('New Job', () => {
     await pressButton('After visits', 'radio');
     await pressButton('Set repeat');
 
-    expect((await saveJob(store)).recurrence).toEqual({ frequency: 'weekly', interval: 1, weekdays: [2, 4], count: 10 });
+    expect((await saveJob(store)).recurrence).toEqual({
+      frequency: 'weekly',
+      interval: 1,
+      weekdays: [2, 4],
+      count: 10,
+    });
   });
 });
 
@@ -127,7 +176,9 @@ describe('times', () => {
 
     await chooseDate('End date', '2027-03-10');
 
-    expect(screen.getByText('A job can last at most 24 hours.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('A job can last at most 24 hours.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -147,17 +198,24 @@ describe('a half-filled form', () => {
   });
 
   test('is only offered when New Job opens for a slot', async () => {
-    await renderForm({ startAt: buildTime('14:00') }, { store: await leaveDraft() });
+    await renderForm(
+      { startAt: buildTime('14:00') },
+      { store: await leaveDraft() },
+    );
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
-    expect(screen.getByRole('button', { name: 'Continue that job' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Continue that job' }),
+    ).toBeOnTheScreen();
   });
 
   test('is forgotten after Discard', async () => {
     const { navigation } = await renderForm({}, { store: await leaveDraft() });
     await pressButton('Back');
     await pressButton('Discard');
-    await waitFor(() => expect(navigation.getCurrentRoute().name).toBe(ROUTES.MORE));
+    await waitFor(() =>
+      expect(navigation.getCurrentRoute().name).toBe(ROUTES.MORE),
+    );
 
     act(() => navigation.navigate(ROUTES.JOB_FORM));
 
@@ -169,7 +227,10 @@ describe('Edit Job', () => {
   const renderEdit = job => renderForm({ jobId: job.id }, { jobs: [job] });
 
   test('sends only the edited field', async () => {
-    const job = buildVisit('10:00', '11:00', { startAt: '2027-03-09T16:00:30Z', lineItems: [buildLineItem()] });
+    const job = buildVisit('10:00', '11:00', {
+      startAt: '2027-03-09T16:00:30Z',
+      lineItems: [buildLineItem()],
+    });
     const { store, user } = await renderEdit(job);
 
     await user.paste(screen.getByLabelText('Title'), 'Boiler');
@@ -179,23 +240,38 @@ describe('Edit Job', () => {
   });
 
   test('a typed address clears the coordinates', async () => {
-    const { store, user } = await renderEdit(buildVisit('10:00', '11:00', { lat: 1, lng: 2 }));
+    const { store, user } = await renderEdit(
+      buildVisit('10:00', '11:00', { lat: 1, lng: 2 }),
+    );
 
     await user.paste(screen.getByLabelText('Address'), '9 Quarry Road');
 
-    expect((await saveJob(store)).changedFields).toEqual({ address: '9 Quarry Road', lat: null, lng: null });
+    expect((await saveJob(store)).changedFields).toEqual({
+      address: '9 Quarry Road',
+      lat: null,
+      lng: null,
+    });
   });
 
   test.each([
     [/^This job/, 'jobs'],
     [/^This and later jobs/, 'job_series'],
-  ])('choosing %s for a repeat job changes table %s', async (choice, expectedTable) => {
-    const { store, user } = await renderEdit(buildVisit('10:00', '11:00', { seriesId: 'series' }));
-    await user.paste(screen.getByLabelText('Title'), 'Boiler');
-    await pressButton('Save job');
+  ])(
+    'choosing %s for a repeat job changes table %s',
+    async (choice, expectedTable) => {
+      const { store, user } = await renderEdit(
+        buildVisit('10:00', '11:00', { seriesId: 'series' }),
+      );
+      await user.paste(screen.getByLabelText('Title'), 'Boiler');
+      await pressButton('Save job');
 
-    await pressButton(choice);
+      await pressButton(choice);
 
-    await waitFor(() => expect(getQueuedChanges(store)).toMatchObject([{ table: expectedTable }]));
-  });
+      await waitFor(() =>
+        expect(getQueuedChanges(store)).toMatchObject([
+          { table: expectedTable },
+        ]),
+      );
+    },
+  );
 });

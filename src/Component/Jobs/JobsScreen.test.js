@@ -2,18 +2,32 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { chooseOption } from '../../../test/formActions';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
-import { AS_OWNER, buildVisit, jo, startClockInEachTest } from '../../../test/workday';
+import {
+  AS_OWNER,
+  buildVisit,
+  jo,
+  startClockInEachTest,
+} from '../../../test/workday';
 import { ROUTES } from '../../routeNames';
 
 startClockInEachTest();
 
 const jobs = [
-  buildVisit('08:00', '09:00', { title: 'Old boiler', day: '2027-03-01', status: 'completed' }),
+  buildVisit('08:00', '09:00', {
+    title: 'Old boiler',
+    day: '2027-03-01',
+    status: 'completed',
+  }),
   buildVisit('08:00', '09:00', { title: 'Missed', day: '2027-03-08' }),
   buildVisit('08:00', '09:00', { title: 'Ducts', assigneeId: jo.id }),
-  buildVisit('08:00', '09:00', { title: 'Next week', day: '2027-03-16', assigneeId: null }),
+  buildVisit('08:00', '09:00', {
+    title: 'Next week',
+    day: '2027-03-16',
+    assigneeId: null,
+  }),
 ];
-const renderJobs = params => renderScreen(ROUTES.JOBS, { ...AS_OWNER, jobs, params });
+const renderJobs = params =>
+  renderScreen(ROUTES.JOBS, { ...AS_OWNER, jobs, params });
 const listTitles = () =>
   screen
     .queryAllByRole('button', { name: /Dana Reyes/ })

@@ -3,12 +3,21 @@ import { screen } from '@testing-library/react-native';
 import { getQueuedChanges } from '../../../test/createTestStore';
 import { chooseOption } from '../../../test/formActions';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
-import { AS_OWNER, AS_SAM, buildTime, buildVisit, jo, sam, startClockInEachTest } from '../../../test/workday';
+import {
+  AS_OWNER,
+  AS_SAM,
+  buildTime,
+  buildVisit,
+  jo,
+  sam,
+  startClockInEachTest,
+} from '../../../test/workday';
 import { ROUTES } from '../../routeNames';
 
 startClockInEachTest();
 
-const renderSchedule = options => renderScreen(ROUTES.SCHEDULE, { ...AS_OWNER, ...options });
+const renderSchedule = options =>
+  renderScreen(ROUTES.SCHEDULE, { ...AS_OWNER, ...options });
 const queryButtons = name => screen.queryAllByRole('button', { name });
 const chooseDate = async dayLabel => {
   await pressButton(/choose a date/);
@@ -22,8 +31,12 @@ test("a free slot opens New Job at that time for the filter's technician", async
 
   await pressButton('New job at 2:30 PM');
 
-  expect(await screen.findByRole('button', { name: 'Start time, 2:30 PM' })).toBeOnTheScreen();
-  expect(screen.getByText('Jo Park', { includeHiddenElements: true })).toBeTruthy();
+  expect(
+    await screen.findByRole('button', { name: 'Start time, 2:30 PM' }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByText('Jo Park', { includeHiddenElements: true }),
+  ).toBeTruthy();
 });
 
 test('booked time is not a free slot', async () => {
@@ -40,22 +53,32 @@ test('a technician has no free slots and no filter', async () => {
 
 test('the day total leaves out cancelled jobs', async () => {
   await renderSchedule({
-    jobs: [buildVisit('10:00', '11:00'), buildVisit('10:00', '11:00', { status: 'cancelled' })],
+    jobs: [
+      buildVisit('10:00', '11:00'),
+      buildVisit('10:00', '11:00', { status: 'cancelled' }),
+    ],
   });
 
   expect(screen.getByText('1 job')).toBeOnTheScreen();
 });
 
 test('the date picker opens a day with its jobs', async () => {
-  await renderSchedule({ jobs: [buildVisit('10:00', '11:00', { day: '2027-03-30' })] });
+  await renderSchedule({
+    jobs: [buildVisit('10:00', '11:00', { day: '2027-03-30' })],
+  });
 
   await chooseDate('Tuesday, March 30, 1 job');
 
-  expect(await screen.findByRole('button', { name: /No heat upstairs/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /No heat upstairs/ }),
+  ).toBeOnTheScreen();
 });
 
 test('Overnight: the week lists the job on both days and counts it once', async () => {
-  const job = buildVisit('22:30', '23:00', { day: '2027-03-12', endAt: buildTime('01:15', '2027-03-13') });
+  const job = buildVisit('22:30', '23:00', {
+    day: '2027-03-12',
+    endAt: buildTime('01:15', '2027-03-13'),
+  });
   await renderSchedule({ jobs: [job] });
 
   await pressButton('Week', 'radio');
@@ -65,9 +88,14 @@ test('Overnight: the week lists the job on both days and counts it once', async 
 });
 
 test('at large text the day is a list with no slots', async () => {
-  await renderSchedule({ jobs: [buildVisit('10:00', '11:00')], platform: { textScale: 2 } });
+  await renderSchedule({
+    jobs: [buildVisit('10:00', '11:00')],
+    platform: { textScale: 2 },
+  });
 
-  expect(screen.getByRole('heading', { name: 'Today, March 9' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: 'Today, March 9' }),
+  ).toBeOnTheScreen();
   expect(queryButtons(/New job at/)).toEqual([]);
 });
 
@@ -93,7 +121,12 @@ describe('reassigning', () => {
     await pressButton(/^Second/, 'checkbox');
     await pressButton('Move 2 jobs');
 
-    expect(getQueuedChanges(store).map(({ payload }) => [payload.id, payload.changedFields])).toEqual([
+    expect(
+      getQueuedChanges(store).map(({ payload }) => [
+        payload.id,
+        payload.changedFields,
+      ]),
+    ).toEqual([
       [jobs[1].id, { assigneeId: jo.id }],
       [jobs[3].id, { assigneeId: jo.id }],
     ]);
@@ -102,6 +135,8 @@ describe('reassigning', () => {
   test("warns of an overlap with the new assignee's job", async () => {
     await openSheet();
 
-    expect(screen.getByRole('checkbox', { name: /^First.*Overlaps “Ducts”/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('checkbox', { name: /^First.*Overlaps “Ducts”/ }),
+    ).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildEstimate, buildInvoice, buildLineItem, buildPayment, buildUnappliedPayment } from '../../../test/factories';
+import {
+  buildEstimate,
+  buildInvoice,
+  buildLineItem,
+  buildPayment,
+  buildUnappliedPayment,
+} from '../../../test/factories';
 import { buildLocation } from '../../../test/fakes/location';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
-import { AS_OWNER, AS_SAM, buildTime, buildVisit, dana, startClockInEachTest } from '../../../test/workday';
+import {
+  AS_OWNER,
+  AS_SAM,
+  buildTime,
+  buildVisit,
+  dana,
+  startClockInEachTest,
+} from '../../../test/workday';
 import { ROUTES } from '../../routeNames';
 
 startClockInEachTest();
@@ -21,7 +34,11 @@ test("today's jobs and a job still in progress are listed in start order", async
       buildVisit('13:00', '14:00', { title: 'Afternoon' }),
       buildVisit('08:00', '09:00', { title: 'Morning' }),
       buildVisit('08:00', '09:00', { title: 'Tomorrow', day: '2027-03-10' }),
-      buildVisit('15:00', '16:00', { title: 'Running', day: '2027-03-08', status: 'in_progress' }),
+      buildVisit('15:00', '16:00', {
+        title: 'Running',
+        day: '2027-03-08',
+        status: 'in_progress',
+      }),
     ],
   });
 
@@ -42,7 +59,10 @@ test("the summary leaves out cancelled jobs and other days' payments", async () 
   const lineItems = [buildLineItem({ unitPriceCents: 12000 })];
   const payments = [
     buildPayment({ amountCents: 3000, receivedAt: buildTime('08:30') }),
-    buildPayment({ amountCents: 500, receivedAt: buildTime('23:30', '2027-03-08') }),
+    buildPayment({
+      amountCents: 500,
+      receivedAt: buildTime('23:30', '2027-03-08'),
+    }),
   ];
   await renderToday({
     ...AS_SAM,
@@ -52,14 +72,21 @@ test("the summary leaves out cancelled jobs and other days' payments", async () 
     ),
   });
 
-  ['1 of 2', '$240', '$30'].forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
+  ['1 of 2', '$240', '$30'].forEach(text =>
+    expect(screen.getByText(text)).toBeOnTheScreen(),
+  );
 });
 
 test('an empty day names the next job', async () => {
-  await renderToday({ ...AS_SAM, jobs: [buildVisit('08:00', '09:00', { day: '2027-03-10' })] });
+  await renderToday({
+    ...AS_SAM,
+    jobs: [buildVisit('08:00', '09:00', { day: '2027-03-10' })],
+  });
 
   expect(screen.getByText('No jobs today.')).toBeOnTheScreen();
-  expect(screen.getByText('Your next job is tomorrow at 8:00 AM.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Your next job is tomorrow at 8:00 AM.'),
+  ).toBeOnTheScreen();
 });
 
 test('the empty message is not shown while records are still arriving', async () => {
@@ -69,17 +96,29 @@ test('the empty message is not shown while records are still arriving', async ()
 });
 
 test('a technician has neither New job nor Needs attention', async () => {
-  await renderToday({ ...AS_SAM, jobs: [buildVisit('08:00', '09:00', { status: 'completed' })] });
+  await renderToday({
+    ...AS_SAM,
+    jobs: [buildVisit('08:00', '09:00', { status: 'completed' })],
+  });
 
-  expect(screen.queryByRole('button', { name: /New job|Needs attention/ })).toBeNull();
+  expect(
+    screen.queryByRole('button', { name: /New job|Needs attention/ }),
+  ).toBeNull();
 });
 
 test('the next job starts from its card, which then offers Complete', async () => {
-  await renderToday({ ...AS_SAM, jobs: [buildVisit('10:00', '11:00'), buildVisit('13:00', '14:00')] });
+  await renderToday({
+    ...AS_SAM,
+    jobs: [buildVisit('10:00', '11:00'), buildVisit('13:00', '14:00')],
+  });
 
   await pressButton('Start');
 
-  expect(await screen.findByRole('button', { name: /10:00 – 11:00 AM.*In progress/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {
+      name: /10:00 – 11:00 AM.*In progress/,
+    }),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Complete' })).toBeOnTheScreen();
 });
 
@@ -89,7 +128,9 @@ describe('distance', () => {
     renderToday({
       ...AS_SAM,
       jobs,
-      platform: { location: buildLocation({ position: { lat: 0, lng: 0 }, ...options }) },
+      platform: {
+        location: buildLocation({ position: { lat: 0, lng: 0 }, ...options }),
+      },
     });
 
   test('is shown once the user allows location from the prompt', async () => {
@@ -120,7 +161,10 @@ describe('Needs attention', () => {
   const records = {
     jobs: [
       buildVisit('08:00', '09:00', { status: 'completed' }),
-      buildVisit('08:00', '09:00', { status: 'completed', invoiceWaived: true }),
+      buildVisit('08:00', '09:00', {
+        status: 'completed',
+        invoiceWaived: true,
+      }),
       buildVisit('08:00', '09:00', { day: '2027-03-08' }),
       buildVisit('08:00', '09:00', { day: '2027-03-10', assigneeId: null }),
     ],
@@ -139,7 +183,9 @@ describe('Needs attention', () => {
     await pressButton(/Needs attention/);
 
     expect(
-      screen.getAllByRole('button', { name: /^1 [a-z]/ }).map(row => row.props.accessibilityLabel),
+      screen
+        .getAllByRole('button', { name: /^1 [a-z]/ })
+        .map(row => row.props.accessibilityLabel),
     ).toEqual([
       '1 unapplied payment',
       '1 overdue invoice',
@@ -157,6 +203,8 @@ describe('Needs attention', () => {
     await pressButton(/Needs attention/);
     await pressButton('1 job to invoice');
 
-    expect(await screen.findByRole('radio', { name: 'Not invoiced' })).toBeChecked();
+    expect(
+      await screen.findByRole('radio', { name: 'Not invoiced' }),
+    ).toBeChecked();
   });
 });
