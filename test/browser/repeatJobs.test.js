@@ -75,7 +75,7 @@ test('cancelling this and later jobs leaves the earlier visit', async () => {
 
   await waitUntil(
     async () => (await listJobs(owner))[2].status === 'cancelled',
-    'the last visit is cancelled',
+    { description: 'the cancellation of the last visit' },
   );
   expect((await listJobs(owner)).map(job => job.status)).toEqual([
     'scheduled',
