@@ -3,9 +3,8 @@ export const MAX_NAME_LENGTH = 200;
 /** Descriptions and notes. */
 export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_LINE_ITEM_COUNT = 200;
-export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 
-const formatCount = count => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+const groupDigits = count => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /**
  * Returns the message for a text longer than maxLength, or undefined. Counts
@@ -13,5 +12,5 @@ const formatCount = count => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
  */
 export const validateLength = (text, maxLength) =>
   text && text.length > maxLength && Array.from(text).length > maxLength
-    ? `Use ${formatCount(maxLength)} characters or fewer.`
+    ? `Use ${groupDigits(maxLength)} characters or fewer.`
     : undefined;

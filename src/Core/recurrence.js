@@ -3,7 +3,7 @@ import { addMonths, getWeekday } from './dates';
 import { formatCount } from './text';
 
 export const MAX_RECURRENCE_INTERVAL = 52;
-export const MAX_RECURRENCE_COUNT = 999;
+export const MAX_RECURRENCE_COUNT = 1000;
 
 export const WEEKDAY_NAMES = [
   'Sunday',

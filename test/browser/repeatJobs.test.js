@@ -1,4 +1,5 @@
 import {
+  addLineItem,
   chooseClient,
   chooseDateOrTime,
   fillField,
@@ -37,6 +38,11 @@ test('a weekly series is booked, then its later visits are edited', async () => 
   await device.tap('Edit job');
   await fillField(device, 'Title', 'Full service');
   await chooseDateOrTime(device, 'Start time', '16:00');
+  await addLineItem(device, {
+    description: 'Filter',
+    quantity: '1',
+    unitPrice: '24',
+  });
   await device.tap('Save job');
   await device.tap('This and later jobs');
   await expectVisible(
@@ -50,12 +56,13 @@ test('a weekly series is booked, then its later visits are edited', async () => 
       job.title,
       getDay(job.startAt, timezone),
       formatClockTime(job.startAt, timezone),
+      job.lineItems.length,
     ]),
   ).toEqual([
-    ['Filter change', today, '14:00'],
-    ['Filter change', addDays(today, 7), '14:00'],
-    ['Full service', addDays(today, 14), '16:00'],
-    ['Full service', addDays(today, 21), '16:00'],
+    ['Filter change', today, '14:00', 0],
+    ['Filter change', addDays(today, 7), '14:00', 0],
+    ['Full service', addDays(today, 14), '16:00', 1],
+    ['Full service', addDays(today, 21), '16:00', 1],
   ]);
 });
 

@@ -6,6 +6,7 @@ import {
 } from '../../Core/changes';
 import { hasCoordinates } from '../../Core/distance';
 import { buildStatusFields } from '../../Core/jobStatus';
+import { copyLineItems } from '../../Core/lineItemRules';
 import { queueChanges } from '../Queue/queueThunks';
 import { selectClientById, selectJobById } from '../Records/recordSelectors';
 
@@ -29,18 +30,23 @@ export const updateJob = (jobId, fields) => (dispatch, getState) =>
     ]),
   );
 
-/** Queues the difference from job, which is the record as the editor saw it. Line items belong to one visit. */
+/** Queues the difference from job, which is the record as the editor saw it. */
 export const saveJobEdit = (
   job,
   { lineItems = job.lineItems, ...fields },
   { includesLaterJobs = false } = {},
-) =>
-  queueChanges([
+) => {
+  const lineChanges = buildLineItemChanges(job, lineItems);
+  // A series change replaces the lines of the later visits only.
+  const laterLines =
+    lineChanges.length > 0 ? copyLineItems(lineItems) : undefined;
+  return queueChanges([
     includesLaterJobs
-      ? buildSeriesUpdate(job, fields)
+      ? buildSeriesUpdate(job, { ...fields, lineItems: laterLines })
       : buildUpdate('jobs', job, fields),
-    ...buildLineItemChanges(job, lineItems),
+    ...lineChanges,
   ]);
+};
 
 /** @param {'start'|'complete'|'cancel'|'reopen'} action */
 export const changeJobStatus = (job, action) =>

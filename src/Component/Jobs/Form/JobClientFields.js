@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { FilterChips, TextField } from '../../../Control';
+import { CLIENT_RULES } from '../../../Core/clientForm';
 import { buildAddressValues } from '../../../Core/jobForm';
 import { selectEstimatesByJob } from '../../../Redux/Estimates/estimateSelectors';
 import { selectInvoicesByJob } from '../../../Redux/Invoices/invoiceSelectors';
@@ -70,7 +71,7 @@ const JobClientFields = ({ job }) => {
             control={control}
             name="address"
             label="Address"
-            rules={TEXT_RULES}
+            rules={CLIENT_RULES.address}
             autoCapitalize="words"
             autoCorrect={false}
           />
