@@ -47,3 +47,25 @@ export const buildFreeSlots = jobBlocks =>
       endMinute: (index + 1) * SLOT_MINUTES,
     })),
   );
+
+const EMPTY_DAY_START_MINUTE = 8 * 60;
+const MAX_LOOKBACK_MINUTES = 150;
+const TOP_MARGIN_MINUTES = 10;
+
+/**
+ * The minute at which a day's timeline opens. Today (nowMinute is not null)
+ * opens at a recent job or the previous hour, and another day at its first job.
+ */
+export const getFirstVisibleMinute = (jobBlocks, nowMinute) => {
+  const startMinutes = jobBlocks.map(block => block.startMinute);
+  const minute =
+    nowMinute === null
+      ? (startMinutes[0] ?? EMPTY_DAY_START_MINUTE)
+      : Math.min(
+          (Math.floor(nowMinute / 60) - 1) * 60,
+          ...startMinutes.filter(
+            startMinute => startMinute >= nowMinute - MAX_LOOKBACK_MINUTES,
+          ),
+        );
+  return Math.max(0, minute - TOP_MARGIN_MINUTES);
+};

@@ -1,4 +1,8 @@
-import { buildFreeSlots, buildJobBlocks } from './timeline';
+import {
+  buildFreeSlots,
+  buildJobBlocks,
+  getFirstVisibleMinute,
+} from './timeline';
 
 const CHICAGO = 'America/Chicago';
 const toRange = ({ startMinute, endMinute }) => [startMinute, endMinute];
@@ -32,4 +36,14 @@ test('free slots cover the minutes around a job', () => {
     [105, 120],
     [120, 150],
   ]);
+});
+
+test.each([
+  ['another day opens at its first job', null, 470],
+  ['today opens at a recent job', 600, 470],
+  ['today opens at the previous hour when no job is recent', 915, 830],
+])('%s', (_, nowMinute, expectedMinute) => {
+  expect(getFirstVisibleMinute([{ startMinute: 480 }], nowMinute)).toBe(
+    expectedMinute,
+  );
 });

@@ -67,7 +67,7 @@ test('the date picker opens a day with its jobs', async () => {
     jobs: [buildVisit('10:00', '11:00', { day: '2027-03-30' })],
   });
 
-  await chooseDate('Tuesday, March 30, 1 job');
+  await chooseDate('Tue 30 March, 1 job');
 
   expect(
     await screen.findByRole('button', { name: /No heat upstairs/ }),

@@ -1,4 +1,4 @@
-import { formatLongDay } from '../../Core/dateFormat';
+import { formatDayAs } from '../../Core/dateFormat';
 import { formatCount } from '../../Core/text';
 import { useToday } from '../../Hooks/useToday';
 
@@ -13,7 +13,7 @@ export const useCalendarDay = ({ date, marking, onPress }) => {
     hasJobs: jobCount > 0,
     touchableProps: {
       label: [
-        formatLongDay(date.dateString, today),
+        formatDayAs(date.dateString, 'ddd D MMMM'),
         isToday && 'today',
         jobCount > 0 && formatCount(jobCount, 'job'),
         selected && 'selected',

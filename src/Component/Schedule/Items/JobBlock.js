@@ -8,8 +8,8 @@ import { SPACING, TYPOGRAPHY, useColors } from '../../../Themes';
 import { JOB_STATUS_APPEARANCE } from '../../Jobs/jobStatusAppearance';
 import { useJobSummary } from '../../Jobs/useJobSummary';
 
-const NARROW_WIDTH = 200;
-const ICON_MIN_WIDTH = 110;
+const WIDE_WIDTH = 200;
+const MEDIUM_WIDTH = 110;
 const VERTICAL_PADDING = 6;
 
 /** A job on the timeline, with as many lines as fit in width and height. children are drawn behind the text. */
@@ -21,15 +21,17 @@ const JobBlock = ({ job, width, height, children }) => {
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
   const statusLabel = JOB_STATUS_LABELS[job.status];
   const { clientName, assigneeFirstName, timeRange } = summary;
-  const isNarrow = width < NARROW_WIDTH;
-  const titleLineCount = isNarrow && lineCount > 3 ? 2 : 1;
-  const details = isNarrow
-    ? [assigneeFirstName, statusLabel, clientName, timeRange]
-    : [
-        joinDetails(clientName, assigneeFirstName, statusLabel),
-        timeRange,
-        job.address,
-      ];
+  const titleLineCount = width < WIDE_WIDTH && lineCount > 3 ? 2 : 1;
+
+  const listDetails = () => {
+    if (width >= WIDE_WIDTH) {
+      const people = joinDetails(clientName, assigneeFirstName, statusLabel);
+      return [people, timeRange, job.address];
+    }
+    return width >= MEDIUM_WIDTH
+      ? [joinDetails(assigneeFirstName, statusLabel), clientName, timeRange]
+      : [assigneeFirstName, statusLabel, clientName];
+  };
 
   return (
     <Touchable
@@ -38,9 +40,10 @@ const JobBlock = ({ job, width, height, children }) => {
       onPress={summary.openJob}
       style={[styles.block, { backgroundColor: colors[`${tone}Surface`] }]}
     >
+      <View style={[styles.accent, { backgroundColor: colors[tone] }]} />
       {children}
       <View style={styles.titleRow}>
-        {width >= ICON_MIN_WIDTH && (
+        {width >= MEDIUM_WIDTH && (
           <Icon name={icon} size={15} color={tone} style={styles.icon} />
         )}
         <AppText
@@ -52,7 +55,7 @@ const JobBlock = ({ job, width, height, children }) => {
           {job.title}
         </AppText>
       </View>
-      {details
+      {listDetails()
         .filter(Boolean)
         .slice(0, Math.max(0, lineCount - titleLineCount))
         .map((text, index) => (
@@ -76,11 +79,13 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     marginRight: 3,
     marginBottom: 2,
-    paddingHorizontal: SPACING.sm,
+    paddingLeft: SPACING.sm + 2,
+    paddingRight: SPACING.xs,
     paddingTop: VERTICAL_PADDING,
-    borderRadius: 10,
+    borderRadius: 8,
     overflow: 'hidden',
   },
+  accent: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
   titleRow: { flexDirection: 'row', gap: SPACING.xs },
   icon: { marginTop: 1 },
   title: { flex: 1 },

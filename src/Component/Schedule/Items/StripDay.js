@@ -30,7 +30,7 @@ const StripDay = props => {
         maxScale={MAX_TEXT_SCALE}
         style={styles.weekday}
       >
-        {WEEKDAY_NAMES[getWeekday(props.date.dateString)][0]}
+        {WEEKDAY_NAMES[getWeekday(props.date.dateString)].slice(0, 3)}
       </AppText>
       <AppText variant="headline" color={color} maxScale={MAX_TEXT_SCALE}>
         {props.date.day}

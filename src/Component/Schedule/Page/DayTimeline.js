@@ -2,7 +2,11 @@ import { useMemo, useState } from 'react';
 import { Timeline } from 'react-native-calendars';
 
 import { getMinuteOfDay } from '../../../Core/dates';
-import { buildFreeSlots, buildJobBlocks } from '../../../Core/timeline';
+import {
+  buildFreeSlots,
+  buildJobBlocks,
+  getFirstVisibleMinute,
+} from '../../../Core/timeline';
 import { useNow } from '../../../Hooks/useNow';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { SPACING, useColors } from '../../../Themes';
@@ -14,16 +18,6 @@ import {
   POINTS_PER_MINUTE,
   TIME_COLUMN_WIDTH,
 } from '../timelineLayout';
-
-const DEFAULT_SCROLL_MINUTE = 8 * 60;
-
-const getScrollOffset = (jobBlocks, nowMinute) => {
-  const firstMinute =
-    jobBlocks.find(block => block.startMinute > 0)?.startMinute ??
-    (jobBlocks.length > 0 ? 0 : DEFAULT_SCROLL_MINUTE);
-  const minute = nowMinute === null ? firstMinute - 20 : nowMinute - 110;
-  return Math.max(0, minute * POINTS_PER_MINUTE);
-};
 
 /** Without onNewJob, free time is not tappable. */
 const DayTimeline = ({ day, jobs, onNewJob }) => {
@@ -44,7 +38,9 @@ const DayTimeline = ({ day, jobs, onNewJob }) => {
       ),
     [hasSlots, jobBlocks],
   );
-  const [scrollOffset] = useState(() => getScrollOffset(jobBlocks, nowMinute));
+  const [scrollOffset] = useState(
+    () => getFirstVisibleMinute(jobBlocks, nowMinute) * POINTS_PER_MINUTE,
+  );
 
   return (
     <Timeline
