@@ -1,6 +1,12 @@
 import moment from 'moment-timezone';
 
-import { countDaysBetween, getDay, MINUTE_MS, toMilliseconds } from './dates';
+import {
+  countDaysBetween,
+  crossesMidnight,
+  getDay,
+  MINUTE_MS,
+  toMilliseconds,
+} from './dates';
 
 const RELATIVE_DAY_NAMES = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
@@ -50,7 +56,7 @@ export const formatTime = (timestamp, timeZone) =>
 export const formatTimeRange = (startAt, endAt, timeZone) => {
   const start = toLocalTime(startAt, timeZone);
   const end = toLocalTime(endAt, timeZone);
-  if (getDay(startAt, timeZone) !== getDay(end.valueOf() - 1, timeZone)) {
+  if (crossesMidnight(startAt, endAt, timeZone)) {
     return `${start.format('ddd h:mm A')} – ${end.format('ddd h:mm A')}`;
   }
   const sharesPeriod = start.format('D A') === end.format('D A');

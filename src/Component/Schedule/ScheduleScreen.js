@@ -65,6 +65,7 @@ const ScheduleScreen = () => {
       />
     ) : (
       <ScheduleAgenda
+        key={view}
         days={days}
         jobsByDay={jobsByDay}
         selectedDay={day}

@@ -17,7 +17,7 @@ const JobClientCard = ({ job }) => {
   const phone = client?.phone;
   const actions = [
     {
-      icon: 'near-me',
+      icon: 'navigation-variant-outline',
       label: 'Navigate',
       disabled: !job.address && !hasCoordinates(job),
       onPress: () => openDirections(job),

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { Button, Sheet } from '../../../Control';
@@ -39,6 +40,7 @@ const DatePickerSheet = ({ day, assigneeFilter, onSelectDay, onClose }) => {
         key={colors.card}
         initialDate={day}
         hideExtraDays
+        style={styles.calendar}
         customHeader={MonthHeader}
         dayComponent={MonthDay}
         markedDates={markedDates}
@@ -49,5 +51,10 @@ const DatePickerSheet = ({ day, assigneeFilter, onSelectDay, onClose }) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  // The height of six weeks, so that the arrows stay still between months.
+  calendar: { minHeight: 374 },
+});
 
 export default DatePickerSheet;

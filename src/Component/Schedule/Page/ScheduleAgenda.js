@@ -1,15 +1,19 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { AppText, GroupedList, ListRow } from '../../../Control';
-import { formatDayAs, formatFieldDay } from '../../../Core/dateFormat';
+import { GroupedList } from '../../../Control';
+import { formatFieldDay } from '../../../Core/dateFormat';
+import { useIsLargeText } from '../../../Hooks';
 import { useToday } from '../../../Hooks/useToday';
 import JobRow from '../../Jobs/Items/JobRow';
+import AgendaRow from '../Items/AgendaRow';
+import FreeDayRow from '../Items/FreeDayRow';
 
 const FREE_DAY = 'free';
 
 /** The week view, and the day view at large text sizes: each day's jobs as a list. */
 const ScheduleAgenda = ({ days, jobsByDay, selectedDay, onNewJob }) => {
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const listRef = useRef(null);
   const sections = days.map((day, index) => ({
     key: day,
@@ -31,25 +35,16 @@ const ScheduleAgenda = ({ days, jobsByDay, selectedDay, onNewJob }) => {
     handleDayChange();
   }, [selectedDay]);
 
-  const renderItem = (item, { key: day }) =>
-    item === FREE_DAY ? (
-      <ListRow
-        title="No jobs"
-        titleVariant="body"
-        tone="textMuted"
-        trailing={
-          onNewJob && (
-            <AppText variant="labelStrong" color="primary">
-              Add job
-            </AppText>
-          )
-        }
-        label={`Add job on ${formatDayAs(day, 'dddd')}`}
-        onPress={onNewJob && (() => onNewJob(day))}
-      />
-    ) : (
+  const renderItem = (item, { key: day }) => {
+    if (item === FREE_DAY) {
+      return <FreeDayRow day={day} onNewJob={onNewJob} />;
+    }
+    return isLargeText ? (
       <JobRow jobId={item.id} showsDay={false} />
+    ) : (
+      <AgendaRow job={item} />
     );
+  };
 
   return (
     <GroupedList

@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { IconButton, SegmentedControl, TabHeader } from '../../../Control';
 import { formatDayAs } from '../../../Core/dateFormat';
+import { useTextScale } from '../../../Hooks';
 import { useToday } from '../../../Hooks/useToday';
 import { SPACING } from '../../../Themes';
 import DatePickerSheet from './DatePickerSheet';
 import WeekStrip from './WeekStrip';
 
+const MIN_LONG_TITLE_WIDTH = 375;
 const VIEW_OPTIONS = [
   { value: 'day', label: 'Day' },
   { value: 'week', label: 'Week' },
@@ -23,11 +25,15 @@ const ScheduleHeader = ({
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  // A long month name must leave room for the today button.
+  const hasRoom =
+    useWindowDimensions().width / useTextScale() >= MIN_LONG_TITLE_WIDTH;
+  const monthPattern = hasRoom ? 'MMMM' : 'MMM';
   const calendarProps = { day, assigneeFilter, onSelectDay };
 
   return (
     <TabHeader
-      title={formatDayAs(day, isThisYear ? 'MMMM' : 'MMM YYYY')}
+      title={formatDayAs(day, isThisYear ? monthPattern : 'MMM YYYY')}
       titleHint="choose a date"
       onTitlePress={() => setIsPickerOpen(true)}
       style={styles.header}

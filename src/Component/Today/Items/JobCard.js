@@ -53,7 +53,9 @@ const JobCard = ({ job, position, isCurrent }) => {
             >
               {job.address || 'Saved location'}
             </IconText>
-            {distance && <IconText icon="near-me">{distance}</IconText>}
+            {distance && (
+              <IconText icon="navigation-variant-outline">{distance}</IconText>
+            )}
           </SplitRow>
         )}
         <SyncMark recordId={job.id} />

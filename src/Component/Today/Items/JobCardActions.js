@@ -30,7 +30,7 @@ const JobCardActions = ({ job }) => {
       {Boolean(job.address || hasCoordinates(job)) && (
         <Button
           label="Navigate"
-          icon="near-me"
+          icon="navigation-variant-outline"
           variant="secondary"
           size="small"
           onPress={() => openDirections(job)}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Card, IconButton, ListRow } from '../../../Control';
+import { Avatar, Card, IconButton, ListRow } from '../../../Control';
 import {
   saveMemberValue,
   selectMemberValue,
@@ -25,9 +25,9 @@ const LocationPrompt = ({ onAllow }) => {
   return (
     <Card style={styles.card}>
       <ListRow
-        icon="crosshairs-gps"
-        title="Show distance to each job"
-        subtitle="Uses this phone's location."
+        leading={<Avatar icon="crosshairs-gps" tone="info" size={36} />}
+        title="Show distances"
+        subtitle="Uses your location"
         style={styles.row}
         onPress={() => {
           dismiss();
