@@ -3,7 +3,9 @@ import { useDispatch } from 'react-redux';
 
 import { saveMemberValue } from '../../Redux/MemberValues/memberValues';
 
-const SAVE_DELAY_MS = 300;
+// Typing is stored when it pauses, and any other choice at once.
+const TEXT_FIELD_NAMES = ['title', 'description', 'address', 'accessNotes'];
+const TYPING_DELAY_MS = 300;
 
 /**
  * Stores the form's values as they change, so that they survive a restart.
@@ -48,7 +50,10 @@ export const useJobDraft = (form, formStart) => {
     const subscription = form.watch((values, { name }) => {
       if (name) {
         clearTimeout(timeoutIdRef.current);
-        timeoutIdRef.current = setTimeout(saveDraft, SAVE_DELAY_MS);
+        timeoutIdRef.current = setTimeout(
+          saveDraft,
+          TEXT_FIELD_NAMES.includes(name) ? TYPING_DELAY_MS : 0,
+        );
       }
     });
     return () => {

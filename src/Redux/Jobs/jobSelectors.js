@@ -1,8 +1,9 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { DAY_MS, getDayBounds, toMilliseconds } from '../../Core/dates';
 import { getJobStartMs, sortJobsByStart } from '../../Core/jobList';
 import { findOverlappingJobs, isJobWithin } from '../../Core/jobTimes';
+import { createJobSorter } from '../../Core/sortedJobs';
 import { createIndexSelector } from '../Records/createIndexSelector';
 import {
   selectJobs,
@@ -19,6 +20,16 @@ export const selectTimeZone = state =>
 export const selectDayBounds = createSelector(
   [(state, day) => day, selectTimeZone],
   getDayBounds,
+);
+
+/** Every cached job in start order. Only the latest result is kept, because it is large. */
+export const selectSortedJobs = createSelector(
+  [selectJobs],
+  createJobSorter(),
+  {
+    memoize: lruMemoize,
+    argsMemoize: lruMemoize,
+  },
 );
 
 export const selectJobsByStatus = createIndexSelector(
