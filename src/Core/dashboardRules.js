@@ -40,17 +40,18 @@ export const findBestDay = revenueByDay =>
     point.revenueCents > best.revenueCents ? point : best,
   );
 
-/** Returns the figures beside revenue as {label, text, changePercent}. Outstanding ignores the range, so it has no change. */
+/** Returns the figures beside revenue as {label, text, changePercent, note}. Outstanding ignores the range, so it has no change. */
 export const listDashboardFigures = (dashboard, organisation) => {
   const formatCents = cents => formatMoney(cents, organisation);
   return [
     ['Invoiced', 'invoicedCents', formatCents],
-    ['Outstanding', 'outstandingCents', formatCents],
+    ['Outstanding', 'outstandingCents', formatCents, 'All dates'],
     ['Jobs completed', 'jobsCompleted', String],
     ['Average invoice', 'averageInvoiceCents', formatCents],
     ['Tax invoiced', 'taxInvoicedCents', formatCents],
-  ].map(([label, field, formatValue]) => ({
+  ].map(([label, field, formatValue, note]) => ({
     label,
+    note,
     text: formatValue(dashboard[field]),
     changePercent: calculateChangePercent(
       dashboard[field],

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import {
   AppText,
@@ -22,17 +23,23 @@ import TopClients from './Page/TopClients';
 import UnpaidByAge from './Page/UnpaidByAge';
 import { useDashboard } from './useDashboard';
 
-const RANGE_OPTIONS = [
+const NARROW_SCREEN_WIDTH = 360;
+
+const listRangeOptions = screenWidth => [
   { value: '7d', label: '7 days' },
   { value: '30d', label: '30 days' },
   { value: '90d', label: '90 days' },
-  { value: 'ytd', label: 'Year to date' },
+  {
+    value: 'ytd',
+    label: screenWidth < NARROW_SCREEN_WIDTH ? 'Year' : 'Year to date',
+  },
 ];
 
 const DashboardScreen = () => {
   const runAction = useAction();
   const today = useToday();
   const timeZone = useTimeZone();
+  const { width } = useWindowDimensions();
   const [range, setRange] = useState('30d');
   const { dashboard, error, isOnline, retry } = useDashboard(range);
 
@@ -98,7 +105,7 @@ const DashboardScreen = () => {
     >
       <SegmentedControl
         label="Range"
-        options={RANGE_OPTIONS}
+        options={listRangeOptions(width)}
         value={range}
         onChange={setRange}
       />

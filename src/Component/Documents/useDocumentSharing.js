@@ -8,12 +8,14 @@ import {
 } from '../../Redux/Documents/documentThunks';
 import { useAction } from '../../Hooks/useAction';
 
+const SLOW_FETCH_MS = 1000;
+
 const getShareNotice = pdf => {
   if (!pdf) {
     return {
       tone: 'info',
       message:
-        "The PDF isn't ready until this syncs, so here is a text summary.",
+        'The PDF needs a connection, so this was a text summary. Share again for the PDF.',
     };
   }
   return (
@@ -32,20 +34,40 @@ export const useDocumentSharing = (documentType, document) => {
   const [isPreparing, setIsPreparing] = useState(false);
   const [notice, setNotice] = useState(null);
 
-  const sharePdf = async () => {
-    setIsPreparing(true);
-    setNotice(null);
-    await runAction(fetchDocumentPdf(documentType, document.id), async pdf => {
+  const shareFetchedPdf = async pdf => {
+    // The user can leave while a slow download runs.
+    if (navigation.isFocused()) {
+      setNotice(getShareNotice(pdf) || null);
+      await runAction(shareDocument(documentType, document.id, pdf?.fileName));
+    }
+  };
+
+  // On a weak signal the fetch can take a minute, so the user may give it up for the text.
+  const fetchPdfOrSkip = dispatch =>
+    new Promise((resolve, reject) => {
+      const timeoutId = setTimeout(
+        () =>
+          setNotice({
+            tone: 'info',
+            message: 'Getting the PDF…',
+            actionLabel: 'Share text instead',
+            onAction: () => resolve(null),
+          }),
+        SLOW_FETCH_MS,
+      );
+      dispatch(fetchDocumentPdf(documentType, document.id))
+        .finally(() => clearTimeout(timeoutId))
+        .then(resolve, reject);
+    }).finally(() => {
       setIsPreparing(false);
-      // The user can leave while a slow download runs.
-      if (navigation.isFocused()) {
-        setNotice(getShareNotice(pdf) || null);
-        await runAction(
-          shareDocument(documentType, document.id, pdf?.fileName),
-        );
-      }
+      setNotice(null);
     });
-    setIsPreparing(false);
+
+  const sharePdf = async () => {
+    if (!isPreparing) {
+      setIsPreparing(true);
+      await runAction(fetchPdfOrSkip, shareFetchedPdf);
+    }
   };
 
   const shareLink = () =>

@@ -113,6 +113,21 @@ describe('sharing', () => {
     );
   });
 
+  test('a slow download can be given up for text', async () => {
+    const download = () => new Promise(() => {});
+    const { platform } = await renderInvoice(
+      {},
+      { platform: { fileStore: buildFileStore({ download }) } },
+    );
+
+    await pressButton('Share');
+    await pressButton('Share text instead');
+
+    await waitFor(() =>
+      expect(platform.fileSharer.sharedTexts).toHaveLength(1),
+    );
+  });
+
   test('a receipt names the payment and the remaining balance', async () => {
     const { platform } = await renderInvoice({ payments: [buildPayment()] });
 

@@ -34,7 +34,7 @@ const LineItemSheet = ({ lineItem, onSave, onRemove, onClose }) => {
   const isManager = useSelector(selectIsManager);
   // Ranked once, so the rows do not move under the finger when a sync arrives.
   const [rankedItems] = useState(() =>
-    lineItem ? [] : listPriceBookItemsByUse(store.getState()),
+    listPriceBookItemsByUse(store.getState()),
   );
   const [actionError, setActionError] = useState(null);
   const form = useForm({
@@ -112,11 +112,13 @@ const LineItemSheet = ({ lineItem, onSave, onRemove, onClose }) => {
         placeholder="Labor, a part or a fee"
         rules={{ validate: validateLineDescription }}
       />
-      <PriceBookSuggestions
-        items={rankedItems}
-        query={description}
-        onSelect={addSuggestion}
-      />
+      {description !== lineItem?.description && (
+        <PriceBookSuggestions
+          items={rankedItems}
+          query={description}
+          onSelect={addSuggestion}
+        />
+      )}
       <ButtonRow>
         <TextField
           control={control}

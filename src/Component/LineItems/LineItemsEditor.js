@@ -7,6 +7,14 @@ import { getNextLineSort } from '../../Core/lineItemRules';
 import LineItemsCard from './LineItemsCard';
 import LineItemSheet from './LineItemSheet';
 
+// Another member's edit to a field that the user left alone survives.
+const pickEditedFields = (fields, openedLine) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => value !== openedLine[name],
+    ),
+  );
+
 /**
  * The lines of a job, invoice or estimate, with a sheet to add, edit and remove them. onChange(nextLineItems) may
  * return a promise; when it rejects, the sheet stays open with the error. `totals` is passed to LineItemsCard.
@@ -32,7 +40,9 @@ const LineItemsEditor = ({ lineItems, totals, onChange }) => {
     onChange(
       editedId
         ? lineItems.map(line =>
-            line.id === editedId ? { ...line, ...fields } : line,
+            line.id === editedId
+              ? { ...line, ...pickEditedFields(fields, sheet.lineItem) }
+              : line,
           )
         : [
             ...lineItems,

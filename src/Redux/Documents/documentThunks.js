@@ -11,10 +11,9 @@ import {
   selectInvoiceById,
   selectOrganisation,
 } from '../Records/recordSelectors';
+import { deleteStoredPdfs, getPdfFileName } from '../Storage/pdfStorage';
 import { selectIsOnline, selectRecordSyncState } from '../Sync/syncSelectors';
 import { syncNow } from '../Sync/syncThunks';
-
-const PDF_EXTENSION = '.pdf';
 
 const DOCUMENT_TYPES = {
   invoice: {
@@ -60,16 +59,6 @@ export const updateDocument = (
     buildUpdate(DOCUMENT_TYPES[documentType].table, document, fields),
   ]);
 
-// A share target can read the file after the sheet closes, so a PDF stays until the next one is fetched.
-const deleteStoredPdfs = async fileStore => {
-  const fileNames = await fileStore.listFiles();
-  await Promise.all(
-    fileNames
-      .filter(fileName => fileName.endsWith(PDF_EXTENSION))
-      .map(fileName => fileStore.deleteFile(fileName)),
-  );
-};
-
 /**
  * Resolves with {fileName, missingGlyphCount}, or with null when the server is unreachable or lacks a queued change
  * to the document, so that its PDF would differ from the screen.
@@ -86,7 +75,8 @@ export const fetchDocumentPdf =
     if (!number || selectRecordSyncState(getState(), id) !== null) {
       return null;
     }
-    const fileName = number + PDF_EXTENSION;
+    const fileName = getPdfFileName(number);
+    // A share target can read the file after the sheet closes, so a PDF stays until the next one is fetched.
     await deleteStoredPdfs(platform.fileStore);
     try {
       const result = await downloadDocumentPdf(api, platform.fileStore, {

@@ -2,11 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon } from '../../../Control';
 import { listDashboardFigures } from '../../../Core/dashboardRules';
+import { useTextScale } from '../../../Hooks';
 import { useMoney } from '../../../Hooks/useMoney';
 import { SPACING } from '../../../Themes';
 import { getChangeAppearance } from '../changeAppearance';
 
-const FigureTile = ({ label, text, changePercent }) => {
+const MIN_TILE_WIDTH = 150;
+// One tile still fits a 320-point screen.
+const MAX_WIDTH_SCALE = 1.9;
+
+const FigureTile = ({ label, text, changePercent, note }) => {
+  const minWidth = MIN_TILE_WIDTH * Math.min(useTextScale(), MAX_WIDTH_SCALE);
   const change =
     changePercent === null ? null : getChangeAppearance(changePercent);
 
@@ -15,7 +21,7 @@ const FigureTile = ({ label, text, changePercent }) => {
       label={[`${label} ${text}`, change?.spokenText]
         .filter(Boolean)
         .join(', ')}
-      style={styles.tile}
+      style={[styles.tile, { minWidth }]}
     >
       <AppText variant="caption" color="textMuted">
         {label}
@@ -28,6 +34,11 @@ const FigureTile = ({ label, text, changePercent }) => {
             {change.text}
           </AppText>
         </View>
+      )}
+      {note && (
+        <AppText variant="caption" color="textMuted">
+          {note}
+        </AppText>
       )}
     </Card>
   );
@@ -43,7 +54,7 @@ const FigureTiles = ({ dashboard }) => (
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  tile: { flexGrow: 1, minWidth: '47.5%', gap: 0, paddingVertical: 14 },
+  tile: { flexGrow: 1, flexBasis: '40%', gap: 0, paddingVertical: 14 },
   change: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });
 

@@ -6,9 +6,8 @@ import {
   calculateChangePercent,
   findBestDay,
 } from '../../../Core/dashboardRules';
-import { formatRelativeDay } from '../../../Core/dateFormat';
+import { formatDayAs } from '../../../Core/dateFormat';
 import { useMoney } from '../../../Hooks/useMoney';
-import { useToday } from '../../../Hooks/useToday';
 import { SPACING } from '../../../Themes';
 import { getChangeAppearance } from '../changeAppearance';
 import RevenueChart from './RevenueChart';
@@ -17,7 +16,6 @@ import RevenueListSheet from './RevenueListSheet';
 const RevenueCard = ({ dashboard }) => {
   const { revenueByDay, revenueCents, previous } = dashboard;
   const { formatMoney } = useMoney();
-  const today = useToday();
   const [selectedDay, setSelectedDay] = useState(null);
   const [isListOpen, setIsListOpen] = useState(false);
   const amount = formatMoney(revenueCents);
@@ -25,7 +23,7 @@ const RevenueCard = ({ dashboard }) => {
   const change = percent === null ? null : getChangeAppearance(percent);
   const selectedPoint = revenueByDay.find(point => point.day === selectedDay);
   const shownPoint = selectedPoint ?? findBestDay(revenueByDay);
-  const shownDay = formatRelativeDay(shownPoint.day, today);
+  const shownDay = formatDayAs(shownPoint.day, 'ddd, MMM D');
 
   return (
     <Card>

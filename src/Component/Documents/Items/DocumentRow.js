@@ -34,7 +34,12 @@ const DocumentRow = ({
         .join(', ')}
       trailing={
         <>
-          <AppText variant="bodyStrong">{amount}</AppText>
+          <AppText
+            variant="bodyStrong"
+            color={document.status === 'void' ? 'textMuted' : 'text'}
+          >
+            {amount}
+          </AppText>
           <StatusChip {...statusChip} />
         </>
       }

@@ -6,7 +6,6 @@ import {
   getBalanceCents,
   getInvoiceDisplayStatus,
   isDepositInvoice,
-  isInvoiceIssued,
 } from '../../../Core/invoiceRules';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
@@ -28,7 +27,14 @@ const InvoiceSummaryCard = ({ invoice }) => {
       dueCaption,
     ],
     void: [`${formatMoney(totalCents)} voided`, ''],
-    overdue: [paidCaption, `${dueCaption} · ${timing}`],
+    sent: [
+      `Issued ${formatInlineDay(invoice.issueDate ?? today, today)}`,
+      timing,
+    ],
+    overdue:
+      paidCents > 0
+        ? [paidCaption, `${dueCaption} · ${timing}`]
+        : [dueCaption, timing],
   }[status] ?? [paidCaption, timing];
 
   return (
@@ -41,7 +47,7 @@ const InvoiceSummaryCard = ({ invoice }) => {
       rightCaption={rightCaption}
       rightColor={status === 'overdue' ? 'danger' : undefined}
     >
-      {isInvoiceIssued(invoice) && (
+      {(paidCents > 0 || status === 'paid') && (
         <ProgressBar
           color="success"
           fraction={totalCents === 0 ? 1 : paidCents / totalCents}

@@ -1,8 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { IconButton, SearchField, TabHeader } from '../../../Control';
+import {
+  AppText,
+  IconButton,
+  SearchField,
+  TabHeader,
+  Touchable,
+} from '../../../Control';
 import { getBalanceCents } from '../../../Core/invoiceRules';
 import { sumCents } from '../../../Core/money';
 import { useMoney } from '../../../Hooks/useMoney';
@@ -11,6 +18,7 @@ import {
   selectIsManager,
 } from '../../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../../routeNames';
+import { SPACING, TOUCH_TARGET } from '../../../Themes';
 
 const InvoicesHeader = ({ groups, query, onQueryChange, onFilterChange }) => {
   const navigation = useNavigation();
@@ -47,12 +55,16 @@ const InvoicesHeader = ({ groups, query, onQueryChange, onFilterChange }) => {
       actions={
         <>
           {hasEstimates && (
-            <IconButton
-              icon="file-sign"
+            <Touchable
+              role="button"
               label="Estimates"
-              color="onHeader"
               onPress={() => navigation.navigate(ROUTES.ESTIMATES)}
-            />
+              style={styles.link}
+            >
+              <AppText variant="bodyStrong" color="onHeader" maxScale={1.3}>
+                Estimates
+              </AppText>
+            </Touchable>
           )}
           <IconButton
             icon={isSearching ? 'close' : 'magnify'}
@@ -75,5 +87,13 @@ const InvoicesHeader = ({ groups, query, onQueryChange, onFilterChange }) => {
     </TabHeader>
   );
 };
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+  },
+});
 
 export default InvoicesHeader;
