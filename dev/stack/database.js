@@ -41,7 +41,7 @@ export const withSystemRole = (databaseUrl, callback) =>
     return callback(client);
   });
 
-const withMaintenanceConnection = (databaseUrl, callback) =>
+export const withMaintenanceConnection = (databaseUrl, callback) =>
   withConnection(replaceDatabaseName(databaseUrl, 'postgres'), callback);
 
 export const createDatabaseIfMissing = databaseUrl =>
@@ -56,14 +56,18 @@ export const createDatabaseIfMissing = databaseUrl =>
     }
   });
 
-/** Creates an empty database in the cluster of DATABASE_URL. Returns `{url, drop}`. */
-export const createTemporaryDatabase = async () => {
+/** Creates a database in the cluster of DATABASE_URL as a copy of `templateName`. Returns `{name, url, drop}`. */
+export const createTemporaryDatabase = async (templateName = 'template0') => {
   const name = `tallyvan_temporary_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDatabaseUrl(), name);
-  await createDatabaseIfMissing(url);
-  const drop = () =>
-    withMaintenanceConnection(url, client =>
-      client.query(`DROP DATABASE ${name} WITH (FORCE)`),
-    );
-  return { url, drop };
+  const runStatement = statement =>
+    withMaintenanceConnection(url, client => client.query(statement));
+  await runStatement(
+    `CREATE DATABASE ${name} TEMPLATE ${pg.escapeIdentifier(templateName)}`,
+  );
+  return {
+    name,
+    url,
+    drop: () => runStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+  };
 };

@@ -9,11 +9,12 @@ import { startStandInServices } from './standInServices';
 
 /**
  * Starts the real server on a temporary database, with the stand-in services, on free ports.
- * `overrides` replaces environment variables. `stop` removes everything it created.
+ * `overrides` replaces environment variables, and `templateName` names a database to copy.
+ * `stop` removes everything it created.
  */
-export const startStack = async (overrides = {}) => {
+export const startStack = async (overrides = {}, { templateName } = {}) => {
   await buildServer();
-  const database = await createTemporaryDatabase();
+  const database = await createTemporaryDatabase(templateName);
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'tallyvan-'));
   const logFile = path.join(directory, 'server.log');
   const standIns = await startStandInServices();
