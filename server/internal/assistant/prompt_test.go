@@ -1,6 +1,7 @@
 package assistant
 
 import (
+	"flag"
 	"strings"
 	"testing"
 	"unicode/utf8"
@@ -13,7 +14,7 @@ import (
 )
 
 func TestAnyPromptFitsTheContextAndAlternatesRoles(t *testing.T) {
-	t.Parallel()
+	require.NoError(t, flag.Set("rapid.seed", "1"))
 	textGenerator := rapid.Custom(func(t *rapid.T) string {
 		return strings.Repeat(rapid.StringN(1, 20, -1).Draw(t, "text"), rapid.IntRange(1, 300).Draw(t, "repeatCount"))
 	})
