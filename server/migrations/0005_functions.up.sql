@@ -82,7 +82,7 @@ BEGIN
   FOREACH column_name IN ARRAY TG_ARGV LOOP
     IF new_row -> column_name <> old_row -> column_name THEN
       NEW.field_edited_at := NEW.field_edited_at
-        || jsonb_build_object(column_name, current_setting('app.edited_at')::timestamptz);
+        || jsonb_build_object(column_name, nullif(current_setting('app.edited_at', true), '')::timestamptz);
     END IF;
   END LOOP;
   RETURN NEW;

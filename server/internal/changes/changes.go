@@ -14,6 +14,7 @@ import (
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/config"
 	"tallyvan/internal/database"
+	"tallyvan/internal/fields"
 	"tallyvan/internal/openapi"
 	"tallyvan/internal/queries"
 )
@@ -74,7 +75,8 @@ func (p *Processor) applyChange(ctx context.Context, tx *database.Tx, request op
 	if !exists {
 		return rejection, nil
 	}
-	current := &change{tx: tx, config: &p.Config, payload: request.Payload, clock: clock, editedAt: clock.correct(readEditTime(request))}
+	current := &change{tx: tx, config: &p.Config, payload: fields.GetOrZero(fields.ToPointer(request.Payload)), clock: clock}
+	current.editedAt = clock.correct(readEditTime(request, current.payload))
 	err := tx.RunEdit(ctx, current.editedAt, func() error { return handle(ctx, current) })
 	if err == nil {
 		return openapi.ChangeResult{
@@ -94,11 +96,11 @@ func (p *Processor) applyChange(ctx context.Context, tx *database.Tx, request op
 }
 
 // readEditTime returns the payload's updatedAt, or else the change's createdAt. The handler refuses a malformed payload.
-func readEditTime(request openapi.Change) time.Time {
+func readEditTime(request openapi.Change, encodedPayload json.RawMessage) time.Time {
 	var payload struct {
 		UpdatedAt *time.Time `json:"updatedAt"`
 	}
-	if request.Op == opUpdate && json.Unmarshal(request.Payload, &payload) == nil && payload.UpdatedAt != nil {
+	if request.Op == opUpdate && json.Unmarshal(encodedPayload, &payload) == nil && payload.UpdatedAt != nil {
 		return *payload.UpdatedAt
 	}
 	return request.CreatedAt

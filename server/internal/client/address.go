@@ -59,10 +59,20 @@ func UpdateAddress(ctx context.Context, tx *database.Tx, id uuid.UUID, update op
 
 // DeleteAddress removes an additional address. Jobs keep their own copy of it.
 func DeleteAddress(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
-	if err := tx.DeleteClientAddress(ctx, id); err != nil {
+	deletedCount, err := tx.DeleteClientAddress(ctx, id)
+	if err != nil {
 		return fmt.Errorf("delete address %s: %w", id, err)
 	}
-	return nil
+	if deletedCount > 0 {
+		return nil
+	}
+	// A hidden address must be refused, not mistaken for one that is already deleted.
+	return tx.RunAsSystem(ctx, func() error {
+		if _, err := tx.GetClientAddress(ctx, id); err != nil {
+			return database.WrapLookupError(err, AddressRecord.Name)
+		}
+		return apperror.NewForbidden("You no longer have a job for this client.")
+	})
 }
 
 func insertAddress(ctx context.Context, tx *database.Tx, clientID uuid.UUID, input openapi.ClientAddressInput) error {

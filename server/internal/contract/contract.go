@@ -90,12 +90,12 @@ func ValidateJSON(schema *openapi3.Schema, data []byte) error {
 	return nil
 }
 
-// rejectNUL skips a value whose schema is empty, because such a value is validated separately.
+// rejectNUL skips a value whose schema has no type, because such a value is validated separately.
 func rejectNUL(schema *openapi3.SchemaRef, value any, path []string) error {
 	if schema == nil {
 		schema = openapi3.NewSchemaRef("", openapi3.NewStringSchema())
 	}
-	if schema.Value.IsEmpty() {
+	if schema.Value.Type == nil && len(schema.Value.AllOf) == 0 {
 		return nil
 	}
 	switch value := value.(type) {

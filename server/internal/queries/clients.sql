@@ -37,5 +37,5 @@ SELECT * FROM client_addresses WHERE org_id = get_org_id() AND id = @id;
 UPDATE client_addresses SET label = @label, address = @address, access_notes = @access_notes, lat = @lat, lng = @lng
 WHERE org_id = get_org_id() AND id = @id;
 
--- name: DeleteClientAddress :exec
+-- name: DeleteClientAddress :execrows
 DELETE FROM client_addresses WHERE org_id = get_org_id() AND id = @id;
