@@ -30,6 +30,9 @@ export const openBrowserDevice = async (
     ...contextOptions,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // Offline emulation fires the window's online and offline events but no change on navigator.connection,
+  // which NetInfo prefers when it exists.
+  await context.addInitScript(() => delete Navigator.prototype.connection);
   const page = await context.newPage();
   const pageErrors = [];
   page.on('pageerror', error => pageErrors.push(error.stack ?? error.message));
