@@ -17,11 +17,7 @@ const LOCATION_PERMISSIONS = Platform.select({
   ],
 });
 
-const POSITION_OPTIONS = {
-  enableHighAccuracy: true,
-  maximumAge: 30_000,
-  timeout: 15_000,
-};
+const POSITION_OPTIONS = { maximumAge: 30_000, timeout: 8000 };
 
 Geolocation.setRNConfiguration({
   skipPermissionRequests: true,
@@ -31,6 +27,16 @@ Geolocation.setRNConfiguration({
 
 const hasStatus = (statuses, status) =>
   Object.values(statuses).includes(status);
+
+const requestPosition = options =>
+  new Promise((resolve, reject) => {
+    Geolocation.getCurrentPosition(
+      ({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }),
+      ({ code, message }) =>
+        reject(new Error(`Geolocation failed with code ${code}: ${message}`)),
+      { ...POSITION_OPTIONS, ...options },
+    );
+  });
 
 export const location = {
   /** Android reports a permanent refusal only to a request, so a check there never returns 'denied'. */
@@ -48,16 +54,11 @@ export const location = {
     return hasStatus(statuses, RESULTS.GRANTED) ? 'granted' : 'denied';
   },
 
+  // On Android, high accuracy means GPS alone, which fails indoors and with only the coarse permission.
   getPosition: () =>
-    new Promise((resolve, reject) => {
-      Geolocation.getCurrentPosition(
-        ({ coords }) =>
-          resolve({ lat: coords.latitude, lng: coords.longitude }),
-        ({ code, message }) =>
-          reject(new Error(`Geolocation failed with code ${code}: ${message}`)),
-        POSITION_OPTIONS,
-      );
-    }),
+    requestPosition({ enableHighAccuracy: true }).catch(() =>
+      requestPosition({ enableHighAccuracy: false }),
+    ),
 
   openSettings: () => openSettings('application'),
 };

@@ -52,8 +52,19 @@ test('getPosition returns lat and lng', async () => {
   expect(await location.getPosition()).toEqual({ lat: 39.75, lng: -84.19 });
 });
 
+test('getPosition uses the network when GPS has no fix', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(
+    (onSuccess, onError, { enableHighAccuracy }) =>
+      enableHighAccuracy
+        ? onError({ code: 3, message: 'Timed out' })
+        : onSuccess({ coords: { latitude: 39.7, longitude: -84.2 } }),
+  );
+
+  expect(await location.getPosition()).toEqual({ lat: 39.7, lng: -84.2 });
+});
+
 test('getPosition rejects when there is no fix', async () => {
-  Geolocation.getCurrentPosition.mockImplementationOnce((onSuccess, onError) =>
+  Geolocation.getCurrentPosition.mockImplementation((onSuccess, onError) =>
     onError({ code: 3, message: 'Timed out' }),
   );
 
