@@ -19,7 +19,7 @@ export const buildCardServer = ({
   let isReachable = true;
 
   const updateSession = fields => {
-    session = { ...session, ...fields, updatedAt: new Date().toISOString() };
+    session = { ...session, ...fields };
   };
 
   const respondToStep = (step, body) => {

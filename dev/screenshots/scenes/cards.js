@@ -36,6 +36,7 @@ export default [
   buildScene('offline', 'none', async device => {
     await openOnlyInvoice(device);
     await device.setOffline(true);
+    await device.page.getByText('Card payments need a connection.').waitFor();
   }),
   {
     ...buildScene('location-refused', 'none', async device => {

@@ -1,80 +1,40 @@
-import { useForm } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
-import {
-  AppText,
-  Button,
-  Notice,
-  Sheet,
-  showToast,
-  TextField,
-} from '../../Control';
-import { MAX_NAME_LENGTH, validateLength } from '../../Core/limits';
+import { useDispatch } from 'react-redux';
+import { showToast } from '../../Control';
 import { useMoney } from '../../Hooks/useMoney';
 import { refundCardPayment } from '../../Redux/CardPayments/cardThunks';
-import { selectIsOnline } from '../../Redux/Sync/syncSelectors';
-import CardConnectionNotice from './CardConnectionNotice';
+import ReasonSheet from '../Documents/ReasonSheet';
 
-const validateReason = reason =>
-  reason.trim() === ''
-    ? "Say why you're refunding this payment."
-    : validateLength(reason, MAX_NAME_LENGTH);
+const USUAL_REASONS = ['Wrong amount', 'Wrong invoice', 'Client asked'];
+
+const PENDING_TOAST = {
+  tone: 'info',
+  message:
+    'Refund requested. The payment will show as refunded once the card processor confirms it.',
+};
 
 const CardRefundSheet = ({ payment, onClose }) => {
   const dispatch = useDispatch();
-  const isOnline = useSelector(selectIsOnline);
   const amountText = useMoney().formatMoney(payment.amountCents);
-  const { control, handleSubmit, setError, formState } = useForm({
-    defaultValues: { reason: '' },
-  });
 
-  const submitRefund = handleSubmit(async ({ reason }) => {
-    try {
-      const status = await dispatch(refundCardPayment(payment.id, reason));
-      onClose();
-      showToast(
-        status === 'refunded'
-          ? { message: `${amountText} refunded to the card.` }
-          : {
-              tone: 'info',
-              message:
-                'Refund requested. The payment will show as refunded once the card processor confirms it.',
-            },
-      );
-    } catch (error) {
-      setError('root', { message: error.message });
-    }
-  });
+  const refundPayment = async reason => {
+    const status = await dispatch(refundCardPayment(payment.id, reason));
+    showToast(
+      status === 'refunded'
+        ? { message: `${amountText} refunded to the card.` }
+        : PENDING_TOAST,
+    );
+  };
 
   return (
-    <Sheet
+    <ReasonSheet
       title="Refund card payment"
-      isDirty={formState.isDirty}
+      subtitle={`${amountText} goes back to the client's card.`}
+      hint="The amount is due again. A refund can't be undone."
+      usualReasons={USUAL_REASONS}
+      submitLabel={`Refund ${amountText}`}
+      onSave={refundPayment}
       onClose={onClose}
-      footer={
-        <Button
-          label={`Refund ${amountText}`}
-          variant="danger"
-          disabled={!isOnline}
-          loading={formState.isSubmitting}
-          onPress={submitRefund}
-        />
-      }
-    >
-      <AppText color="textMuted">
-        {`${amountText} goes back to the client's card and is added to the balance due. This can't be undone.`}
-      </AppText>
-      <CardConnectionNotice />
-      <TextField
-        control={control}
-        name="reason"
-        label="Reason"
-        returnKeyType="done"
-        rules={{ validate: validateReason }}
-      />
-      {formState.errors.root && (
-        <Notice tone="danger" message={formState.errors.root.message} />
-      )}
-    </Sheet>
+    />
   );
 };
 

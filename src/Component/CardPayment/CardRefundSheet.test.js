@@ -32,7 +32,7 @@ test('an unconfirmed refund is not called refunded', async () => {
 test('a refund needs a reason', async () => {
   const requests = await submitRefund(' ', { status: 'refunded' });
 
-  expect(await screen.findByText(/^Say why/)).toBeOnTheScreen();
+  expect(await screen.findByText('Choose or type a reason.')).toBeOnTheScreen();
   expect(requests).toEqual([]);
 });
 

@@ -12,7 +12,6 @@ import {
  * @property {number} amountCents
  * @property {'preparing'|'tap'|'processing'|'approved'|'declined'} state
  * @property {string|null} [declineReason]
- * @property {string} [updatedAt] When the server reached the final state.
  * @property {boolean} [isCancelling]
  * @property {boolean} [isReconnecting] The last request got no answer.
  */

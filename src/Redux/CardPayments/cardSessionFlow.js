@@ -119,14 +119,14 @@ export const createCardSessionFlow = (
 
   const finishAttempt = async sessionPromise => {
     try {
-      const { state, declineReason, updatedAt } = await waitForFinalState(
+      const { state, declineReason } = await waitForFinalState(
         await sessionPromise,
       );
       dispatch(syncNow());
       if (declineReason === 'cancelled') {
         dispatch(clearCardAttempt(id));
       } else {
-        updateAttempt({ state, declineReason, updatedAt, isCancelling: false });
+        updateAttempt({ state, declineReason, isCancelling: false });
       }
     } catch (error) {
       // After a sign-out the stored attempt stays, for the member's next sign-in.

@@ -1,7 +1,9 @@
 import { requestCardRefund } from '../../API/cardPayments';
 import { isCardStateCancellable, isCardStateFinal } from '../../Core/cardRules';
 import { createId } from '../../Core/changes';
+import { isPaymentSucceeded } from '../../Core/invoiceRules';
 import { shareReceipt } from '../Invoices/paymentThunks';
+import { selectInvoiceById } from '../Records/recordSelectors';
 import { selectRecordSyncState } from '../Sync/syncSelectors';
 import { syncNow } from '../Sync/syncThunks';
 import {
@@ -82,19 +84,24 @@ export const closeCardPayment =
     }
   };
 
-/** Shares the receipt of an approved attempt. The receipt prints the cached balance, so it syncs first. */
-export const shareCardReceipt =
-  ({ invoiceId, amountCents, updatedAt }) =>
-  async dispatch => {
+const findSucceededPayment = (state, { id, invoiceId }) =>
+  selectInvoiceById(state, invoiceId)?.payments.find(
+    payment => payment.id === id && isPaymentSucceeded(payment),
+  );
+
+/** Shares the receipt of an approved attempt. It prints the cached balance, which must include the payment. */
+export const shareCardReceipt = attempt => async (dispatch, getState) => {
+  if (!findSucceededPayment(getState(), attempt)) {
     await dispatch(syncNow());
-    await dispatch(
-      shareReceipt(invoiceId, {
-        amountCents,
-        method: 'card_present',
-        receivedAt: updatedAt,
-      }),
+  }
+  const payment = findSucceededPayment(getState(), attempt);
+  if (!payment) {
+    throw new Error(
+      "The receipt isn't ready yet. Check your connection and try again.",
     );
-  };
+  }
+  await dispatch(shareReceipt(attempt.invoiceId, payment));
+};
 
 /** Resolves with 'refunded', or with 'pending' while the server waits for the processor. */
 export const refundCardPayment =

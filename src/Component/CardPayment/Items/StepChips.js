@@ -45,6 +45,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.xs,
     marginTop: SPACING.xl,
+    // The three chips need the gutter to fit one line at 320 points.
+    marginHorizontal: -SPACING.md,
   },
 });
 

@@ -1,9 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { usePlatform } from '../../../Context';
-import { AppText, Button, Header, Screen, showToast } from '../../../Control';
+import {
+  AppText,
+  Button,
+  Header,
+  Screen,
+  showErrorToast,
+  showToast,
+} from '../../../Control';
 import {
   isCardStateCancellable,
   isCardStateFinal,
@@ -11,6 +18,7 @@ import {
 import { announce } from '../../../Hooks';
 import { useMoney } from '../../../Hooks/useMoney';
 import { shareCardReceipt } from '../../../Redux/CardPayments/cardThunks';
+import { selectInvoiceById } from '../../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../../routeNames';
 import { SPACING } from '../../../Themes';
 import { describeAttempt } from '../describeAttempt';
@@ -29,6 +37,9 @@ const AttemptPage = ({ attempt, onRetry }) => {
     cardReader.readerType,
   );
   const isFinal = isCardStateFinal(state);
+  const isInvoicePaid = useSelector(
+    rootState => selectInvoiceById(rootState, invoiceId)?.status === 'paid',
+  );
 
   useEffect(() => {
     announce(`${title}. ${message}`);
@@ -38,16 +49,17 @@ const AttemptPage = ({ attempt, onRetry }) => {
     navigation.popTo(ROUTES.INVOICE_DETAIL, { invoiceId, ...params });
 
   const shareReceipt = () =>
-    dispatch(shareCardReceipt(attempt)).catch(() =>
-      showToast({ tone: 'danger', message: "The receipt couldn't be shared." }),
-    );
+    dispatch(shareCardReceipt(attempt)).catch(showErrorToast);
 
   const finishPayment = () => {
     openInvoice();
     showToast({
       message: `${formatMoney(amountCents)} paid by card.`,
-      actionLabel: 'Share receipt',
-      onAction: shareReceipt,
+      // A paid invoice has its own Share receipt button.
+      ...(!isInvoicePaid && {
+        actionLabel: 'Share receipt',
+        onAction: shareReceipt,
+      }),
     });
   };
 
@@ -70,7 +82,7 @@ const AttemptPage = ({ attempt, onRetry }) => {
         <>
           <Button
             key="other"
-            label="Another method"
+            label="Other method"
             variant="secondary"
             onPress={() => openInvoice({ action: 'recordPayment' })}
           />
@@ -117,7 +129,7 @@ const AttemptPage = ({ attempt, onRetry }) => {
 };
 
 const styles = StyleSheet.create({
-  status: { gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  status: { gap: SPACING.xs, paddingHorizontal: SPACING.xl },
 });
 
 export default AttemptPage;
