@@ -14,11 +14,11 @@ var shortZIPCodePattern = regexp.MustCompile(`^\d{3,4}$`)
 
 // Address is one of a client's addresses.
 type Address struct {
-	Label       string
-	Text        string
-	AccessNotes string
-	Lat         *float64
-	Lng         *float64
+	Label       string   `json:"label"`
+	Text        string   `json:"address"`
+	AccessNotes string   `json:"accessNotes"`
+	Lat         *float64 `json:"lat"`
+	Lng         *float64 `json:"lng"`
 }
 
 func (reader *rowReader) readAddresses(clientName string) []Address {

@@ -8,6 +8,7 @@ import (
 	"unicode"
 
 	"github.com/nyaruka/phonenumbers"
+	"golang.org/x/text/unicode/norm"
 
 	"tallyvan/internal/fields"
 )
@@ -25,8 +26,8 @@ var (
 	// phoneSeparatorPattern also matches the labels in QuickBooks' "Phone: ... Mobile: ..." cells.
 	phoneSeparatorPattern = regexp.MustCompile(`:::|[;\n]| / |, +| or |(?i:\b(?:phone|mobile|cell|tel|home|work|other): *)`)
 	faxPattern            = regexp.MustCompile(`(?i)\bfax: *[\d ().+-]*`)
-	// roundedNumberPattern matches a long number as a spreadsheet saves it to CSV, without its last digits.
-	roundedNumberPattern  = regexp.MustCompile(`^\d[.,]\d+[Ee]\+?\d+$`)
+	// exponentPattern matches a long number as a spreadsheet saves it to CSV: 9.37555E+09.
+	exponentPattern       = regexp.MustCompile(`^(\d)[.,](\d+)[Ee]\+?(\d+)$`)
 	zeroFractionPattern   = regexp.MustCompile(`^(\d+)[.,]00?$`)
 	emailSeparatorPattern = regexp.MustCompile(`:::|[;,\n]| / `)
 )
@@ -38,7 +39,9 @@ func (reader *rowReader) readPhones() []string {
 	}
 	var phones []string
 	for _, value := range values {
-		if roundedNumberPattern.MatchString(value) {
+		// NFKC turns full-width digits into ones that a phone can dial.
+		value, isComplete := expandExponent(norm.NFKC.String(value))
+		if !isComplete {
 			reader.keepInNotes("Phone", value, "is a phone number that a spreadsheet has shortened")
 			continue
 		}
@@ -74,6 +77,18 @@ func (reader *rowReader) readEmails() []string {
 		}
 	}
 	return emails
+}
+
+// expandExponent returns the digits of a number with an exponent. isComplete is false when rounding has dropped some.
+func expandExponent(value string) (result string, isComplete bool) {
+	match := exponentPattern.FindStringSubmatch(value)
+	if match == nil {
+		return value, true
+	}
+	if exponent, _ := strconv.Atoi(match[3]); exponent != len(match[2]) {
+		return value, false
+	}
+	return match[1] + match[2], true
 }
 
 // removeZeroFraction undoes the formatting of a phone number or postal code as a decimal number: 45402.0.

@@ -22,6 +22,7 @@ type File struct {
 
 	// addressLabels has, for each column, the address label that its header implies.
 	addressLabels []string
+	columnOrder   []int
 }
 
 // ParseFile reads content as XLSX, or as CSV in encodingName, and suggests a mapping.
@@ -52,6 +53,7 @@ func ParseFile(content []byte, encodingName string) (*File, error) {
 	}
 	file.Source = recogniseSource(file.Headers)
 	file.Mapping = suggestMapping(file.Headers)
+	file.columnOrder = orderColumns(file.Headers)
 	for _, header := range file.Headers {
 		file.addressLabels = append(file.addressLabels, addressKinds[parseHeader(header).addressName].label)
 	}

@@ -1,9 +1,7 @@
 package importer
 
 import (
-	"cmp"
 	"regexp"
-	"slices"
 	"strings"
 )
 
@@ -130,56 +128,4 @@ func scoreHeader(cells []string) int {
 		return 0
 	}
 	return knownCount
-}
-
-// suggestMapping derives the target of each column from its header.
-func suggestMapping(headers []string) Mapping {
-	columns := make([]column, len(headers))
-	for index, header := range headers {
-		columns[index] = parseHeader(header)
-	}
-	addressNames := orderAddressNames(columns)
-	mapping := make(Mapping, len(columns))
-	for index, column := range columns {
-		mapping[index] = Target(column.field)
-		if column.isAddress {
-			mapping[index] = newAddressTarget(column.field, slices.Index(addressNames, column.addressName)+1)
-		}
-	}
-
-	// Beside only one half of a name, as in "Name, Surname", a name column is the other half.
-	nameIndex := slices.IndexFunc(headers, func(header string) bool {
-		return slices.Contains([]string{"name", "nom", "nombre"}, normaliseText(header))
-	})
-	if hasFirstName := mapping.hasAnyField(fieldFirstName); nameIndex >= 0 && hasFirstName != mapping.hasAnyField(fieldLastName) {
-		mapping[nameIndex] = Target(fieldFirstName)
-		if hasFirstName {
-			mapping[nameIndex] = Target(fieldLastName)
-		}
-	}
-	return mapping
-}
-
-// orderAddressNames returns the names of the addresses that have a street, primary first. It assigns every other
-// address column, such as "City" after "Service address", to the first of them.
-func orderAddressNames(columns []column) []string {
-	var addressNames []string
-	for _, column := range columns {
-		isStreet := column.field == fieldStreet || column.field == fieldFormattedAddress
-		if isStreet && !slices.Contains(addressNames, column.addressName) {
-			addressNames = append(addressNames, column.addressName)
-		}
-	}
-	if len(addressNames) == 0 {
-		addressNames = []string{""}
-	}
-	for index, column := range columns {
-		if !slices.Contains(addressNames, column.addressName) {
-			columns[index].addressName = addressNames[0]
-		}
-	}
-	slices.SortStableFunc(addressNames, func(first, second string) int {
-		return cmp.Compare(addressKinds[first].rank, addressKinds[second].rank)
-	})
-	return addressNames
 }

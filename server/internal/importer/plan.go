@@ -117,7 +117,11 @@ func (builder *planBuilder) checkShape(row spreadsheet.Row, canBeFooter bool) st
 		return "This row has more cells than there are headings. Put quotation marks around text that holds the separator."
 	case slices.EqualFunc(row.Cells, headers, isHeader):
 		return "This row repeats the headings."
-	case canBeFooter && builder.file.Source != sourceTallyvan && isFooter(row):
+	case builder.file.Source == sourceTallyvan:
+		return ""
+	case !slices.ContainsFunc(row.Cells, func(cell string) bool { return normaliseText(cell) != "" }):
+		return "This row has no letters or digits."
+	case canBeFooter && isFooter(row):
 		return "This row is the report's footer."
 	default:
 		return ""

@@ -136,6 +136,12 @@ func TestHandMadeRowGivesClient(t *testing.T) {
 		"joined header words": {"firstName,LAST_NAME,Phone #\nAna,Ruiz,9375550100.0", Client{Name: "Ana Ruiz", Phone: "9375550100"}},
 		"placeholder values":  {"Name,Email,Phone\nAna,N/A,-", Client{Name: "Ana"}},
 		"same phone twice":    {"Name,Phone,Cell\nAna,937-555-0100,+1 (937) 555 0100", Client{Name: "Ana", Phone: "937-555-0100"}},
+		"complete exponent":   {"Name,Phone\nAna,9.375550123E+09", Client{Name: "Ana", Phone: "9375550123"}},
+		"full-width digits":   {"Name,Phone\nAna,９３７５５５０１２３", Client{Name: "Ana", Phone: "9375550123"}},
+		"numbered columns out of order": {
+			"Address_2 Street Line 1,Address_1 Street Line 2,Address_1 Street Line 1,Name\n9 Bay Rd,Unit 2,5 Oak Ct,Ana",
+			Client{Name: "Ana", Addresses: []Address{{Text: "5 Oak Ct, Unit 2"}, {Text: "9 Bay Rd"}}},
+		},
 		"lost ZIP code zero": {
 			"Name,Service Address,City,Zip\nAna,5 Oak Ct,Teaneck,7666",
 			Client{Name: "Ana", Addresses: []Address{{Text: "5 Oak Ct, Teaneck, 07666"}}},
@@ -175,6 +181,7 @@ func TestBadRowIsSkippedByLine(t *testing.T) {
 		"more cells": "Lee,5 Oak Ct, Teaneck",
 		"repeats":    "NAME,Address",
 		"footer":     "Total,2",
+		"no letters": "=====,=====",
 	} {
 		t.Run(expectedText, func(t *testing.T) {
 			plan := planText(t, "Name,Address\nAna,9 Bay Rd\n"+row)

@@ -23,16 +23,16 @@ var (
 // Client is a client as read from a file.
 type Client struct {
 	// Line is the first line of the file that describes the client.
-	Line        int
-	Name        string
-	Phone       string
-	Email       string
-	Tags        []string
-	Notes       string
-	IsArchived  bool
-	IsTaxExempt bool
+	Line        int      `json:"line"`
+	Name        string   `json:"name"`
+	Phone       string   `json:"phone,omitempty"`
+	Email       string   `json:"email,omitempty"`
+	Tags        []string `json:"tags,omitempty"`
+	Notes       string   `json:"notes,omitempty"`
+	IsArchived  bool     `json:"archived,omitempty"`
+	IsTaxExempt bool     `json:"taxExempt,omitempty"`
 	// Addresses has the primary address first.
-	Addresses []Address
+	Addresses []Address `json:"addresses,omitempty"`
 
 	sourceID string
 	// otherPhones and otherEmails have no field of their own; addContactNotes appends them to Notes.
@@ -79,8 +79,8 @@ func (reader *rowReader) isVerbatim() bool {
 }
 
 func (reader *rowReader) collectValues() {
-	for index, target := range reader.file.Mapping {
-		value := reader.row.GetCell(index)
+	for _, index := range reader.file.columnOrder {
+		target, value := reader.file.Mapping[index], reader.row.GetCell(index)
 		if target == targetIgnored || value == "" {
 			continue
 		}
