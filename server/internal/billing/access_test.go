@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -119,4 +120,19 @@ func TestTechnicianCannotVoidOrInvoiceWithoutAJob(t *testing.T) {
 
 	f.Technician.Patch("/invoices/"+f.CreateSentInvoice(), object{"status": "void"}).ExpectError(http.StatusForbidden, "forbidden")
 	f.Technician.Post("/invoices", object{"clientId": f.ClientID}).ExpectError(http.StatusForbidden, "forbidden")
+}
+
+func TestSocketAnnouncesUnappliedPaymentsToManagersAndThePriceBookToEveryone(t *testing.T) {
+	f := billingtest.Start(t)
+	f.StartRealtime()
+	adminSocket, technicianSocket := f.Admin.ConnectSocket(), f.Technician.ConnectSocket()
+	payment, itemID := buildCashChange(f, uuid.NewString(), 100), uuid.NewString()
+
+	f.Technician.ExpectApplied(payment)
+	f.Owner.ExpectApplied(f.BuildInsert("price_book_items", object{"id": itemID, "description": "Labor", "unitPriceCents": 1}))
+	f.Owner.Patch("/organisation", object{"name": "Sentinel"}).Expect(http.StatusOK)
+
+	paymentEvent, itemEvent := "unapplied_payments:"+payment.GetObject("payload").GetID(), "price_book_items:"+itemID
+	assert.Equal(t, []string{paymentEvent, itemEvent}, adminSocket.ReadChangesUntil("organisations"))
+	assert.Equal(t, []string{itemEvent}, technicianSocket.ReadChangesUntil("organisations"))
 }
