@@ -13,7 +13,7 @@ CREATE FUNCTION build_document_parties(document_client_id uuid, document_job_id 
     FROM organisations
     JOIN clients ON clients.org_id = organisations.id AND clients.id = document_client_id
     LEFT JOIN jobs ON jobs.org_id = organisations.id AND jobs.id = document_job_id
-    WHERE organisations.id = get_org_id());
+    WHERE organisations.id = (SELECT get_org_id()));
 
 CREATE TABLE invoices (
   org_id uuid NOT NULL DEFAULT get_org_id(),

@@ -12,6 +12,7 @@ import (
 	"tallyvan/internal/billing/billingtest"
 	"tallyvan/internal/database"
 	"tallyvan/internal/dbtest"
+	"tallyvan/internal/mail/mailtest"
 )
 
 // outsiderFixture has one of each billing record, and the members who must reach none of them.
@@ -22,9 +23,7 @@ type outsiderFixture struct {
 }
 
 func startWithOutsiders(t *testing.T) outsiderFixture {
-	// No worker runs, so nothing connects to this mail server.
-	environment := map[string]string{"SMTP_HOST": "127.0.0.1", "SMTP_FROM": "mail@tallyvan.test"}
-	f := outsiderFixture{Fixture: billingtest.Start(t, apitest.Options{Environment: environment})}
+	f := outsiderFixture{Fixture: billingtest.Start(t, apitest.Options{Environment: mailtest.NewServer(t).GetEnvironment()})}
 	f.invoiceID = f.CreateSentInvoice(billingtest.BuildDeposit(5000))
 	f.paymentID = f.PayCash(f.invoiceID, 100)
 	f.draftID, f.estimateID = f.CreateDraft(), f.CreateEstimate()

@@ -3,7 +3,6 @@ package clientmail_test
 import (
 	"context"
 	"net/http"
-	"strconv"
 	"testing"
 	"time"
 
@@ -38,12 +37,9 @@ type fixture struct {
 
 func startFixture(t *testing.T) fixture {
 	smtp := mailtest.NewServer(t)
-	settings := smtp.GetConfig()
-	options := apitest.Options{DB: dbtest.CreateIsolatedDB(t), Environment: map[string]string{
-		"SMTP_HOST": settings.Host, "SMTP_PORT": strconv.Itoa(settings.Port), "SMTP_FROM": settings.From, "SMTP_TLS": settings.TLS,
-	}}
+	options := apitest.Options{DB: dbtest.CreateIsolatedDB(t), Environment: smtp.GetEnvironment()}
 	f := billingtest.Start(t, options)
-	sender, err := mail.NewSender(settings)
+	sender, err := mail.NewSender(smtp.GetConfig())
 	require.NoError(t, err)
 	printer, err := document.NewPrinter(f.Config)
 	require.NoError(t, err)
@@ -105,7 +101,7 @@ func TestMailSurvivesAnOutageAndARestart(t *testing.T) {
 	require.NoError(t, f.App.Worker.Stop(t.Context()))
 	require.Equal(t, []string{"queued"}, f.listEmailStatuses(id))
 
-	f.smtp.Start(t)
+	f.smtp.Start()
 	apitest.Start(t, f.options).StartWorker()
 
 	f.waitUntil("SELECT status = 'sent' FROM invoice_emails")

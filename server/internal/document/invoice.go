@@ -106,7 +106,7 @@ func describeTerms(invoice queries.Invoice) string {
 	if invoice.IssueDate == nil || invoice.DueDate == nil || invoice.DueDate.Before(*invoice.IssueDate) {
 		return ""
 	}
-	switch dayCount := invoice.DueDate.Sub(*invoice.IssueDate) / (24 * time.Hour); dayCount {
+	switch dayCount := int(invoice.DueDate.Sub(*invoice.IssueDate) / (24 * time.Hour)); dayCount {
 	case 0:
 		return "Payment is due on receipt."
 	case 1:

@@ -38,7 +38,7 @@ func TestQueuedMessageIsKeptThroughAnOutageAndSentOnce(t *testing.T) {
 	fixture := enqueueMessage(t)
 	fixture.server.Stop()
 	require.Error(t, fixture.sender.SendQueued(t.Context(), fixture.db, fixture.mailID, false))
-	fixture.server.Start(t)
+	fixture.server.Start()
 
 	for range 2 {
 		require.NoError(t, fixture.sender.SendQueued(t.Context(), fixture.db, fixture.mailID, false))

@@ -1,16 +1,16 @@
 -- name: GetEstimate :one
-SELECT * FROM estimates WHERE org_id = get_org_id() AND id = @id;
+SELECT * FROM estimates WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: HasEstimate :one
-SELECT EXISTS (SELECT FROM estimates WHERE org_id = get_org_id() AND id = @id);
+SELECT EXISTS (SELECT FROM estimates WHERE org_id = (SELECT get_org_id()) AND id = @id);
 
 -- name: GetEstimateOfJob :one
-SELECT * FROM estimates WHERE org_id = get_org_id() AND job_id = @job_id AND is_converted;
+SELECT * FROM estimates WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id AND is_converted;
 
 -- name: InsertEstimate :one
 WITH counter AS (
   UPDATE organisation_counters SET last_estimate_number = last_estimate_number + 1
-  WHERE org_id = get_org_id() RETURNING last_estimate_number
+  WHERE org_id = (SELECT get_org_id()) RETURNING last_estimate_number
 )
 INSERT INTO estimates (id, number, client_id, job_id, title, expiry_date, tax_rate, discount_cents, message, created_at, updated_at)
 VALUES (@id, (SELECT last_estimate_number FROM counter), @client_id, @job_id, @title, @expiry_date, @tax_rate,
@@ -26,15 +26,15 @@ UPDATE estimates SET
   public_token = @public_token,
   parties = CASE WHEN sqlc.arg(status)::text = 'approved' THEN build_document_parties(client_id, job_id) END,
   updated_at = @now
-WHERE org_id = get_org_id() AND id = @id;
+WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: ConvertEstimate :execrows
 UPDATE estimates SET job_id = jobs.id, is_converted = true, updated_at = @now
 FROM jobs
-WHERE estimates.org_id = get_org_id() AND estimates.id = @id
+WHERE estimates.org_id = (SELECT get_org_id()) AND estimates.id = @id
   AND jobs.org_id = estimates.org_id AND jobs.id = @job_id AND jobs.client_id = estimates.client_id;
 
 -- name: ListEstimateDocuments :many
 SELECT number::bigint AS position, id, document FROM estimate_documents
-WHERE org_id = get_org_id() AND number < sqlc.arg(before_number)::bigint AND client_id = coalesce(sqlc.narg(client_id)::uuid, client_id)
-ORDER BY number DESC LIMIT @row_limit;
+WHERE org_id = (SELECT get_org_id()) AND number < sqlc.arg(before_number)::bigint AND client_id = coalesce(sqlc.narg(client_id)::uuid, client_id)
+ORDER BY number DESC LIMIT (SELECT sqlc.arg(row_limit)::integer);

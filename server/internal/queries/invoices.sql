@@ -4,7 +4,7 @@ SELECT currency, currency_digits, country, payment_terms_days,
   (sqlc.arg(now)::timestamptz AT TIME ZONE timezone)::date AS today,
   current_setting('app.edited_at')::timestamptz AS edited_at,
   (current_setting('app.edited_at')::timestamptz AT TIME ZONE timezone)::date AS edit_date
-FROM organisations WHERE id = get_org_id();
+FROM organisations WHERE id = (SELECT get_org_id());
 
 -- name: GetDocumentDefaults :one
 -- is_job_visible and is_job_of_client are false when job_id is NULL.
@@ -14,35 +14,35 @@ SELECT (jobs.id IS NOT NULL)::boolean AS is_job_visible,
 FROM clients
 JOIN organisations ON organisations.id = clients.org_id
 LEFT JOIN jobs ON jobs.org_id = clients.org_id AND jobs.id = sqlc.narg(job_id)::uuid
-WHERE clients.org_id = get_org_id() AND clients.id = sqlc.arg(client_id)::uuid;
+WHERE clients.org_id = (SELECT get_org_id()) AND clients.id = sqlc.arg(client_id)::uuid;
 
 -- name: GetInvoice :one
-SELECT * FROM invoices WHERE org_id = get_org_id() AND id = @id;
+SELECT * FROM invoices WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: HasInvoice :one
-SELECT EXISTS (SELECT FROM invoices WHERE org_id = get_org_id() AND id = @id);
+SELECT EXISTS (SELECT FROM invoices WHERE org_id = (SELECT get_org_id()) AND id = @id);
 
 -- name: GetStandardInvoiceOfJob :one
-SELECT * FROM invoices WHERE org_id = get_org_id() AND job_id = @job_id AND invoice_type = 'standard' AND status <> 'void';
+SELECT * FROM invoices WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id AND invoice_type = 'standard' AND status <> 'void';
 
 -- name: SumIssuedDeposits :one
 SELECT coalesce(sum(total_cents), 0)::bigint FROM invoices
-WHERE org_id = get_org_id() AND job_id = @job_id AND invoice_type = 'deposit' AND status NOT IN ('draft', 'void');
+WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id AND invoice_type = 'deposit' AND status NOT IN ('draft', 'void');
 
 -- name: ListInvoiceDocuments :many
 SELECT number::bigint AS position, id, document FROM invoice_documents
-WHERE org_id = get_org_id() AND number < sqlc.arg(before_number)::bigint
-ORDER BY number DESC LIMIT @row_limit;
+WHERE org_id = (SELECT get_org_id()) AND number < sqlc.arg(before_number)::bigint
+ORDER BY number DESC LIMIT (SELECT sqlc.arg(row_limit)::integer);
 
 -- name: ListInvoiceDocumentsOfClient :many
 SELECT number::bigint AS position, id, document FROM invoice_documents
-WHERE org_id = get_org_id() AND client_id = @client_id AND number < sqlc.arg(before_number)::bigint
-ORDER BY number DESC LIMIT @row_limit;
+WHERE org_id = (SELECT get_org_id()) AND client_id = @client_id AND number < sqlc.arg(before_number)::bigint
+ORDER BY number DESC LIMIT (SELECT sqlc.arg(row_limit)::integer);
 
 -- name: InsertInvoice :one
 WITH counter AS (
   UPDATE organisation_counters SET last_invoice_number = last_invoice_number + 1
-  WHERE org_id = get_org_id() RETURNING last_invoice_number
+  WHERE org_id = (SELECT get_org_id()) RETURNING last_invoice_number
 )
 INSERT INTO invoices (id, number, client_id, job_id, invoice_type, due_date, tax_rate, discount_cents, message, created_at, updated_at)
 VALUES (@id, (SELECT last_invoice_number FROM counter), @client_id, @job_id, @invoice_type, @due_date, @tax_rate,
@@ -58,4 +58,4 @@ UPDATE invoices SET
   public_token = sqlc.narg(public_token)::text,
   parties = CASE WHEN sqlc.narg(public_token)::text IS NOT NULL THEN coalesce(parties, build_document_parties(client_id, job_id)) END,
   updated_at = @now
-WHERE org_id = get_org_id() AND id = @id;
+WHERE org_id = (SELECT get_org_id()) AND id = @id;

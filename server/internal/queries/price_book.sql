@@ -1,5 +1,5 @@
 -- name: GetPriceBookItem :one
-SELECT * FROM price_book_items WHERE org_id = get_org_id() AND id = @id;
+SELECT * FROM price_book_items WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: InsertPriceBookItem :exec
 INSERT INTO price_book_items (id, description, unit_price_cents, taxable, updated_at)
@@ -8,7 +8,7 @@ ON CONFLICT (org_id, id) DO NOTHING;
 
 -- name: UpdatePriceBookItem :exec
 UPDATE price_book_items SET description = @description, unit_price_cents = @unit_price_cents, taxable = @taxable, updated_at = @now
-WHERE org_id = get_org_id() AND id = @id;
+WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: DeletePriceBookItem :exec
-DELETE FROM price_book_items WHERE org_id = get_org_id() AND id = @id;
+DELETE FROM price_book_items WHERE org_id = (SELECT get_org_id()) AND id = @id;

@@ -3,6 +3,7 @@ package mailtest
 
 import (
 	"encoding/base64"
+	"errors"
 	"io"
 	"mime"
 	"mime/multipart"
@@ -10,8 +11,10 @@ import (
 	"net"
 	"net/mail"
 	"slices"
+	"strconv"
 	"strings"
 	"sync"
+	"sync/atomic"
 	"testing"
 	"time"
 
@@ -36,40 +39,58 @@ type Message struct {
 
 // Server keeps the messages that it receives, across Stop and Start.
 type Server struct {
-	address  *net.TCPAddr
-	server   *smtp.Server
-	listener net.Listener
+	listener *outageListener
 	mutex    sync.Mutex
 	messages []Message
 }
 
-// NewServer starts a server that stops when the test ends.
+// outageListener drops every connection while isStopped. It keeps its port, which a parallel test could otherwise take.
+type outageListener struct {
+	*net.TCPListener
+	isStopped atomic.Bool
+}
+
+func (l *outageListener) Accept() (net.Conn, error) {
+	for {
+		connection, err := l.TCPListener.Accept()
+		if err != nil || !l.isStopped.Load() {
+			return connection, err
+		}
+		_ = connection.Close()
+	}
+}
+
+// NewServer starts a server that runs until the test ends.
 func NewServer(t testing.TB) *Server {
-	server := &Server{address: &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)}}
-	server.Start(t)
-	t.Cleanup(server.Stop)
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+	require.NoError(t, err)
+	server := &Server{listener: &outageListener{TCPListener: listener}}
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
+	go func() { _ = smtpServer.Serve(server.listener) }()
+	t.Cleanup(func() {
+		_ = smtpServer.Close()
+		// Serve may not have registered the listener yet.
+		_ = listener.Close()
+	})
 	return server
 }
 
-// Start listens again on the same port after Stop.
-func (s *Server) Start(t testing.TB) {
-	listener, err := net.ListenTCP("tcp", s.address)
-	require.NoError(t, err)
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: s}, nil }))
-	s.address, s.server, s.listener = listener.Addr().(*net.TCPAddr), server, listener
-	go func() { _ = server.Serve(listener) }()
-}
+// Stop begins an outage.
+func (s *Server) Stop() { s.listener.isStopped.Store(true) }
 
-// Stop closes the port.
-func (s *Server) Stop() {
-	_ = s.server.Close()
-	// Serve may not have registered the listener yet.
-	_ = s.listener.Close()
-}
+// Start ends an outage.
+func (s *Server) Start() { s.listener.isStopped.Store(false) }
 
 // GetConfig returns the settings that reach this server.
 func (s *Server) GetConfig() tallyvanmail.Config {
-	return tallyvanmail.Config{Host: s.address.IP.String(), Port: s.address.Port, From: "Tallyvan <mail@tallyvan.test>", TLS: "none"}
+	address := s.listener.Addr().(*net.TCPAddr)
+	return tallyvanmail.Config{Host: address.IP.String(), Port: address.Port, From: "Tallyvan <mail@tallyvan.test>", TLS: "none"}
+}
+
+// GetEnvironment returns GetConfig as environment variables.
+func (s *Server) GetEnvironment() map[string]string {
+	config := s.GetConfig()
+	return map[string]string{"SMTP_HOST": config.Host, "SMTP_PORT": strconv.Itoa(config.Port), "SMTP_FROM": config.From, "SMTP_TLS": config.TLS}
 }
 
 // ListMessages returns the messages received for recipient, oldest first.
@@ -135,7 +156,7 @@ func decodeBody(message *Message, body io.Reader) error {
 	for {
 		part, err := parts.NextRawPart()
 		switch {
-		case err == io.EOF:
+		case errors.Is(err, io.EOF):
 			return nil
 		case err != nil:
 		case part.FileName() == "":
