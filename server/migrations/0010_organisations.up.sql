@@ -106,7 +106,7 @@ CREATE FUNCTION lock_organisation(edited_at timestamptz) RETURNS void LANGUAGE p
 DECLARE sync_timestamp timestamptz;
 BEGIN
   UPDATE organisation_counters SET last_synced_at = greatest(clock_timestamp(), last_synced_at + interval '1 microsecond')
-    WHERE org_id = get_org_id() RETURNING last_synced_at INTO STRICT sync_timestamp;
+    WHERE org_id = (SELECT get_org_id()) RETURNING last_synced_at INTO STRICT sync_timestamp;
   PERFORM set_config('app.synced_at', sync_timestamp::text, true), set_config('app.edited_at', edited_at::text, true);
 END $$;
 

@@ -3,10 +3,8 @@ package changes
 import (
 	"context"
 	"encoding/json"
-	"fmt"
 	"maps"
 	"reflect"
-	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -14,8 +12,6 @@ import (
 	"tallyvan/internal/database"
 	"tallyvan/internal/openapi"
 )
-
-var upperCasePattern = regexp.MustCompile(`[A-Z]`)
 
 // fieldGroup lists fields that count as one in a conflict.
 type fieldGroup struct {
@@ -32,21 +28,20 @@ var locationGroup = fieldGroup{fields: []string{"address", "lat", "lng"}, anchor
 type merge struct {
 	changed, previous, stored fieldValues
 	editedAt                  time.Time
-	// storedEditTimes is keyed by column name.
-	storedEditTimes map[string]time.Time
+	storedEditTimes           map[string]time.Time
 }
 
 // resolveConflicts returns the changed fields that are to be applied to the record payload.ID.
 func (c *change) resolveConflicts(
 	ctx context.Context, recordType database.RecordType, payload openapi.UpdatePayload, groups []fieldGroup,
 ) (fieldValues, error) {
-	document, editTimes, err := c.tx.GetEditedDocument(ctx, recordType, payload.ID)
+	row, err := c.tx.GetEditedRow(ctx, recordType, payload.ID)
 	if err != nil {
 		return nil, err
 	}
-	m := merge{changed: payload.ChangedFields, previous: payload.PreviousValues, editedAt: c.editedAt, storedEditTimes: editTimes}
-	if err := json.Unmarshal(document.RawMessage, &m.stored); err != nil {
-		return nil, fmt.Errorf("decode %s %s: %w", recordType.Name, payload.ID, err)
+	m := merge{
+		changed: payload.ChangedFields, previous: payload.PreviousValues, editedAt: c.editedAt,
+		stored: convertKeysToFieldNames(row.Values), storedEditTimes: convertKeysToFieldNames(row.EditTimes),
 	}
 
 	winningValues, resolvedFields := fieldValues{}, map[string]bool{}
@@ -76,7 +71,7 @@ func (m merge) resolveGroup(group fieldGroup) (fieldValues, *openapi.ChangeConfl
 
 	switch {
 	case len(pickValues(group.fields, m.stored)) == 0:
-		return changedValues, nil // The document has no such field, so there is nothing to compare.
+		return changedValues, nil // The table has no such column, so there is nothing to compare.
 	case m.matchesStored(group, deviceValues), m.hasAnchorChanged(group):
 		return nil, nil
 	case m.matchesStored(group, m.previous) && (hasPreviousValues || !isServerLater):
@@ -109,8 +104,7 @@ func (m merge) hasAnchorChanged(group fieldGroup) bool {
 func (m merge) getLastEditTime(group fieldGroup) time.Time {
 	var latest time.Time
 	for _, field := range group.fields {
-		column := strings.ToLower(upperCasePattern.ReplaceAllString(field, "_$0"))
-		if editedAt := m.storedEditTimes[column]; editedAt.After(latest) {
+		if editedAt := m.storedEditTimes[field]; editedAt.After(latest) {
 			latest = editedAt
 		}
 	}
@@ -126,6 +120,19 @@ func findGroup(groups []fieldGroup, field string) fieldGroup {
 		}
 	}
 	return fieldGroup{fields: []string{field}}
+}
+
+// convertKeysToFieldNames turns column names such as start_at into JSON field names such as startAt.
+func convertKeysToFieldNames[T any](valuesByColumn map[string]T) map[string]T {
+	valuesByField := make(map[string]T, len(valuesByColumn))
+	for column, value := range valuesByColumn {
+		words := strings.Split(column, "_")
+		for index, word := range words[1:] {
+			words[index+1] = strings.ToUpper(word[:1]) + word[1:]
+		}
+		valuesByField[strings.Join(words, "")] = value
+	}
+	return valuesByField
 }
 
 // pickValues returns the named fields of the sources. A later source overrides an earlier one.

@@ -2,7 +2,7 @@ package database
 
 import (
 	"context"
-	"fmt"
+	"encoding/json"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,7 +21,7 @@ type RecordType struct {
 }
 
 func (r RecordType) buildDocumentSQL() string {
-	return "SELECT document FROM " + r.View + " WHERE org_id = get_org_id() AND id = $1"
+	return "SELECT document FROM " + r.View + " WHERE org_id = (SELECT get_org_id()) AND id = $1"
 }
 
 // GetDocument returns one record's JSON, or a not-found refusal.
@@ -31,13 +31,18 @@ func (tx *Tx) GetDocument(ctx context.Context, recordType RecordType, id uuid.UU
 	return jsondocument.New(data), WrapLookupError(err, recordType.Name)
 }
 
-// GetEditedDocument also returns the time of each column's last edit. The table needs enable_field_edits.
-func (tx *Tx) GetEditedDocument(ctx context.Context, recordType RecordType, id uuid.UUID) (jsondocument.Document, map[string]time.Time, error) {
-	statement := fmt.Sprintf("SELECT (%s), field_edited_at FROM %s WHERE id = $1", recordType.buildDocumentSQL(), recordType.Table)
-	var data []byte
-	var editTimes map[string]time.Time
-	err := tx.connection.QueryRow(ctx, statement, id).Scan(&data, &editTimes)
-	return jsondocument.New(data), editTimes, WrapLookupError(err, recordType.Name)
+// EditedRow is a row of a table that has enable_field_edits. Both maps are keyed by column name.
+type EditedRow struct {
+	Values    map[string]json.RawMessage
+	EditTimes map[string]time.Time
+}
+
+// GetEditedRow returns one row's values and the time of each one's last edit, or a not-found refusal.
+func (tx *Tx) GetEditedRow(ctx context.Context, recordType RecordType, id uuid.UUID) (EditedRow, error) {
+	var row EditedRow
+	statement := "SELECT to_json(source), field_edited_at FROM " + recordType.Table + " source WHERE id = $1"
+	err := tx.connection.QueryRow(ctx, statement, id).Scan(&row.Values, &row.EditTimes)
+	return row, WrapLookupError(err, recordType.Name)
 }
 
 // ReadDocument is Read and GetDocument in one round trip.

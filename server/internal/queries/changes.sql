@@ -1,6 +1,6 @@
 -- name: ListAppliedChanges :many
 SELECT change_id, result FROM applied_changes
-WHERE org_id = get_org_id() AND member_id = get_member_id() AND change_id = ANY (@change_ids::uuid[]);
+WHERE org_id = (SELECT get_org_id()) AND member_id = get_member_id() AND change_id = ANY (@change_ids::uuid[]);
 
 -- name: InsertAppliedChanges :exec
 INSERT INTO applied_changes (change_id, result, created_at)

@@ -6,21 +6,21 @@ VALUES (@id, @name, @phone, @email, @address, @access_notes, @lat, @lng, @tags, 
 ON CONFLICT (org_id, id) DO NOTHING;
 
 -- name: GetClient :one
-SELECT * FROM clients WHERE org_id = get_org_id() AND id = @id;
+SELECT * FROM clients WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: UpdateClient :exec
 UPDATE clients SET
   name = @name, phone = @phone, email = @email, address = @address, access_notes = @access_notes, lat = @lat, lng = @lng,
   tags = @tags, notes = @notes, tax_exempt = @tax_exempt, archived = @archived, updated_at = @now
-WHERE org_id = get_org_id() AND id = @id;
+WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: DeleteClient :execrows
-DELETE FROM clients WHERE org_id = get_org_id() AND id = @id;
+DELETE FROM clients WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: ListClientDocuments :many
 SELECT (extract(epoch FROM created_at) * 1000000)::bigint AS position, id, document FROM client_documents
-WHERE org_id = get_org_id() AND (created_at, id) < (@before_time::timestamptz, @before_id::uuid)
-ORDER BY created_at DESC, id DESC LIMIT @row_limit;
+WHERE org_id = (SELECT get_org_id()) AND (created_at, id) < (@before_time::timestamptz, @before_id::uuid)
+ORDER BY created_at DESC, id DESC LIMIT (SELECT @row_limit::integer);
 
 -- name: InsertClientAddress :exec
 INSERT INTO client_addresses (id, client_id, label, address, access_notes, lat, lng)
@@ -28,14 +28,14 @@ VALUES (@id, @client_id, @label, @address, @access_notes, @lat, @lng)
 ON CONFLICT DO NOTHING;
 
 -- name: CountOtherClientAddresses :one
-SELECT count(*) FROM client_addresses WHERE org_id = get_org_id() AND client_id = @client_id AND id <> @id;
+SELECT count(*) FROM client_addresses WHERE org_id = (SELECT get_org_id()) AND client_id = @client_id AND id <> @id;
 
 -- name: GetClientAddress :one
-SELECT * FROM client_addresses WHERE org_id = get_org_id() AND id = @id;
+SELECT * FROM client_addresses WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: UpdateClientAddress :exec
 UPDATE client_addresses SET label = @label, address = @address, access_notes = @access_notes, lat = @lat, lng = @lng
-WHERE org_id = get_org_id() AND id = @id;
+WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: DeleteClientAddress :execrows
-DELETE FROM client_addresses WHERE org_id = get_org_id() AND id = @id;
+DELETE FROM client_addresses WHERE org_id = (SELECT get_org_id()) AND id = @id;

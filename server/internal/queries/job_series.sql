@@ -3,22 +3,22 @@ INSERT INTO job_series (id, recurrence, first_date, template, start_second, dura
 VALUES (@id, @recurrence, @first_date, @template, @start_second, @duration_ms, @first_date);
 
 -- name: GetJobSeries :one
-SELECT * FROM job_series WHERE org_id = get_org_id() AND id = @id;
+SELECT * FROM job_series WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: UpdateJobSeriesTemplate :exec
 UPDATE job_series SET
   template = template || @changed_fields::jsonb, day_offset = @day_offset, start_second = @start_second, duration_ms = @duration_ms
-WHERE org_id = get_org_id() AND id = @id;
+WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: AdvanceJobSeries :exec
-UPDATE job_series SET generated_through = @generated_through, ended = @ended WHERE org_id = get_org_id() AND id = @id;
+UPDATE job_series SET generated_through = @generated_through, ended = @ended WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: EndJobSeries :exec
-UPDATE job_series SET ended = true WHERE org_id = get_org_id() AND id = @id;
+UPDATE job_series SET ended = true WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: ListScheduledVisits :many
 SELECT * FROM jobs
-WHERE org_id = get_org_id() AND series_id = @series_id AND occurrence_date >= @from_date AND status = 'scheduled'
+WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id AND occurrence_date >= @from_date AND status = 'scheduled'
 ORDER BY occurrence_date;
 
 -- name: ListSeriesToExtend :many

@@ -7,7 +7,7 @@ WITH organisation AS (
 INSERT INTO organisation_counters (org_id) SELECT organisation.id FROM organisation;
 
 -- name: GetOrganisation :one
-SELECT * FROM organisations WHERE id = get_org_id();
+SELECT * FROM organisations WHERE id = (SELECT get_org_id());
 
 -- name: UpdateOrganisation :exec
 UPDATE organisations SET
@@ -18,8 +18,8 @@ UPDATE organisations SET
   payment_terms_days = @payment_terms_days, payment_instructions = @payment_instructions, service_types = @service_types,
   overdue_reminders_enabled = @overdue_reminders_enabled, visit_reminders_enabled = @visit_reminders_enabled,
   updated_at = @now
-WHERE id = get_org_id();
+WHERE id = (SELECT get_org_id());
 
 -- name: HasNumberedDocuments :one
-SELECT (EXISTS (SELECT FROM invoices WHERE org_id = get_org_id())
-  OR EXISTS (SELECT FROM estimates WHERE org_id = get_org_id()))::boolean;
+SELECT (EXISTS (SELECT FROM invoices WHERE org_id = (SELECT get_org_id()))
+  OR EXISTS (SELECT FROM estimates WHERE org_id = (SELECT get_org_id())))::boolean;
