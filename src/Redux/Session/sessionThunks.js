@@ -2,6 +2,7 @@ import { postLogin, postLogout } from '../../API/auth';
 import { describeChange } from '../../Core/changeDescription';
 import { savePreference, selectServerUrl } from '../Preferences/preferences';
 import { selectDescriptionContext } from '../Queue/queueSelectors';
+import { deleteStoredPdfs } from '../Storage/pdfStorage';
 import { requireWrite, StorageError } from '../Storage/StorageError';
 import { selectUnsentChanges } from '../Sync/syncSelectors';
 import { UNSENT_REPORT_KEY } from './sessionSelectors';
@@ -88,7 +89,7 @@ const buildUnsentReport = (state, photos) =>
 /** Ends the session for the server's error code, or null for the member's own choice. The queue is always kept. */
 export const closeSession =
   reason =>
-  async (dispatch, getState, { api, storage, syncEngine }) => {
+  async (dispatch, getState, { api, platform, storage, syncEngine }) => {
     const state = getState();
     const { account } = state.session;
     if (!account) {
@@ -110,7 +111,12 @@ export const closeSession =
       const isQueued = photoId =>
         unreadableCount > 0 ||
         changes.some(change => change.payload.id === photoId);
-      tasks.push(cache.clear(), values.clear(), photos.sweep(isQueued));
+      tasks.push(
+        cache.clear(),
+        values.clear(),
+        photos.sweep(isQueued),
+        deleteStoredPdfs(platform.fileStore),
+      );
     }
     // The tokens go last: if the app is killed before, the server's next refusal repeats the erasure.
     await Promise.allSettled(tasks);

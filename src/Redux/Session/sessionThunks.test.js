@@ -145,3 +145,13 @@ test('a page that arrives after sign-out is not stored', async () => {
   expect(getDatabase(device, 'cache').size).toBe(0);
   expect(device.select(selectJobs).size).toBe(0);
 });
+
+test('signing out deletes the last shared PDF', async () => {
+  const { device } = await startSyncedDevice();
+  const { fileStore } = device.platform;
+  await fileStore.saveFile('INV-0001.pdf', 'file:///download');
+
+  await device.dispatch(signOut());
+
+  expect(await fileStore.listFiles()).toEqual([]);
+});
