@@ -11,6 +11,7 @@ import {
 } from '../../../Control';
 import { formatDateTime } from '../../../Core/dateFormat';
 import { formatDocumentNumber } from '../../../Core/documents';
+import { joinDetails } from '../../../Core/text';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectJobsByDay } from '../../../Redux/Jobs/jobSelectors';
 import { selectClientById } from '../../../Redux/Records/recordSelectors';
@@ -29,9 +30,10 @@ const RecordRow = ({ record, contextType, onSelect }) => {
   const getRowProps = {
     job: () => ({
       title: record.title,
-      subtitle: [clientName, formatDateTime(record.startAt, timeZone, today)]
-        .filter(Boolean)
-        .join(' · '),
+      subtitle: joinDetails(
+        clientName,
+        formatDateTime(record.startAt, timeZone, today),
+      ),
       leading: <Avatar icon="briefcase-outline" tone="info" />,
     }),
     client: () => ({

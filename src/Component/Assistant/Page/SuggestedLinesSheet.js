@@ -17,11 +17,10 @@ import {
   validateUnitPrice,
 } from '../../../Core/lineItemRules';
 import { formatMoneyInput, parseMoney } from '../../../Core/money';
+import { formatCount } from '../../../Core/text';
 import { addLineItems } from '../../../Redux/Assistant/assistantTargets';
 import { selectOrganisation } from '../../../Redux/Records/recordSelectors';
 import { SPACING } from '../../../Themes';
-
-const formatLineCount = count => (count === 1 ? '1 line' : `${count} lines`);
 
 /** Lets the member edit and confirm suggested lines before they are added to target. */
 const SuggestedLinesSheet = ({ lineItems, target, onClose }) => {
@@ -47,7 +46,7 @@ const SuggestedLinesSheet = ({ lineItems, target, onClose }) => {
     }));
     await dispatch(addLineItems(target, confirmedLines));
     showToast({
-      message: `Added ${formatLineCount(lines.length)} to the ${target.parentType}.`,
+      message: `Added ${formatCount(lines.length, 'line')} to the ${target.parentType}.`,
     });
   };
 
@@ -56,7 +55,7 @@ const SuggestedLinesSheet = ({ lineItems, target, onClose }) => {
       form={form}
       title="Suggested line items"
       subtitle={`Check them before they go on the ${target.parentType}.`}
-      submitLabel={`Add ${formatLineCount(fields.length)}`}
+      submitLabel={`Add ${formatCount(fields.length, 'line')}`}
       onSave={addLines}
       onClose={onClose}
     >
