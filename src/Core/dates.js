@@ -69,10 +69,6 @@ export const buildTimestamp = (day, minuteOfDay, timeZone) => {
 export const getNoonDate = (day, timeZone) =>
   new Date(buildTimestamp(day, 12 * 60, timeZone));
 
-/** The same wall-clock time on another day. */
-export const moveToDay = (timestamp, day, timeZone) =>
-  buildTimestamp(day, getMinuteOfDay(timestamp, timeZone), timeZone);
-
 /** False for a period that ends exactly at midnight. */
 export const crossesMidnight = (startAt, endAt, timeZone) =>
   getDay(startAt, timeZone) !== getDay(toMilliseconds(endAt) - 1, timeZone);

@@ -8,7 +8,6 @@ import {
   getNoonDate,
   getWeekDays,
   HOUR_MS,
-  moveToDay,
 } from './dates';
 
 const CHICAGO = 'America/Chicago';
@@ -49,10 +48,11 @@ test('a week runs from Sunday to Saturday', () => {
   expect([days[0], days[6]]).toEqual(['2027-03-07', '2027-03-13']);
 });
 
-test('moving across a clock change keeps the wall-clock time', () => {
-  expect(moveToDay('2027-03-09T15:00:00Z', '2027-03-16', CHICAGO)).toBe(
-    '2027-03-16T14:00:00.000Z',
-  );
+test.each([
+  ['2027-03-09', '2027-03-09T15:00:00.000Z'],
+  ['2027-03-16', '2027-03-16T14:00:00.000Z'],
+])('09:00 on %s in Chicago is %s', (day, expected) => {
+  expect(buildTimestamp(day, 9 * 60, CHICAGO)).toBe(expected);
 });
 
 test('a wall-clock time that a clock change skips moves forward', () => {

@@ -1,4 +1,4 @@
-import { toIsoString, toMilliseconds } from './dates';
+import { MINUTE_MS, toIsoString, toMilliseconds } from './dates';
 
 export const JOB_STATUS_LABELS = {
   scheduled: 'Scheduled',
@@ -42,14 +42,20 @@ export const getTimeOnSite = (job, now) => {
     : null;
 };
 
-const STATUS_CHANGE_VERBS = {
-  in_progress: 'Started',
-  completed: 'Completed',
-  cancelled: 'Cancelled',
+// The server corrects statusChangedAt for the phone's clock, but not startedAt.
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+
+/** Reopen keeps startedAt, so a later change to in_progress was a reopening. */
+const getStatusChangeVerb = ({ status, startedAt, statusChangedAt }) => {
+  if (status !== 'in_progress') {
+    return JOB_STATUS_LABELS[status];
+  }
+  const delayMs = toMilliseconds(statusChangedAt) - toMilliseconds(startedAt);
+  return delayMs > CLOCK_TOLERANCE_MS ? 'Reopened' : 'Started';
 };
 
 /** "Started by Sam Okafor" for the last status change, or null for a job that never changed. */
-export const describeStatusChange = (job, memberName) => {
-  const verb = job.statusChangedAt && STATUS_CHANGE_VERBS[job.status];
-  return verb ? [verb, memberName].filter(Boolean).join(' by ') : null;
-};
+export const describeStatusChange = (job, memberName) =>
+  job.statusChangedAt
+    ? [getStatusChangeVerb(job), memberName].filter(Boolean).join(' by ')
+    : null;

@@ -2,6 +2,7 @@ import { MINUTE_MS } from './dates';
 import {
   buildStatusFields,
   canApplyJobAction,
+  describeStatusChange,
   getTimeOnSite,
   isJobAwaitingInvoice,
 } from './jobStatus';
@@ -56,4 +57,15 @@ test('"No invoice needed" counts as invoiced', () => {
   const job = { status: 'completed', invoiceId: null, invoiceWaived: true };
 
   expect(isJobAwaitingInvoice(job)).toBe(false);
+});
+
+test.each([
+  ['in_progress', STARTED_AT, 'Started by Sam'],
+  ['in_progress', NOW, 'Reopened by Sam'],
+  ['cancelled', NOW, 'Cancelled by Sam'],
+  ['scheduled', null, null],
+])('a change to %s at %s reads %p', (status, statusChangedAt, expected) => {
+  const job = { status, statusChangedAt, startedAt: STARTED_AT };
+
+  expect(describeStatusChange(job, 'Sam')).toBe(expected);
 });
