@@ -47,9 +47,27 @@ export const addNote = async (device, text) => {
   await device.tap('Save note');
 };
 
-/** Gives the camera stand-in a picture of the current screen. */
+/** Runs in the page. Returns a base64 PNG of an appliance's model plate. */
+const drawModelPlate = () => {
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: 800,
+    height: 600,
+  });
+  const context = canvas.getContext('2d');
+  context.fillStyle = 'slategray';
+  context.fillRect(0, 0, 800, 600);
+  context.fillStyle = 'gainsboro';
+  context.fillRect(140, 150, 520, 300);
+  context.fillStyle = 'black';
+  context.font = '40px monospace';
+  ['MODEL  GF-8040', 'SERIAL 1911-2207', 'INPUT  80,000 BTU'].forEach(
+    (line, index) => context.fillText(line, 190, 245 + index * 70),
+  );
+  return canvas.toDataURL().split(',')[1];
+};
+
 export const takePhoto = async ({ page, tap }) => {
-  const buffer = await page.screenshot();
+  const buffer = Buffer.from(await page.evaluate(drawModelPlate), 'base64');
   await tap('Add photo');
   const fileChooser = page.waitForEvent('filechooser');
   await tap('Take photo');

@@ -7,9 +7,9 @@ const hasStatus = status => job => job.status === status;
 export const JOB_FILTERS = {
   all: { label: 'All', matches: () => true },
   scheduled: { label: 'Scheduled', matches: hasStatus('scheduled') },
+  notInvoiced: { label: 'Not invoiced', matches: isJobAwaitingInvoice },
   inProgress: { label: 'In progress', matches: hasStatus('in_progress') },
   completed: { label: 'Completed', matches: hasStatus('completed') },
-  notInvoiced: { label: 'Not invoiced', matches: isJobAwaitingInvoice },
   unassigned: {
     label: 'Unassigned',
     matches: job => isJobOpen(job) && !job.assigneeId,

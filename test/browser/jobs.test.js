@@ -25,7 +25,7 @@ test('acceptance check 2: Creating a job', async () => {
   await device.tap('Back');
 
   await expectVisible(
-    findButton(device, /Dana Reyes, 10:00 – 11:00 AM.*Scheduled$/),
+    findButton(device, /^10:00 – 11:00 AM, Scheduled, .*Dana Reyes/),
   );
 });
 
@@ -63,8 +63,8 @@ test('acceptance check 10: Real-time update', async () => {
   await bookJob('Furnace tune-up', '12:00', '13:00');
   const ownerDevice = await openDevice({ member: owner });
   const technicianDevice = await openDevice({ member: technician });
-  await ownerDevice.tap(/^Furnace tune-up/);
-  await technicianDevice.tap(/^Furnace tune-up/);
+  await ownerDevice.tap('Furnace tune-up');
+  await technicianDevice.tap('Furnace tune-up');
   await expectVisible(findButton(ownerDevice, 'Start job'));
 
   await technicianDevice.tap('Start job');
@@ -88,7 +88,7 @@ test("a job goes from booked to paid in cash while the owner's screen follows", 
   });
   await ownerDevice.tap('Save job');
 
-  await technicianDevice.tap(/^No heat upstairs/);
+  await technicianDevice.tap('No heat upstairs');
   await technicianDevice.tap('Start job');
   await expectVisible(findText(ownerDevice, 'In progress'));
   await technicianDevice.tap('Complete job');
@@ -107,7 +107,7 @@ test('a double tap on Start does not complete the job', async () => {
   const { technician, bookJob } = await createCrew();
   await bookJob('Furnace tune-up', '12:00', '13:00');
   const device = await openDevice({ member: technician });
-  await device.tap(/^Furnace tune-up/);
+  await device.tap('Furnace tune-up');
 
   await findButton(device, 'Start job').dblclick();
 

@@ -35,7 +35,7 @@ test('a technician works a whole day, with a photo taken offline', async () => {
 
   // The second job is in a basement with no signal, and the app restarts there.
   await device.setOffline(true);
-  await tap(/^No heat upstairs/);
+  await tap('No heat upstairs');
   await tap('Start job');
   await tap('Save this location');
   await addLineItem(device, {
@@ -56,7 +56,7 @@ test('a technician works a whole day, with a photo taken offline', async () => {
   await device.setOffline(false);
 
   const ownerDevice = await openDevice({ member: owner });
-  await ownerDevice.tap(/^No heat upstairs.*Completed/);
+  await ownerDevice.tap('Completed, No heat upstairs');
   await expectVisible(ownerDevice.page.getByText('Sensor was coated in soot.'));
   await ownerDevice.tap('Photo 1 of 1');
   await expectVisible(

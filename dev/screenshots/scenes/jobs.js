@@ -4,8 +4,8 @@ import {
   takePhoto,
 } from '../../browser/jobActions';
 
-const IN_PROGRESS_JOB = /^No heat upstairs, Dana Reyes/;
-const SCHEDULED_JOB = /^Install smart thermostat, Marcus/;
+const IN_PROGRESS_JOB = 'No heat upstairs, Dana Reyes';
+const SCHEDULED_JOB = 'Install smart thermostat, Marcus';
 
 const buildScene = (name, member, arrange) => ({
   name,
@@ -17,7 +17,7 @@ const buildScene = (name, member, arrange) => ({
 const openJob = async ({ page }, name) => {
   const card = page.getByRole('button', { name });
   await page
-    .getByRole('button', { name: /, \d+:\d\d/ })
+    .getByRole('button', { name: /^\d+:\d\d/ })
     .first()
     .hover();
   for (let step = 0; step < 50 && (await card.count()) === 0; step += 1) {
@@ -61,7 +61,7 @@ export default [
   ),
   buildScene('detail-owner', 'owner', device => openJob(device, SCHEDULED_JOB)),
   buildScene('detail-completed', 'owner', device =>
-    openJob(device, /^Furnace tune-up, Priya/),
+    openJob(device, 'Furnace tune-up, Priya'),
   ),
   buildScene('detail-menu', 'owner', async device => {
     await openJob(device, SCHEDULED_JOB);
@@ -79,6 +79,27 @@ export default [
   buildScene('photo-viewer', 'technician', async device => {
     await addOfflinePhotos(device);
     await device.tap('Photo 1 of 2');
+  }),
+  buildScene('detail-cancel', 'technician', async device => {
+    await openJob(device, IN_PROGRESS_JOB);
+    await device.tap('More actions');
+    await device.tap('Cancel job');
+  }),
+  buildScene('form-series-scope', 'owner', async device => {
+    await openFilledForm(device);
+    await device.setOffline(true);
+    await device.tap(/^Repeat, /);
+    await device.tap('Set repeat');
+    await device.tap('Save job');
+    await device.tap('Edit job');
+    await chooseDateOrTime(device, 'Start time', '16:00');
+    await device.tap('Save job');
+  }),
+  buildScene('form-restored', 'owner', async device => {
+    await openFilledForm(device);
+    await chooseDateOrTime(device, 'Start time', '16:00');
+    await device.restart();
+    await device.tap('New job');
   }),
   buildScene('form', 'owner', device => device.tap('New job')),
   buildScene('form-client', 'owner', openFilledForm),

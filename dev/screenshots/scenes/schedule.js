@@ -1,4 +1,7 @@
+import { getDayBounds, getToday, HOUR_MS } from '../../../src/Core/dates';
+import { buildJobTimes } from '../../../src/Core/jobTimes';
 import { chooseOption } from '../../browser/jobActions';
+import { createBusiness } from '../../stack/accounts';
 
 const buildScene = (name, member, arrange) => ({
   name,
@@ -9,7 +12,35 @@ const buildScene = (name, member, arrange) => ({
   },
 });
 
+const LONG_NAME = 'Wolfeschlegelsteinhausen-Bergerdorff Property Management';
+
+/** Six overlapping jobs with long names, and an overnight one. */
+const prepareBusyDay = async ({ stack, seed: { timezone } }) => {
+  const { owner } = await createBusiness(stack, { timezone });
+  const client = await owner.api.post('/clients', {
+    name: LONG_NAME,
+    address: '14500 North Lakeshore Boulevard, Building C, Springfield',
+  });
+  const today = getToday(timezone);
+  for (const startHour of [-1.5, 9, 9, 9.5, 10, 10, 10.25]) {
+    const startMs = getDayBounds(today, timezone).startMs + startHour * HOUR_MS;
+    await owner.api.post('/jobs', {
+      clientId: client.id,
+      title: 'Replace the rooftop condenser and recharge the system',
+      ...buildJobTimes(startMs, 2 * HOUR_MS),
+    });
+  }
+  return { member: owner };
+};
+
 export default [
+  { ...buildScene('busy-day'), prepare: prepareBusyDay },
+  {
+    ...buildScene('busy-week', undefined, device =>
+      device.tap('Week', 'radio'),
+    ),
+    prepare: prepareBusyDay,
+  },
   buildScene('day', 'owner'),
   buildScene('technician', 'technician'),
   buildScene('week', 'owner', device => device.tap('Week', 'radio')),

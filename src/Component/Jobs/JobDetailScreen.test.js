@@ -185,7 +185,7 @@ describe('on site', () => {
 
   test('a note appears with its author', async () => {
     const { user } = await renderJob();
-    await pressButton('Add note');
+    await pressButton(/^Add note/);
     await user.paste(
       await screen.findByLabelText('Note'),
       'Replaced the sensor',
@@ -256,7 +256,7 @@ describe('photos', () => {
   test('a photo taken offline shows as waiting', async () => {
     await renderJob({}, { ...AS_SAM, isOnline: false });
 
-    await pressButton('Add photo');
+    await pressButton(/^Add photo/);
     await pressButton('Take photo');
 
     expect(
@@ -271,7 +271,7 @@ describe('photos', () => {
       { ...AS_SAM, platform: { photoPicker: { pickPhotos } } },
     );
 
-    await pressButton('Add photo');
+    await pressButton(/^Add photo/);
     await pressButton('Take photo');
 
     expect(

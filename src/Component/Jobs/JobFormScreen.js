@@ -118,8 +118,8 @@ const JobFormScreen = ({ route }) => {
       )}
       <FormProvider {...form}>
         <JobClientFields job={job} />
-        <JobWorkFields />
         <JobTimeFields job={job} />
+        <JobWorkFields />
       </FormProvider>
       {!currentJob?.invoiceId && (
         <LineItemsEditor

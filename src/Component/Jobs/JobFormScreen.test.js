@@ -132,7 +132,7 @@ describe('New Job', () => {
   test('a repeat is sent with the weekday of the first visit', async () => {
     const { store } = await renderNewJob();
     await pressButton('Repeat, Does not repeat');
-    await pressButton('Thursday', 'checkbox');
+    await pressButton('Thu', 'checkbox');
     await pressButton('After visits', 'radio');
     await pressButton('Set repeat');
 

@@ -29,25 +29,13 @@ export const useJobSummary = job => {
   );
   const syncLabel = useSyncLabel(job.id);
 
-  /** The job as one sentence for a screen reader, with details after its client. */
-  const buildLabel = (...details) =>
-    [
-      job.title,
-      clientName,
-      ...details,
-      assigneeName,
-      JOB_STATUS_LABELS[job.status],
-      syncLabel,
-    ]
-      .filter(Boolean)
-      .join(', ');
-
   return {
     timeRange,
     clientName,
     assigneeName,
     assigneeFirstName: assigneeName?.split(' ')[0],
-    buildLabel,
+    statusLabel: JOB_STATUS_LABELS[job.status],
+    syncLabel,
     openJob: () => navigation.push(ROUTES.JOB_DETAIL, { jobId: job.id }),
   };
 };

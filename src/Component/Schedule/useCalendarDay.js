@@ -1,5 +1,5 @@
 import { formatDayAs } from '../../Core/dateFormat';
-import { formatCount } from '../../Core/text';
+import { formatCount, joinLabel } from '../../Core/text';
 import { useToday } from '../../Hooks/useToday';
 
 /** The state of a `dayComponent`. The library's own "today" follows the phone's time zone, so it is not used. */
@@ -12,14 +12,12 @@ export const useCalendarDay = ({ date, marking, onPress }) => {
     isSelected: selected,
     hasJobs: jobCount > 0,
     touchableProps: {
-      label: [
+      label: joinLabel(
         formatDayAs(date.dateString, 'ddd D MMMM'),
         isToday && 'today',
         jobCount > 0 && formatCount(jobCount, 'job'),
         selected && 'selected',
-      ]
-        .filter(Boolean)
-        .join(', '),
+      ),
       onPress: () => onPress(date),
     },
   };

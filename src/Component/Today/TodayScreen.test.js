@@ -25,7 +25,7 @@ const renderToday = options => renderScreen(ROUTES.TODAY, options);
 const listCardTitles = () =>
   screen
     .getAllByRole('button', { name: /Dana Reyes/ })
-    .map(card => card.props.accessibilityLabel.split(',')[0]);
+    .map(card => card.props.accessibilityLabel.split(', ')[2]);
 
 test("today's jobs and a job still in progress are listed in start order", async () => {
   await renderToday({
@@ -50,7 +50,7 @@ test("an owner's card reads as one sentence that names the assignee", async () =
 
   expect(
     screen.getByRole('button', {
-      name: 'No heat upstairs, Dana Reyes, 10:00 – 11:00 AM, 418 Juniper Lane, Sam Okafor, Scheduled',
+      name: '10:00 – 11:00 AM, Scheduled, No heat upstairs, Dana Reyes, Sam Okafor, 418 Juniper Lane',
     }),
   ).toBeOnTheScreen();
 });

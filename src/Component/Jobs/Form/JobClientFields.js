@@ -11,7 +11,7 @@ import { selectClientById } from '../../../Redux/Records/recordSelectors';
 import { SPACING } from '../../../Themes';
 import ClientField from '../../Clients/ClientField';
 import FormCard from './FormCard';
-import { setFormValues, TEXT_RULES } from './formRules';
+import { setFormValues } from './formRules';
 
 const listAddresses = client =>
   client
@@ -66,23 +66,15 @@ const JobClientFields = ({ job }) => {
         />
       )}
       {Boolean(clientId) && (
-        <>
-          <TextField
-            control={control}
-            name="address"
-            label="Address"
-            rules={CLIENT_RULES.address}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <TextField
-            control={control}
-            name="accessNotes"
-            label="Access notes"
-            placeholder="Gate code, parking, pets"
-            rules={TEXT_RULES}
-          />
-        </>
+        <TextField
+          control={control}
+          name="address"
+          label="Address"
+          rules={CLIENT_RULES.address}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+        />
       )}
     </FormCard>
   );

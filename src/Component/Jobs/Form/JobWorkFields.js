@@ -45,6 +45,13 @@ const JobWorkFields = () => {
         />
         <TextField
           control={control}
+          name="accessNotes"
+          label="Access notes"
+          placeholder="Gate code, parking, pets"
+          rules={TEXT_RULES}
+        />
+        <TextField
+          control={control}
           name="description"
           label="Description"
           placeholder="What the technician should know"

@@ -29,7 +29,7 @@ const WeekdayPicker = ({ firstDay, value, onChange }) => {
             <Touchable
               key={name}
               role="checkbox"
-              label={name}
+              label={name.slice(0, 3)}
               aria-checked={isSelected}
               disabled={weekday === firstWeekday}
               onPress={() => toggleWeekday(weekday)}
@@ -39,7 +39,7 @@ const WeekdayPicker = ({ firstDay, value, onChange }) => {
                 variant="labelStrong"
                 color={isSelected ? 'onPrimary' : 'text'}
               >
-                {name.slice(0, 2)}
+                {name.slice(0, 3)}
               </AppText>
             </Touchable>
           );
@@ -53,7 +53,7 @@ const useStyles = createStyles(colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   day: {
     flexGrow: 1,
-    minWidth: 36,
+    minWidth: 37,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,9 +1,9 @@
 import { ListCard, ListRow } from '../../../Control';
 
 /** The empty state of a Job Detail section. */
-const AddRowCard = ({ title, ...rowProps }) => (
+const AddRowCard = rowProps => (
   <ListCard>
-    <ListRow title={title} label={title} tone="primary" {...rowProps} />
+    <ListRow tone="primary" {...rowProps} />
   </ListCard>
 );
 

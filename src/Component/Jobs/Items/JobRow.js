@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { AppText, ListRow } from '../../../Control';
 import { formatDateTime } from '../../../Core/dateFormat';
-import { joinDetails } from '../../../Core/text';
+import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectJobById } from '../../../Redux/Records/recordSelectors';
 import SyncMark from '../../Sync/SyncMark';
@@ -25,7 +25,14 @@ const JobRowContent = ({ job, showsClient, showsDay }) => {
     <ListRow
       title={job.title}
       subtitle={people}
-      label={summary.buildLabel(time)}
+      label={joinLabel(
+        job.title,
+        showsClient && summary.clientName,
+        summary.assigneeFirstName,
+        time,
+        summary.syncLabel,
+        summary.statusLabel,
+      )}
       trailing={<JobStatusChip status={job.status} />}
       onPress={summary.openJob}
     >

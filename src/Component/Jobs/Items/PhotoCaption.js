@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '../../../Control';
+import { SPACING } from '../../../Themes';
 import SyncMark from '../../Sync/SyncMark';
 import { useAuthorLine } from '../useAuthorLine';
 
@@ -22,7 +23,7 @@ const PhotoCaption = ({ photo, onPrevious, onNext }) => (
       <AppText variant="label" align="center">
         {useAuthorLine(photo.uploadedBy, photo.createdAt)}
       </AppText>
-      <SyncMark recordId={photo.id} />
+      <SyncMark recordId={photo.id} style={styles.syncMark} />
     </View>
     <IconButton
       icon="chevron-right"
@@ -34,6 +35,7 @@ const PhotoCaption = ({ photo, onPrevious, onNext }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  syncMark: { alignSelf: 'center', marginTop: SPACING.xs },
   caption: { flex: 1, alignItems: 'center' },
 });
 

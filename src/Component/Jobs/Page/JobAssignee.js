@@ -28,7 +28,10 @@ const JobAssignee = ({ job }) => {
   const [isOpen, setIsOpen] = useState(false);
 
   if (!isManager || !isJobOpen(job)) {
-    return <IconText icon={ICON}>{name}</IconText>;
+    // The status line above already names an assignee who changed the status.
+    const isNamed =
+      Boolean(job.assigneeId) && job.assigneeId === job.statusChangedBy;
+    return isNamed ? null : <IconText icon={ICON}>{name}</IconText>;
   }
   return (
     <>

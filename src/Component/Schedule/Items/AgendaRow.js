@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, ListRow } from '../../../Control';
 import { formatTime } from '../../../Core/dateFormat';
 import { crossesMidnight } from '../../../Core/dates';
-import { JOB_STATUS_LABELS } from '../../../Core/jobStatus';
-import { joinDetails } from '../../../Core/text';
+import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTextScale } from '../../../Hooks';
 import { useTimeZone } from '../../../Hooks/useToday';
 import { SPACING } from '../../../Themes';
@@ -19,22 +18,39 @@ const TIME_COLUMN_WIDTH = 66;
 /** A compact row of the week view, with its times in a column of their own. */
 const AgendaRow = ({ job }) => {
   const timeZone = useTimeZone();
-  const { clientName, assigneeFirstName, timeRange, buildLabel, openJob } =
-    useJobSummary(job);
+  const {
+    clientName,
+    assigneeFirstName,
+    timeRange,
+    statusLabel,
+    syncLabel,
+    openJob,
+  } = useJobSummary(job);
   const { icon, tone } = JOB_STATUS_APPEARANCE[job.status];
+  const startTime = formatTime(job.startAt, timeZone);
+  const endTime = formatTime(job.endAt, timeZone);
+  const overnightRange =
+    crossesMidnight(job.startAt, job.endAt, timeZone) && timeRange;
   const minWidth = TIME_COLUMN_WIDTH * useTextScale();
 
   return (
     <ListRow
       title={job.title}
-      label={buildLabel(timeRange)}
+      label={joinLabel(
+        startTime,
+        endTime,
+        job.title,
+        assigneeFirstName,
+        clientName,
+        statusLabel,
+        overnightRange,
+        syncLabel,
+      )}
       leading={
         <View style={[styles.times, { minWidth }]}>
-          <AppText variant="labelStrong">
-            {formatTime(job.startAt, timeZone)}
-          </AppText>
+          <AppText variant="labelStrong">{startTime}</AppText>
           <AppText variant="caption" color="textMuted">
-            {formatTime(job.endAt, timeZone)}
+            {endTime}
           </AppText>
         </View>
       }
@@ -52,11 +68,11 @@ const AgendaRow = ({ job }) => {
         </AppText>
         <Icon name={icon} size={15} color={tone} />
         <AppText variant="chip" color={tone}>
-          {JOB_STATUS_LABELS[job.status]}
+          {statusLabel}
         </AppText>
       </View>
-      {crossesMidnight(job.startAt, job.endAt, timeZone) && (
-        <IconText icon="weather-night">{timeRange}</IconText>
+      {overnightRange && (
+        <IconText icon="weather-night">{overnightRange}</IconText>
       )}
       <SyncMark recordId={job.id} />
     </ListRow>

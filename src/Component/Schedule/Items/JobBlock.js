@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../../Control';
-import { JOB_STATUS_LABELS } from '../../../Core/jobStatus';
-import { joinDetails } from '../../../Core/text';
+import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTextScale } from '../../../Hooks';
 import { SPACING, TYPOGRAPHY, useColors } from '../../../Themes';
 import { JOB_STATUS_APPEARANCE } from '../../Jobs/jobStatusAppearance';
@@ -19,24 +18,27 @@ const JobBlock = ({ job, width, height, children }) => {
   const colors = useColors();
   const lineHeight = TYPOGRAPHY.chip.lineHeight * useTextScale();
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
-  const statusLabel = JOB_STATUS_LABELS[job.status];
-  const { clientName, assigneeFirstName, timeRange } = summary;
+  const { clientName, assigneeFirstName, statusLabel, timeRange } = summary;
   const titleLineCount = width < WIDE_WIDTH && lineCount > 3 ? 2 : 1;
 
-  const listDetails = () => {
+  const listDetailLines = () => {
     if (width >= WIDE_WIDTH) {
-      const people = joinDetails(clientName, assigneeFirstName, statusLabel);
-      return [people, timeRange, job.address];
+      return [
+        [clientName, assigneeFirstName, statusLabel],
+        [timeRange],
+        [job.address],
+      ];
     }
     return width >= MEDIUM_WIDTH
-      ? [joinDetails(assigneeFirstName, statusLabel), clientName, timeRange]
-      : [assigneeFirstName, statusLabel, clientName];
+      ? [[assigneeFirstName, statusLabel], [clientName], [timeRange]]
+      : [[assigneeFirstName], [statusLabel], [clientName], [timeRange]];
   };
+  const detailLines = listDetailLines().filter(parts => parts.some(Boolean));
 
   return (
     <Touchable
       role="button"
-      label={summary.buildLabel(timeRange)}
+      label={joinLabel(job.title, ...detailLines.flat(), summary.syncLabel)}
       onPress={summary.openJob}
       style={[styles.block, { backgroundColor: colors[`${tone}Surface`] }]}
     >
@@ -55,10 +57,9 @@ const JobBlock = ({ job, width, height, children }) => {
           {job.title}
         </AppText>
       </View>
-      {listDetails()
-        .filter(Boolean)
+      {detailLines
         .slice(0, Math.max(0, lineCount - titleLineCount))
-        .map((text, index) => (
+        .map((parts, index) => (
           <AppText
             key={index}
             variant="chip"
@@ -66,7 +67,7 @@ const JobBlock = ({ job, width, height, children }) => {
             numberOfLines={1}
             style={styles.detail}
           >
-            {text}
+            {joinDetails(...parts)}
           </AppText>
         ))}
     </Touchable>

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { ListRow } from '../../../Control';
 import { formatDateTime } from '../../../Core/dateFormat';
-import { joinDetails } from '../../../Core/text';
+import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import IconText from '../../Jobs/Items/IconText';
 import { useJobSummary } from '../../Jobs/useJobSummary';
@@ -11,7 +11,7 @@ import { useOverlapMessage } from '../../Jobs/useOverlapMessage';
 /** A checkbox row that warns when the job would overlap one of assigneeId's. */
 const ReassignRow = ({ job, assigneeId, isSelected, onToggle }) => {
   const time = formatDateTime(job.startAt, useTimeZone(), useToday());
-  const { clientName, buildLabel } = useJobSummary(job);
+  const { clientName } = useJobSummary(job);
   const overlapMessage = useOverlapMessage({
     ...job,
     assigneeId: isSelected ? assigneeId : null,
@@ -23,7 +23,7 @@ const ReassignRow = ({ job, assigneeId, isSelected, onToggle }) => {
       icon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
       title={job.title}
       subtitle={joinDetails(time, clientName)}
-      label={buildLabel(time, overlapMessage)}
+      label={joinLabel(job.title, time, clientName, overlapMessage)}
       onPress={onToggle}
       style={styles.row}
     >

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { AppText, Card, SplitRow, Touchable } from '../../../Control';
 import { formatDistance } from '../../../Core/distance';
+import { joinLabel } from '../../../Core/text';
 import { useIsLargeText } from '../../../Hooks';
 import { selectOrganisation } from '../../../Redux/Records/recordSelectors';
 import { SPACING } from '../../../Themes';
@@ -23,7 +24,16 @@ const JobCard = ({ job, position, isCurrent }) => {
     <Card style={styles.card}>
       <Touchable
         role="button"
-        label={summary.buildLabel(summary.timeRange, job.address, distance)}
+        label={joinLabel(
+          summary.timeRange,
+          summary.statusLabel,
+          job.title,
+          summary.clientName,
+          summary.assigneeName,
+          job.address,
+          distance,
+          summary.syncLabel,
+        )}
         onPress={summary.openJob}
         style={styles.summary}
       >
@@ -58,7 +68,7 @@ const JobCard = ({ job, position, isCurrent }) => {
             )}
           </SplitRow>
         )}
-        <SyncMark recordId={job.id} />
+        <SyncMark recordId={job.id} style={styles.syncMark} />
       </Touchable>
       {isCurrent && <JobCardActions key={job.id} job={job} />}
     </Card>
@@ -70,6 +80,7 @@ const styles = StyleSheet.create({
   summary: { gap: 2, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   firstRow: { marginBottom: 2 },
   lastRow: { marginTop: 2 },
+  syncMark: { marginTop: SPACING.xs },
   shrink: { flexShrink: 1 },
 });
 
