@@ -1,5 +1,5 @@
 -- name: GetCardSession :one
-SELECT * FROM card_sessions WHERE org_id = get_org_id() AND id = @id;
+SELECT * FROM card_sessions WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: InsertCardSession :one
 INSERT INTO card_sessions (id, invoice_id, member_id, amount_cents, currency, account_id, reader_type, expires_at,
@@ -11,5 +11,5 @@ RETURNING *;
 UPDATE card_sessions SET
   state = @state, decline_reason = @decline_reason, reversal_status = @reversal_status, refund_status = @refund_status,
   refund_reason = @refund_reason, refund_requested_by = @refund_requested_by, expires_at = @expires_at, updated_at = @now
-WHERE org_id = get_org_id() AND id = @id
+WHERE org_id = (SELECT get_org_id()) AND id = @id
 RETURNING *;
