@@ -88,7 +88,7 @@ const GroupedList = ({
           entry.isLast && styles.lastRow,
         ]}
       >
-        {!entry.isFirst && <Divider inset />}
+        {!entry.isFirst && <Divider inset style={styles.divider} />}
         {row}
       </View>
     );
@@ -125,6 +125,8 @@ const useStyles = createStyles(colors => ({
   },
   cardGap: { paddingTop: SPACING.md },
   row: { backgroundColor: colors.card, overflow: 'hidden' },
+  // FlashList does not notice when a row's height changes by one point.
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   firstRow: {
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,

@@ -1,4 +1,4 @@
-import { formatFieldDay } from '../../Core/dateFormat';
+import { formatFieldDay, formatRelativeDay } from '../../Core/dateFormat';
 import { getDay, getDayBounds, getNoonDate, getToday } from '../../Core/dates';
 import DateTimeInput from './DateTimeInput';
 import { useField } from './useField';
@@ -12,6 +12,7 @@ const DateField = ({
   timeZone,
   minimumDate,
   maximumDate,
+  isCompact = false,
   ...inputProps
 }) => {
   const { field, setValue, error } = useField({
@@ -21,6 +22,7 @@ const DateField = ({
     onChange,
   });
   const today = getToday(timeZone);
+  const formatText = isCompact ? formatRelativeDay : formatFieldDay;
   const pickerProps = {
     mode: 'date',
     timeZone,
@@ -36,7 +38,7 @@ const DateField = ({
   return (
     <DateTimeInput
       icon="calendar-outline"
-      text={field.value && formatFieldDay(field.value, today)}
+      text={field.value && formatText(field.value, today)}
       error={error}
       pickerProps={pickerProps}
       onConfirm={date => setValue(getDay(date, timeZone))}

@@ -103,7 +103,7 @@ const useStyles = createStyles(colors => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0.01,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
   },
 }));
 
