@@ -149,7 +149,6 @@ export const simulate = async (stack, { seed, operationCount }) => {
         ...countOutcomes(context.ledger.listEntries()),
         ...context.faultCounts,
       },
-      entries: context.ledger.listEntries(),
     };
   } finally {
     participants.forEach(({ device }) => device.kill());

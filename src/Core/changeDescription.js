@@ -56,12 +56,12 @@ const describeConflict = ({ winner, lostValues }, context) => {
     listFields(lostValues)
       .map(
         field =>
-          `${field.label.toLowerCase()} “${formatFieldValue(field, context)}”`,
+          `${field.label.toLowerCase()}: “${formatFieldValue(field, context)}”`,
       )
-      .join(' and ') || 'change';
+      .join(' and ') || 'change.';
   return winner === 'server'
-    ? `A later edit by someone else replaced your ${values}.`
-    : `Your edit replaced someone else's ${values}.`;
+    ? `A later edit replaced your ${values}`
+    : `Your edit replaced someone else's ${values}`;
 };
 
 /** Returns {title, subject, details} for a conflict, with the values that lost, or for an unapplied payment. */
@@ -81,7 +81,7 @@ export const describeNotice = ({ type, change, conflicts }, context) => {
     title: 'Payment not applied',
     subject: change.label,
     details: [
-      `The ${amount} payment couldn't be added to its invoice. It is recorded as an unapplied payment for the office to place.`,
+      `The ${amount} payment couldn't be added to its invoice. It is recorded as an unapplied payment for the office.`,
     ],
   };
 };
@@ -94,9 +94,8 @@ export const describeFailure = ({ error, status, attempts }) => {
   if (error?.existingInvoiceId) {
     return 'This job was already invoiced on another phone.';
   }
-  const message = error?.message ?? "The server didn't accept this change.";
   // The server answers alike for a deleted record and for one that the member may no longer see.
   return error?.code === 'not_found'
-    ? `${message} It may have been reassigned or removed.`
-    : message;
+    ? 'What this change belongs to was reassigned or removed in the meantime.'
+    : (error?.message ?? "The server didn't accept this change.");
 };

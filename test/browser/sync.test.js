@@ -58,7 +58,7 @@ test('a conflict shows the value that lost', async () => {
   await expectVisible(device.page.getByText('Bring a ladder'));
   await device.tap(/1 sync notice/);
   await expectVisible(
-    device.page.getByText(/replaced your description “Cracked flue”/),
+    device.page.getByText(/replaced your description: “Cracked flue”/),
   );
 });
 

@@ -16,7 +16,7 @@ const FirstSyncScreen = () => {
 
   if (isOnline && !isServerFailing) {
     return (
-      <Screen header={header}>
+      <Screen header={header} scrollable={false}>
         <Skeleton />
       </Screen>
     );

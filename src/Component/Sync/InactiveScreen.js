@@ -18,14 +18,14 @@ import { selectUnsentReport } from '../../Redux/Session/sessionSelectors';
 import { dismissUnsentReport } from '../../Redux/Session/sessionThunks';
 import { SPACING } from '../../Themes';
 import ChangeSummary from './Items/ChangeSummary';
-import { useReviewAction } from './useReviewAction';
+import { useAction } from '../../Hooks/useAction';
 
 const SHARE_TITLE = 'Unsent Tallyvan changes';
 
 /** Lists the changes of a member who was made inactive before they were sent, to be shared with the office. */
 const InactiveScreen = () => {
   const dispatch = useDispatch();
-  const runAction = useReviewAction();
+  const runAction = useAction();
   const { fileSharer } = usePlatform();
   const descriptions = useSelector(selectUnsentReport) ?? [];
 

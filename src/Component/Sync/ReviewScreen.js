@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import Toast from 'react-native-toast-message';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, GroupedList, Header, Screen } from '../../Control';
 import {
@@ -22,6 +23,11 @@ const ReviewScreen = () => {
   const waitingChanges = useSelector(selectWaitingChanges);
   const [editedChange, setEditedChange] = useState(null);
   const [isSyncing, setIsSyncing] = useState(false);
+
+  // A toast about a change would cover that change's card.
+  useEffect(() => {
+    Toast.hide();
+  }, []);
 
   const sections = useMemo(
     () => [

@@ -87,7 +87,7 @@ test('a conflict notice shows the value that lost until it is dismissed', async 
   const conflicts = [{ winner: 'device', lostValues: { title: 'No heat' } }];
   const notice = { id: 'notice', type: 'conflict', conflicts };
   await renderReview({ notices: [{ ...notice, change: buildRename() }] });
-  const message = "Your edit replaced someone else's title “No heat”.";
+  const message = "Your edit replaced someone else's title: “No heat”";
   expect(screen.getByText(message)).toBeTruthy();
 
   await pressButton('Dismiss');

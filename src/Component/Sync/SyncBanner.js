@@ -29,7 +29,12 @@ const SyncBanner = () => {
         <AppText variant="labelStrong" color={tone} maxScale={1.5}>
           {message}
         </AppText>
-        {fraction !== undefined && <ProgressBar fraction={fraction} />}
+        {fraction !== undefined && (
+          <ProgressBar
+            fraction={fraction}
+            style={{ backgroundColor: colors.card }}
+          />
+        )}
       </View>
       <Icon name="chevron-right" color={tone} maxScale={1} />
     </Touchable>

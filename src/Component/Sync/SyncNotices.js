@@ -13,7 +13,7 @@ import { selectIsOnline } from '../../Redux/Sync/syncSelectors';
 import { ROUTES } from '../../routeNames';
 
 // A lost value can be a whole description. The review screen shows all of it.
-const MAX_MESSAGE_LENGTH = 160;
+const MAX_MESSAGE_LENGTH = 120;
 
 const truncateMessage = message => {
   const characters = Array.from(message);
@@ -68,7 +68,7 @@ const SyncNotices = () => {
           }
         : {
             tone: 'danger',
-            message: `A change wasn't sent. ${describeFailure(change)}`,
+            message: "A change wasn't sent.",
             ...reviewAction,
           },
     );

@@ -56,8 +56,12 @@ export const createPuller = session => {
     }
   };
 
-  const takeEvictableIds = confirmed => {
-    if (Date.now() < lastEvictionTime + DAY_MS) {
+  /** Evicts once a day, on an empty page, when the cache is current and no record is about to be replaced. */
+  const takeEvictableIds = (confirmed, pageRecords) => {
+    if (
+      countPagedRecords(pageRecords) > 0 ||
+      Date.now() < lastEvictionTime + DAY_MS
+    ) {
       return null;
     }
     lastEvictionTime = Date.now();
@@ -76,9 +80,7 @@ export const createPuller = session => {
     const endsFullSync = isLastPage && fullSync !== null;
     const obsoleteIds = endsFullSync
       ? findUnlistedIds(confirmed, fullSync.listedIds)
-      : isLastPage &&
-        countPagedRecords(records) === 0 &&
-        takeEvictableIds(confirmed);
+      : isLastPage && takeEvictableIds(confirmed, records);
     if (endsFullSync) {
       fullSync = null;
     }

@@ -25,12 +25,12 @@ import {
   retryChange,
 } from '../../../Redux/Queue/reviewThunks';
 import { ROUTES } from '../../../routeNames';
-import { useReviewAction } from '../useReviewAction';
+import { useAction } from '../../../Hooks/useAction';
 import ChangeSummary from './ChangeSummary';
 
 const FlaggedChangeCard = ({ change, onEdit }) => {
   const navigation = useNavigation();
-  const runAction = useReviewAction();
+  const runAction = useAction();
   const context = useSelector(selectDescriptionContext);
   const heldCount = useSelector(
     state => selectChangesHeldBy(state, change).length,
@@ -53,11 +53,10 @@ const FlaggedChangeCard = ({ change, onEdit }) => {
     }
   };
 
-  const handleConvert = async () => {
-    if (await runAction(convertChangeToNote(change.id))) {
-      showToast({ message: 'Added to the job as a note' });
-    }
-  };
+  const handleConvert = () =>
+    runAction(convertChangeToNote(change.id), () =>
+      showToast({ message: 'Added to the job as a note' }),
+    );
 
   return (
     <Card>

@@ -3,11 +3,11 @@ import { Button, Card } from '../../../Control';
 import { describeNotice } from '../../../Core/changeDescription';
 import { selectDescriptionContext } from '../../../Redux/Queue/queueSelectors';
 import { dismissNotice } from '../../../Redux/Queue/reviewThunks';
-import { useReviewAction } from '../useReviewAction';
+import { useAction } from '../../../Hooks/useAction';
 import ChangeSummary from './ChangeSummary';
 
 const NoticeCard = ({ notice }) => {
-  const runAction = useReviewAction();
+  const runAction = useAction();
   const context = useSelector(selectDescriptionContext);
 
   return (
