@@ -66,7 +66,7 @@ ON CONFLICT (org_id, email) DO UPDATE SET token_hash = excluded.token_hash, name
 
 -- name: ListInvitations :many
 SELECT id, name, email, role, (expires_at <= @now::timestamptz)::boolean AS is_expired FROM invitations
-WHERE org_id = get_org_id() ORDER BY name, id;
+WHERE org_id = (SELECT get_org_id()) ORDER BY name, id;
 
 -- An invitation works only while its issuer may still grant its role.
 -- name: GetInvitationByToken :one
@@ -78,18 +78,18 @@ WHERE invitations.token_hash = @token_hash AND invitations.expires_at > @now::ti
   AND can_manage_role(issuer.active, issuer.role, invitations.role);
 
 -- name: DeleteInvitation :one
-DELETE FROM invitations WHERE org_id = get_org_id() AND id = @id RETURNING role;
+DELETE FROM invitations WHERE org_id = (SELECT get_org_id()) AND id = @id RETURNING role;
 
 -- name: IsMemberEmail :one
-SELECT EXISTS (SELECT FROM members WHERE org_id = get_org_id() AND email = @email);
+SELECT EXISTS (SELECT FROM members WHERE org_id = (SELECT get_org_id()) AND email = @email);
 
 -- name: ListTeamMembers :many
-SELECT * FROM members WHERE org_id = get_org_id() ORDER BY active DESC, name, id;
+SELECT * FROM members WHERE org_id = (SELECT get_org_id()) ORDER BY active DESC, name, id;
 
 -- name: ListFutureJobsOfMember :many
 SELECT jobs.title, jobs.start_at, clients.name AS client_name, count(*) OVER () AS total_count
 FROM jobs JOIN clients ON clients.org_id = jobs.org_id AND clients.id = jobs.client_id
-WHERE jobs.org_id = get_org_id() AND jobs.assignee_id = @member_id::uuid
+WHERE jobs.org_id = (SELECT get_org_id()) AND jobs.assignee_id = @member_id::uuid
   AND (jobs.status = 'in_progress' OR (jobs.status = 'scheduled' AND jobs.end_at > @now::timestamptz))
 ORDER BY jobs.start_at, jobs.id LIMIT 50;
 
@@ -97,14 +97,14 @@ ORDER BY jobs.start_at, jobs.id LIMIT 50;
 SELECT (last_invoice_number + 1)::bigint AS next_invoice_number,
   (SELECT count(*) FROM members WHERE members.org_id = counters.org_id AND members.active) AS member_count,
   (SELECT count(*) FROM clients WHERE clients.org_id = counters.org_id) AS client_count
-FROM organisation_counters counters WHERE counters.org_id = get_org_id();
+FROM organisation_counters counters WHERE counters.org_id = (SELECT get_org_id());
 
 -- name: RaiseNextInvoiceNumber :execrows
 UPDATE organisation_counters SET last_invoice_number = sqlc.arg(next_number)::bigint - 1
-WHERE org_id = get_org_id() AND last_invoice_number < sqlc.arg(next_number)::bigint;
+WHERE org_id = (SELECT get_org_id()) AND last_invoice_number < sqlc.arg(next_number)::bigint;
 
 -- name: UpdateLogoFileName :exec
-UPDATE organisations SET logo_file_name = @logo_file_name, updated_at = @now WHERE id = get_org_id();
+UPDATE organisations SET logo_file_name = @logo_file_name, updated_at = @now WHERE id = (SELECT get_org_id());
 
 -- name: ListTimezoneNames :many
 SELECT name::text FROM pg_catalog.pg_timezone_names

@@ -16,7 +16,7 @@ SELECT estimate.number, estimate.id,
   totals.signature_path AS "Signature (SVG path)", format_export_time(totals.decided_at, @timezone) AS "Decided",
   estimate.client_id AS "Client ID", estimate.job_id AS "Job ID"
 FROM (
-  SELECT * FROM estimates WHERE org_id = get_org_id() AND number > coalesce(@after_key::integer, 0)
+  SELECT * FROM estimates WHERE org_id = (SELECT get_org_id()) AND number > coalesce(@after_key::integer, 0)
   ORDER BY number LIMIT @page_size
 ) estimate
 JOIN clients ON clients.org_id = estimate.org_id AND clients.id = estimate.client_id

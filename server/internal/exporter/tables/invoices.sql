@@ -20,7 +20,7 @@ SELECT invoice.number, invoice.id,
   invoice.client_id AS "Client ID", invoice.job_id AS "Job ID"
 FROM (
   SELECT * FROM invoices
-  WHERE org_id = get_org_id() AND number > coalesce(@after_key::integer, 0)
+  WHERE org_id = (SELECT get_org_id()) AND number > coalesce(@after_key::integer, 0)
     AND coalesce((issue_date + time '12:00') AT TIME ZONE @timezone, created_at) <@ tstzrange(@from, @to)
   ORDER BY number LIMIT @page_size
 ) invoice

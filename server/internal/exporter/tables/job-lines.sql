@@ -5,5 +5,5 @@ SELECT NULL, line.id,
   format_export_flag(line.taxable) AS "Taxable",
   line.sort AS "Position", line.job_id AS "Job ID"
 FROM line_items line
-WHERE line.org_id = get_org_id() AND line.job_id IS NOT NULL AND line.id > @after_id
+WHERE line.org_id = (SELECT get_org_id()) AND line.job_id IS NOT NULL AND line.id > @after_id
 ORDER BY line.id LIMIT @page_size

@@ -13,6 +13,6 @@ SELECT jobs.start_at, jobs.id,
 FROM jobs
 JOIN clients ON clients.org_id = jobs.org_id AND clients.id = jobs.client_id
 LEFT JOIN members ON members.org_id = jobs.org_id AND members.id = jobs.assignee_id
-WHERE jobs.org_id = get_org_id()
+WHERE jobs.org_id = (SELECT get_org_id())
   AND (jobs.start_at, jobs.id) > (coalesce(@after_key::timestamptz, @from), @after_id::uuid) AND jobs.start_at < @to
 ORDER BY jobs.start_at, jobs.id LIMIT @page_size

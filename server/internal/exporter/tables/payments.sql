@@ -11,6 +11,6 @@ FROM payments
 JOIN invoices ON invoices.org_id = payments.org_id AND invoices.id = payments.invoice_id
 JOIN clients ON clients.org_id = invoices.org_id AND clients.id = invoices.client_id
 JOIN members ON members.org_id = payments.org_id AND members.id = payments.recorded_by
-WHERE payments.org_id = get_org_id() AND payments.received_at < @to
+WHERE payments.org_id = (SELECT get_org_id()) AND payments.received_at < @to
   AND (payments.received_at, payments.id) > (coalesce(@after_key::timestamptz, @from), @after_id::uuid)
 ORDER BY payments.received_at, payments.id LIMIT @page_size

@@ -5,5 +5,5 @@ SELECT NULL, payment.id,
   payment.id AS "Payment ID", payment.client_id AS "Client ID"
 FROM unapplied_payments payment
 JOIN members ON members.org_id = payment.org_id AND members.id = payment.recorded_by
-WHERE payment.org_id = get_org_id() AND payment.status = 'open' AND payment.id > @after_id
+WHERE payment.org_id = (SELECT get_org_id()) AND payment.status = 'open' AND payment.id > @after_id
 ORDER BY payment.id LIMIT @page_size
