@@ -34,7 +34,7 @@ export const signInToWebsite = async (page, member, tabName) => {
 export const uploadImportFile = async (page, file) => {
   await page.getByLabel('File', { exact: true }).setInputFiles(file);
   await clickButton(page, 'Upload and preview');
-  await page.getByRole('button', { name: 'Update preview' }).waitFor();
+  await page.getByRole('button', { name: 'Discard' }).waitFor();
 };
 
 /** Returns the set-up link that the server of `stack` logged at its first start. */

@@ -60,7 +60,7 @@ CREATE TABLE imports (
   encoding text NOT NULL,
   -- One target per column; NULL selects the suggested mapping.
   mapping text[],
-  status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'running', 'done', 'failed', 'undone')),
+  status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'running', 'done', 'stopped', 'undone')),
   total_count bigint NOT NULL DEFAULT 0,
   processed_count bigint NOT NULL DEFAULT 0,
   remarks jsonb NOT NULL DEFAULT '[]',

@@ -153,3 +153,22 @@ test.each([
     await expectAccessible(page);
   },
 );
+
+test('leaving the Business page with unsaved changes asks first', async () => {
+  const { owner } = await createBusiness(stack);
+  const { page } = await openDevice({ url: stack.url });
+  await signInToWebsite(page, owner, 'Business');
+  await fillFields(page, { 'Licence number': 'HVAC-1' });
+  const dismissedDialogType = page.waitForEvent('dialog').then(async dialog => {
+    await dialog.dismiss();
+    return dialog.type();
+  });
+
+  await page.getByRole('link', { name: 'Team' }).click({ noWaitAfter: true });
+
+  expect(await dismissedDialogType).toBe('beforeunload');
+  await clickButton(page, 'Save changes');
+  await expectVisible(page.getByText('Changes saved.'));
+  await expectAccessible(page);
+  expect((await owner.api.get('/organisation')).licenceNumber).toBe('HVAC-1');
+});

@@ -19,7 +19,7 @@ const (
 	StatusDraft   = "draft"
 	StatusRunning = "running"
 	StatusDone    = "done"
-	StatusFailed  = "failed"
+	StatusStopped = "stopped"
 	StatusUndone  = "undone"
 )
 

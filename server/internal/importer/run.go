@@ -63,9 +63,9 @@ func RunPlan(ctx context.Context, db *database.DB, orgID, importID uuid.UUID, pl
 	return endImport(ctx, db, orgID, importID, StatusDone, plan.Remarks)
 }
 
-// MarkFailed ends a running import that cannot finish, so that the user can undo it or start another.
-func MarkFailed(ctx context.Context, db *database.DB, orgID, importID uuid.UUID) error {
-	return endImport(ctx, db, orgID, importID, StatusFailed, nil)
+// Stop ends a running import after its current batch, so that the user can undo it or start another.
+func Stop(ctx context.Context, db *database.DB, orgID, importID uuid.UUID) error {
+	return endImport(ctx, db, orgID, importID, StatusStopped, nil)
 }
 
 func endImport(ctx context.Context, db *database.DB, orgID, importID uuid.UUID, status string, remarks Remarks) error {

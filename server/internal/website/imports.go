@@ -68,7 +68,7 @@ func (s *server) showImport(r *request) error {
 	}
 	titleByStatus := map[string]string{
 		importer.StatusRunning: "Importing…", importer.StatusDone: "Import finished",
-		importer.StatusFailed: "Import stopped", importer.StatusUndone: "Import undone",
+		importer.StatusStopped: "Import stopped", importer.StatusUndone: "Import undone",
 	}
 	return r.render("import-result.html", titleByStatus[data.Import.Status], data)
 }
@@ -106,6 +106,10 @@ func (s *server) serveImportReport(r *request) error {
 func (s *server) discardImport(r *request) error {
 	err := s.write(r, func(tx *database.Tx) error { return tx.DeleteImportDraft(r.Context(), r.getID()) })
 	return r.redirectUnless(err, "/imports")
+}
+
+func (s *server) stopImport(r *request) error {
+	return r.redirectUnless(importer.Stop(r.Context(), s.DB, r.session.Organisation.ID, r.getID()), getImportPath(r))
 }
 
 // undoImport continues when the browser disconnects, so that the import is not left half removed.

@@ -56,6 +56,21 @@ func TestDiscardDeletesTheUpload(t *testing.T) {
 	assert.Equal(t, http.StatusNotFound, owner.get(path).statusCode)
 }
 
+func TestStoppedImportLetsTheNextOneStart(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	owner := signIn(t, server, server.Organisation.Owner)
+	startImport := func() webPage {
+		return owner.post(owner.upload("/imports", "file", []byte("Name\nAna\n")).path, formValues{"mappedEncoding": "utf-8", "action": "start"})
+	}
+	path := startImport().path
+	require.Contains(t, startImport().text, "Another import is still running.")
+
+	assert.Contains(t, owner.post(path+"/stop", nil).text, "The import stopped before the end.")
+
+	assert.Contains(t, startImport().text, "0</span> of 1 client added")
+}
+
 func TestImportOfAnotherBusinessIsNotFound(t *testing.T) {
 	t.Parallel()
 	server := apitest.Start(t)

@@ -22,9 +22,10 @@ type previewColumn struct {
 
 type previewData struct {
 	importer.Preview
-	SampleClients []importer.Client
-	Columns       []previewColumn
-	TargetOptions []webpage.Option
+	SampleClients      []importer.Client
+	Columns            []previewColumn
+	TargetOptions      []webpage.Option
+	IgnoredColumnNames string
 }
 
 func listEncodingOptions() []webpage.Option {
@@ -47,6 +48,7 @@ func (s *server) showPreview(r *request) error {
 	r.form.Set("encoding", preview.Import.Encoding)
 	data := previewData{Preview: preview, SampleClients: preview.Plan.Clients[:min(len(preview.Plan.Clients), sampleCount)]}
 	if file := preview.File; file != nil {
+		data.IgnoredColumnNames = strings.Join(file.ListIgnoredHeaders(), ", ")
 		for index, target := range file.Mapping {
 			samples := fmt.Sprintf("%.120s", strings.Join(file.ListSamples(index, sampleCount), " · "))
 			data.Columns = append(data.Columns, previewColumn{index, file.GetColumnName(index), samples, string(target)})

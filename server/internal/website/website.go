@@ -90,6 +90,7 @@ func (s *server) listManagerRoutes() map[string]handler {
 		"GET /imports/{id}":          s.showImport,
 		"POST /imports/{id}":         submitForm(s.submitPreview, s.showImport),
 		"POST /imports/{id}/discard": s.discardImport,
+		"POST /imports/{id}/stop":    s.stopImport,
 		"POST /imports/{id}/undo":    submitForm(s.undoImport, s.showImport),
 		"GET /imports/{id}/progress": s.serveImportProgress,
 		"GET /imports/{id}/report":   s.serveImportReport,

@@ -15,12 +15,28 @@ document.addEventListener('submit', event => {
   event.submitter?.setAttribute('aria-disabled', 'true');
 });
 
-// The back-forward cache restores a form in its submitting state.
-window.addEventListener('pageshow', () => {
+const resetSubmittingForms = () => {
   document.querySelectorAll('[data-is-submitting]').forEach(form => {
     delete form.dataset.isSubmitting;
   });
   document.querySelectorAll('button[aria-disabled]').forEach(button => {
     button.removeAttribute('aria-disabled');
   });
-});
+};
+
+// The back-forward cache restores a form in its submitting state.
+window.addEventListener('pageshow', resetSubmittingForms);
+
+const confirmDiscard = form => {
+  const warnUnlessSubmitting = event => {
+    if (!form.dataset.isSubmitting) {
+      event.preventDefault();
+      resetSubmittingForms();
+    }
+  };
+  form.addEventListener('input', () =>
+    window.addEventListener('beforeunload', warnUnlessSubmitting),
+  );
+};
+
+document.querySelectorAll('[data-confirm-discard]').forEach(confirmDiscard);

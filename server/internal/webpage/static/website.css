@@ -76,16 +76,31 @@ html:has(.save-bar) {
 
 .copy-row {
   display: flex;
+  flex-wrap: wrap;
   gap: 0.5rem;
 }
 
 .copy-row .input {
+  flex: 99 1 20rem;
   min-width: 0;
+}
+
+.copy-row .button {
+  flex: 1 0 auto;
+}
+
+.list-text {
+  flex: 1 1 7rem;
+}
+
+.list.separated {
+  margin-top: 0.25rem;
+  border-top: 1px solid var(--border);
 }
 
 .statistics {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(6rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(4.75rem, 1fr));
   gap: 0.5rem;
 }
 
@@ -93,7 +108,7 @@ html:has(.save-bar) {
   display: flex;
   flex-direction: column-reverse;
   justify-content: flex-end;
-  padding: 0.75rem;
+  padding: 0.75rem 0.625rem;
   border-radius: 0.75rem;
 }
 
@@ -102,7 +117,7 @@ html:has(.save-bar) {
 }
 
 .statistics dd {
-  font-size: 1.75rem;
+  font-size: clamp(1rem, 5vw, 1.75rem);
   font-weight: 700;
 }
 
@@ -139,7 +154,7 @@ details.card[open] {
 }
 
 details > .list {
-  margin-top: 0;
+  margin-block: -0.5rem 0;
 }
 
 @media (max-width: 47.99rem) {

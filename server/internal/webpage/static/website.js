@@ -49,15 +49,31 @@ const pollProgress = async progress => {
   setTimeout(pollProgress, POLL_INTERVAL_MS, progress);
 };
 
-// The import must match the preview, so a changed choice hides Import until the preview is updated.
-const trackMappingChanges = form => {
-  form.addEventListener('change', () => {
-    document.getElementById('start-import')?.remove();
-    document.getElementById('update-preview').classList.remove('secondary');
+// The import must match the preview, so a changed choice replaces Import with Update preview.
+const trackMappingChanges = startButton => {
+  const updateButton = document.getElementById('update-preview');
+  updateButton.hidden = true;
+  startButton.form.addEventListener('change', () => {
+    startButton.remove();
+    updateButton.hidden = false;
+    updateButton.classList.remove('secondary');
+  });
+};
+
+// The server refuses a large file too, but only after a slow upload.
+const limitFileSize = input => {
+  const { maxMegabytes } = input.dataset;
+  input.addEventListener('change', () => {
+    const isTooLarge = input.files[0]?.size > maxMegabytes * 2 ** 20;
+    input.setCustomValidity(
+      isTooLarge ? `That file is over the limit of ${maxMegabytes} MB.` : '',
+    );
+    input.reportValidity();
   });
 };
 
 document.querySelectorAll('[data-copy]').forEach(enableCopyButton);
 document.querySelectorAll('[data-prefill-region]').forEach(prefillRegion);
 document.querySelectorAll('[data-progress-url]').forEach(pollProgress);
-document.querySelectorAll('[data-mapping]').forEach(trackMappingChanges);
+document.querySelectorAll('#start-import').forEach(trackMappingChanges);
+document.querySelectorAll('[data-max-megabytes]').forEach(limitFileSize);

@@ -50,11 +50,11 @@
 
 {{define "options"}}{{range .Options}}<option value="{{.Value}}"{{if eq .Value $.Value}} selected{{end}}>{{.Label}}</option>{{end}}{{end}}
 
-{{/* file also takes Accept. */}}
+{{/* file also takes Accept and MaxMegabytes. */}}
 {{define "file"}}
 <div class="field">
   {{template "field-label" .}}
-  <input type="file" accept="{{.Accept}}"{{template "field-attributes" .}}>
+  <input type="file" accept="{{.Accept}}" data-max-megabytes="{{.MaxMegabytes}}"{{template "field-attributes" .}}>
   {{template "field-description" .}}
 </div>
 {{end}}

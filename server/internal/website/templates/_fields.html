@@ -15,7 +15,7 @@
   {{template "select" makeMap "Form" .Form "Name" "country" "Label" "Country" "Options" listCountryOptions}}
   {{template "select" makeMap "Form" .Form "Name" "currency" "Label" "Currency" "Options" listCurrencyOptions "IsDisabled" .IsCurrencyFixed "Hint" (or (and .IsCurrencyFixed "Fixed, because you have invoices or estimates.") "Fixed after your first invoice or estimate.")}}
 </div>
-{{template "select" makeMap "Form" .Form "Name" "timezone" "Label" "Time zone" "Options" .Timezones "Hint" "Today, the schedule and due dates follow this zone on every phone."}}
+{{template "select" makeMap "Form" .Form "Name" "timezone" "Label" "Time zone" "Options" .Timezones "Hint" "The schedule and due dates follow this zone on every phone."}}
 {{end}}
 
 {{/* role-field takes Form and CanChooseOwner. */}}

@@ -3,7 +3,7 @@
 <main class="container stack">
   {{template "messages" .}}
   <div class="columns">
-    <form class="stack" method="post" action="/business">
+    <form class="stack" method="post" action="/business" data-confirm-discard>
       <section class="card stack">
         <div class="stack tight"><h2>Details</h2><p class="muted">These appear on invoices and estimates.</p></div>
         {{template "input" makeMap "Form" .Form "Name" "name" "Label" "Business name"}}
@@ -47,7 +47,7 @@
     <form class="card stack" method="post" action="/business/logo" enctype="multipart/form-data">
       <h2>Logo</h2>
       {{if .Data.HasLogo}}<img class="logo" src="/business/logo" alt="Your logo">{{end}}
-      {{template "file" makeMap "Form" .Form "Name" "logo" "Label" "Image" "Accept" "image/png,image/jpeg" "Hint" "PNG or JPEG, up to 15 MB. It appears on invoices and estimates."}}
+      {{template "file" makeMap "Form" .Form "Name" "logo" "Label" "Image" "Accept" "image/png,image/jpeg" "MaxMegabytes" 15 "Hint" "PNG or JPEG, up to 15 MB. It appears on invoices and estimates."}}
       <div class="actions">
         <button class="button secondary">Upload logo</button>
         {{if .Data.HasLogo}}<button class="button plain" formaction="/business/logo/remove" formnovalidate>Remove logo</button>{{end}}

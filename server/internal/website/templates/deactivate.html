@@ -5,7 +5,7 @@
   <div class="single-column stack">
     {{template "messages" .}}
     <form class="card stack" method="post">
-      <p>{{$member.Name}} is signed out, and their phones erase your records when they next connect. Their past jobs, notes and payments stay. You can reactivate them later.</p>
+      <p>{{$member.Name}} will be signed out, and their phones will erase your records when they next connect. Their past jobs, notes and payments stay. You can reactivate them later.</p>
       {{if not .Data.FutureJobs}}<p class="muted">They have no upcoming jobs.</p>{{end}}
       <div class="actions">
         <button class="button danger">Deactivate</button>

@@ -9,7 +9,7 @@
         {{template "input" makeMap "Form" .Form "Name" "from" "Label" "From" "Type" "date" "IsOptional" true}}
         {{template "input" makeMap "Form" .Form "Name" "to" "Label" "To" "Type" "date" "IsOptional" true}}
       </div>
-      <ul class="list">
+      <ul class="list separated">
         {{range .Data}}
         <li class="list-item">
           <span class="grow stack tight"><strong>{{.Label}}</strong> <span class="muted">{{.Description}}</span></span>
@@ -21,7 +21,7 @@
     <section class="card stack centered">
       <span class="avatar large tone-info">{{template "icon" "archive-arrow-down"}}</span>
       <h2>Everything</h2>
-      <p>All your records, job photos and logo in one ZIP archive. Your data is yours to take.</p>
+      <p>All your records, job photos and logo in one ZIP archive.</p>
       <a class="button" href="/exports/archive">{{template "icon" "download"}}Download archive</a>
     </section>
   </div>

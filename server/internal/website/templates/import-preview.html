@@ -6,7 +6,7 @@
   {{template "messages" .}}
   {{template "error" .Form.GetError "mapping"}}
   {{template "error" .Form.GetError "file"}}
-  <form class="stack" method="post" action="/imports/{{$preview.Import.ID}}" data-mapping>
+  <form class="stack" method="post" action="/imports/{{$preview.Import.ID}}">
     <input type="hidden" name="mappedEncoding" value="{{$preview.Import.Encoding}}">
     <div class="columns">
       <section class="card stack">
@@ -17,9 +17,11 @@
         {{if not .Form.ErrorField}}
         {{template "import-counts" makeMap "AddedLabel" "New clients" "AddedCount" (len $preview.Plan.Clients) "Remarks" $preview.Plan.Remarks}}
         {{template "import-remarks" $preview.Plan.Remarks}}
+        {{with $preview.IgnoredColumnNames}}{{template "info" (printf "Not imported: %s. To keep a column, choose a place for it under Columns." .)}}{{end}}
         {{end}}
         {{if not (and $preview.File $preview.File.SheetName)}}
         {{template "select" makeMap "Form" .Form "Name" "encoding" "Label" "Text encoding" "Options" listEncodingOptions "Hint" "Change this only if accented letters look wrong."}}
+        {{if .Form.GetError "encoding"}}<p class="muted">A CSV file from Excel on Windows is usually Western European (Windows-1252).</p>{{end}}
         {{end}}
       </section>
       {{with $preview.SampleClients}}
@@ -31,7 +33,8 @@
             <span class="avatar tone-info" aria-hidden="true">{{getInitials .Name}}</span>
             <span class="grow stack tight">
               <strong>{{.Name}}</strong>
-              {{if or .Phone .Email}}<span class="muted">{{.Phone}}{{if and .Phone .Email}} · {{end}}{{.Email}}</span>{{end}}
+              {{with .Phone}}<span class="muted">{{.}}</span>{{end}}
+              {{with .Email}}<span class="muted">{{.}}</span>{{end}}
               {{range .Addresses}}<span class="muted">{{.Text}}</span>{{end}}
               {{if or .Tags .IsArchived}}
               <span class="row">{{range .Tags}}<span class="chip tone-info">{{.}}</span>{{end}}{{if .IsArchived}}<span class="chip tone-neutral">Archived</span>{{end}}</span>
@@ -65,7 +68,7 @@
     {{end}}
     <div class="actions save-bar">
       {{with $preview.Plan.Clients}}<button class="button" id="start-import" name="action" value="start">Import {{formatCount (len .) "client"}}</button>{{end}}
-      <button class="button secondary" id="update-preview">Update preview</button>
+      <button class="button{{if $preview.Plan.Clients}} secondary{{end}}" id="update-preview">Update preview</button>
       <button class="button plain" formaction="/imports/{{$preview.Import.ID}}/discard">Discard</button>
     </div>
   </form>

@@ -8,7 +8,7 @@
         <h2>Bring your clients over</h2>
         <p class="muted">Use an export from Jobber, Housecall Pro, QuickBooks, Google or Outlook contacts, or your own spreadsheet. You'll see a preview before anything is added, and you can undo afterwards.</p>
       </div>
-      {{template "file" makeMap "Form" .Form "Name" "file" "Label" "File" "Accept" ".csv,.tsv,.txt,.xlsx" "Hint" "CSV or XLSX, up to 20 MB and 100,000 rows."}}
+      {{template "file" makeMap "Form" .Form "Name" "file" "Label" "File" "Accept" ".csv,.tsv,.txt,.xlsx" "MaxMegabytes" 20 "Hint" "CSV or XLSX, up to 20 MB and 100,000 rows."}}
       <div class="actions"><button class="button">{{template "icon" "file-upload-outline"}}Upload and preview</button></div>
     </form>
     <section class="card stack">
@@ -22,7 +22,7 @@
               <span class="stack tight"><strong>{{.FileName}}</strong> <span class="muted">{{$.Session.FormatTime .CreatedAt}}</span></span>
               {{if eq .Status "draft"}}{{template "chip" makeMap "Tone" "neutral" "Icon" "pencil-outline" "Text" "Not imported"}}
               {{else if eq .Status "running"}}{{template "chip" makeMap "Tone" "warning" "Icon" "circle-half-full" "Text" "Importing"}}
-              {{else if eq .Status "failed"}}{{template "chip" makeMap "Tone" "danger" "Icon" "alert-circle" "Text" "Stopped"}}
+              {{else if eq .Status "stopped"}}{{template "chip" makeMap "Tone" "danger" "Icon" "alert-circle" "Text" "Stopped"}}
               {{else if eq .Status "undone"}}{{template "chip" makeMap "Tone" "neutral" "Icon" "undo" "Text" "Undone"}}
               {{else}}{{template "chip" makeMap "Tone" "success" "Icon" "check-circle" "Text" (printf "%s added" (formatNumber .ProcessedCount))}}{{end}}
             </span>

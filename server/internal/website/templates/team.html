@@ -15,7 +15,7 @@
             <a class="list-item" href="/team/members/{{.ID}}">
               <span class="avatar tone-{{if .Active}}info{{else}}neutral{{end}}" aria-hidden="true">{{getInitials .Name}}</span>
               <span class="grow row spread">
-                <span class="stack tight"><strong>{{.Name}}</strong> <span class="muted">{{getRoleLabel .Role}} · {{.Email}}</span></span>
+                <span class="stack tight list-text"><strong>{{.Name}}</strong> <span class="muted">{{getRoleLabel .Role}}<span class="desktop-only"> · {{.Email}}</span></span></span>
                 {{if not .Active}}{{template "chip" makeMap "Tone" "neutral" "Icon" "cancel" "Text" "Inactive"}}
                 {{else if .TapToPayEligible}}{{template "chip" makeMap "Tone" "success" "Icon" "contactless-payment" "Text" "Takes cards"}}{{end}}
               </span>
@@ -31,9 +31,9 @@
         <ul class="list">
           {{range .}}
           <li class="list-item">
-            <span class="avatar tone-warning">{{template "icon" "clock-outline"}}</span>
+            <span class="avatar desktop-only tone-warning">{{template "icon" "clock-outline"}}</span>
             <div class="grow row spread">
-              <span class="stack tight"><strong>{{.Name}}</strong> <span class="muted">{{getRoleLabel .Role}} · {{.Email}}{{if .IsExpired}} · Link expired{{end}}</span></span>
+              <span class="stack tight"><strong>{{.Name}}</strong> <span class="muted">{{.Email}}</span> <span class="muted">{{getRoleLabel .Role}}{{if .IsExpired}} · Link expired{{end}}</span></span>
               {{if $.Session.CanManage .Role}}
               <form class="row" method="post" action="/team/invitations">
                 <input type="hidden" name="name" value="{{.Name}}">
