@@ -101,42 +101,6 @@ a.list-item:hover strong {
   min-width: 0;
 }
 
-.table-scroll {
-  overflow-x: auto;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-}
-
-th,
-td {
-  padding: 0.625rem 0.75rem;
-  text-align: start;
-  vertical-align: top;
-}
-
-th:first-child,
-td:first-child {
-  padding-inline-start: 0;
-}
-
-th:last-child,
-td:last-child {
-  padding-inline-end: 0;
-}
-
-thead th {
-  color: var(--text-muted);
-  font-size: 0.875rem;
-  font-weight: 500;
-}
-
-tbody tr {
-  border-top: 1px solid var(--border);
-}
-
 .numeric {
   font-variant-numeric: tabular-nums;
   text-align: end;
