@@ -10,10 +10,10 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// ExtractText returns the text that a reader could copy from content, with all whitespace reduced to single spaces.
+// ExtractText returns the text that a reader could copy from content, in drawing order and with all whitespace reduced to single spaces.
 func ExtractText(t testing.TB, content []byte) string {
 	t.Helper()
-	command := exec.CommandContext(t.Context(), "pdftotext", "-layout", "-", "-")
+	command := exec.CommandContext(t.Context(), "pdftotext", "-raw", "-", "-")
 	command.Stdin = bytes.NewReader(content)
 	output, err := command.Output()
 	require.NoError(t, err, "run pdftotext, which is part of poppler-utils")
