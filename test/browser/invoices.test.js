@@ -239,7 +239,8 @@ test('the owner applies an unapplied payment to another invoice', async () => {
   await device.openTab('Today');
   await device.setOffline(false);
 
-  await device.tap(/unapplied/i);
+  await device.tap(/^Needs attention/);
+  await device.tap(/^1 unapplied payment/);
   await device.tap(/^Apply \$50\.00/);
   await device.page
     .getByRole('dialog')

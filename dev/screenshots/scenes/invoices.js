@@ -19,7 +19,10 @@ const buildDetailScene = (name, prepare, clientName, arrangeDetail) => ({
   },
 });
 
-const openUnappliedPayments = ({ device }) => device.tap(/unapplied/i);
+const openUnappliedPayments = async ({ device }) => {
+  await device.tap(/^Needs attention/);
+  await device.tap(/^1 unapplied payment/);
+};
 
 export default [
   {

@@ -10,20 +10,19 @@ import {
 
 const getDescriptionKey = ({ description }) => description.trim().toLowerCase();
 
-const getLineKeys = record => [
-  ...new Set(record.lineItems.map(getDescriptionKey)),
-];
+// A sample of each table ranks the usual items, and keeps the line editor instant with a large cache.
+const MAX_SAMPLE_SIZE = 2000;
 
-const usageSelectors = [selectJobs, selectInvoices, selectEstimates].map(
-  selectRecords => createIndexSelector(selectRecords, getLineKeys),
-);
-
-const selectUseCount = (state, item) =>
-  usageSelectors.reduce(
-    (count, selectUses) =>
-      count + selectUses(state, getDescriptionKey(item)).length,
-    0,
-  );
+const countLinesByDescriptionKey = state => {
+  const counts = new Map();
+  [selectJobs, selectInvoices, selectEstimates]
+    .flatMap(selectRecords =>
+      selectRecords(state).values().slice(0, MAX_SAMPLE_SIZE),
+    )
+    .flatMap(record => record.lineItems.map(getDescriptionKey))
+    .forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1));
+  return counts;
+};
 
 /** The price book in alphabetical order. */
 export const selectSortedPriceBookItems = createSelector(
@@ -35,11 +34,15 @@ export const selectSortedPriceBookItems = createSelector(
 );
 
 /** Returns the price book with the items on the most cached jobs, invoices and estimates first. Not memoised. */
-export const listPriceBookItemsByUse = state =>
-  selectSortedPriceBookItems(state)
-    .map(item => ({ item, useCount: selectUseCount(state, item) }))
-    .sort((first, second) => second.useCount - first.useCount)
-    .map(({ item }) => item);
+export const listPriceBookItemsByUse = state => {
+  const items = selectSortedPriceBookItems(state);
+  if (items.length === 0) {
+    return items;
+  }
+  const counts = countLinesByDescriptionKey(state);
+  const getCount = item => counts.get(getDescriptionKey(item)) ?? 0;
+  return [...items].sort((first, second) => getCount(second) - getCount(first));
+};
 
 const selectItemsByDescriptionKey = createIndexSelector(
   selectPriceBookItems,

@@ -10,6 +10,7 @@ import {
   Card,
   FieldFrame,
   Header,
+  Notice,
   Screen,
   SectionHeading,
   SegmentedControl,
@@ -88,6 +89,12 @@ const SignatureForm = ({ estimate }) => {
         />
       }
     >
+      {estimate.status === 'approved' && (
+        <Notice
+          tone="success"
+          message={`${estimate.signerName} has approved this estimate.`}
+        />
+      )}
       <Card style={styles.fields}>
         <View style={styles.terms}>
           <AppText variant="subtitle">{estimate.title || 'Estimate'}</AppText>

@@ -9,7 +9,7 @@ import { joinDetails } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectMemberById } from '../../../Redux/Records/recordSelectors';
-import SyncMark from '../../Sync/SyncMark';
+import SyncMark, { useSyncLabel } from '../../Sync/SyncMark';
 
 const METHOD_ICONS = {
   cash: 'cash',
@@ -37,6 +37,7 @@ const PaymentRow = ({ payment, onPress }) => {
   const member = useSelector(state =>
     selectMemberById(state, payment.recordedBy),
   );
+  const syncLabel = useSyncLabel(payment.id);
   const statusChip = getStatusChip(payment);
   const title = formatPaymentMethod(payment);
   const subtitle = joinDetails(
@@ -56,7 +57,8 @@ const PaymentRow = ({ payment, onPress }) => {
       title={title}
       titleVariant="body"
       subtitle={subtitle}
-      label={`${title}, ${subtitle}, ${amount}`}
+      label={[title, subtitle, amount, syncLabel].filter(Boolean).join(', ')}
+      hasChevron={Boolean(onPress)}
       trailing={
         <>
           <AppText
