@@ -1,4 +1,4 @@
-import { addDays, getToday } from '../../src/Core/dates';
+import { addDays, buildTimestamp, getToday } from '../../src/Core/dates';
 import { BUSINESS_DETAILS, JOB_TEMPLATES } from '../seed/catalogue';
 import { createBusiness } from '../stack/accounts';
 import {
@@ -38,19 +38,21 @@ const createRecords = async (stack, timezone) => {
     ),
   );
 
+  let jobCount = 0;
   const createJob = async (name, { title, lineItems }) => {
     const client = await api.post('/clients', {
       name,
       address: '418 Juniper Lane, Springfield',
       email: `${name.split(' ')[0].toLowerCase()}@client.example`,
     });
+    jobCount += 1;
     const job = await api.post('/jobs', {
       clientId: client.id,
       assigneeId: technician.id,
       title,
       lineItems,
-      startAt: `${getDay(1)}T15:00:00Z`,
-      endAt: `${getDay(1)}T16:00:00Z`,
+      startAt: buildTimestamp(getDay(jobCount), 9 * 60, timezone),
+      endAt: buildTimestamp(getDay(jobCount), 10 * 60, timezone),
     });
     return { clientId: client.id, jobId: job.id };
   };

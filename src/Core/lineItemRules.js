@@ -72,3 +72,15 @@ export const copyLineItems = lineItems =>
     taxable: isLineTaxable(lineItem),
     sort: index,
   }));
+
+const isSameLine = (first, second) =>
+  first.description === second.description &&
+  first.quantity === second.quantity &&
+  first.unitPriceCents === second.unitPriceCents;
+
+/** Returns true when record has a copy of each of lineItems, whatever else it has. */
+export const hasAllLines = (record, lineItems) =>
+  lineItems.length > 0 &&
+  lineItems.every(lineItem =>
+    record.lineItems.some(other => isSameLine(lineItem, other)),
+  );

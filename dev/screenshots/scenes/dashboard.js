@@ -12,7 +12,7 @@ const buildScene = (name, member, arrangeDashboard) => ({
 export default [
   buildScene('30-days', 'owner'),
   buildScene('lists', 'owner', (_device, page) =>
-    page.getByText(/^Changes compare/).scrollIntoViewIfNeeded(),
+    page.getByText(/^"Prior" is/).scrollIntoViewIfNeeded(),
   ),
   buildScene('by-day', 'owner', device => device.tap('By day')),
   buildScene('offline', 'owner', device => device.setOffline(true)),

@@ -2,15 +2,17 @@ import { prepareBillingMember } from '../billingBusiness';
 
 const prepare = prepareBillingMember('owner');
 
+const tapUnderMore = async (device, buttonNames) => {
+  await device.openTab('More');
+  for (const buttonName of buttonNames) {
+    await device.tap(buttonName);
+  }
+};
+
 const buildScene = (name, buttonNames, memberFields = { prepare }) => ({
   name,
   ...memberFields,
-  arrange: async ({ device }) => {
-    await device.openTab('More');
-    for (const buttonName of buttonNames) {
-      await device.tap(buttonName);
-    }
-  },
+  arrange: ({ device }) => tapUnderMore(device, buttonNames),
 });
 
 export default [
@@ -24,15 +26,27 @@ export default [
       prepare: prepareBillingMember('technician'),
     },
   ),
+  {
+    name: 'signed',
+    prepare,
+    arrange: async ({ device, page }) => {
+      await tapUnderMore(device, [
+        /^Estimates/,
+        /^Marcus Oyelaran, EST/,
+        'Get signature',
+      ]);
+      await page
+        .getByRole('img', { name: /^Signature pad/ })
+        .dragTo(page.getByLabel('Your name'), { steps: 5 });
+    },
+  },
   buildScene('approved', [/^Estimates/, /^Grace Lindqvist, EST/]),
   buildScene('editor', [/^Estimates/, /^Émile Sauvé, EST/, 'Edit estimate']),
   {
     name: 'deposit',
     prepare,
     arrange: async ({ device }) => {
-      await device.openTab('More');
-      await device.tap(/^Estimates/);
-      await device.tap(/^Grace Lindqvist, EST/);
+      await tapUnderMore(device, [/^Estimates/, /^Grace Lindqvist, EST/]);
       await device.setOffline(true);
       await device.tap('Add to this job');
       await device.tap('More actions');

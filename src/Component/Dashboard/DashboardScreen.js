@@ -35,35 +35,40 @@ const listRangeOptions = screenWidth => [
   },
 ];
 
+const hasPreviousFigures = ({ previous }) =>
+  previous.revenueCents + previous.invoicedCents + previous.jobsCompleted > 0;
+
 const DashboardScreen = () => {
   const runAction = useAction();
   const today = useToday();
   const timeZone = useTimeZone();
   const { width } = useWindowDimensions();
   const [range, setRange] = useState('30d');
-  const { dashboard, error, isOnline, retry } = useDashboard(range);
+  const { dashboard, error, isOnline, isStale, retry } = useDashboard(range);
 
   const renderFigures = () => (
     <>
-      {(!isOnline || error) && (
+      {isStale && (
         <Notice
           tone="neutral"
           icon="history"
           title={`Last updated ${formatRecentTime(dashboard.generatedAt, timeZone, today)}`}
-          message={
-            isOnline ? error.message : 'These update when you reconnect.'
-          }
+          message={error?.message ?? 'These update when you reconnect.'}
           actionLabel="Retry"
-          onAction={isOnline ? retry : undefined}
+          onAction={isOnline && error ? retry : undefined}
         />
       )}
       <RevenueCard key={range} dashboard={dashboard} />
       <FigureTiles dashboard={dashboard} />
       <TopClients clients={dashboard.topClients} />
       <UnpaidByAge buckets={dashboard.unpaidByAge} />
-      <AppText variant="caption" color="textMuted" align="center">
-        {`Changes compare with ${formatPeriod(dashboard.previous, today)}.`}
-      </AppText>
+      {hasPreviousFigures(dashboard) && (
+        <AppText
+          variant="caption"
+          color="textMuted"
+          align="center"
+        >{`"Prior" is ${formatPeriod(dashboard.previous, today)}.`}</AppText>
+      )}
     </>
   );
 

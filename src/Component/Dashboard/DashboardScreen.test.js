@@ -75,7 +75,7 @@ test('By day lists the chart as text', async () => {
   await pressButton('By day');
 
   expect(
-    await screen.findByLabelText('Wed, Mar 4, 2020 $99.50'),
+    await screen.findByLabelText('Wed, Mar 4, 2020, $99.50'),
   ).toBeOnTheScreen();
 });
 

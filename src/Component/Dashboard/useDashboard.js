@@ -9,6 +9,7 @@ import {
 } from '../../Redux/Dashboard/dashboard';
 import {
   selectIsOnline,
+  selectIsServerFailing,
   selectLastSyncedAt,
 } from '../../Redux/Sync/syncSelectors';
 
@@ -18,6 +19,7 @@ export const useDashboard = range => {
   const isFocused = useIsFocused();
   const today = useToday();
   const isOnline = useSelector(selectIsOnline);
+  const isServerFailing = useSelector(selectIsServerFailing);
   const lastSyncedAt = useSelector(selectLastSyncedAt);
   const dashboard = useSelector(state => selectDashboard(state, range));
   const [error, setError] = useState(null);
@@ -42,5 +44,6 @@ export const useDashboard = range => {
     setRetryCount(count => count + 1);
   };
 
-  return { dashboard, error, isOnline, retry };
+  const isStale = !isOnline || isServerFailing || error !== null;
+  return { dashboard, error, isOnline, isStale, retry };
 };

@@ -95,6 +95,22 @@ test("a job's invoice keeps its estimate's tax rate and discount", async () => {
   expect(screen.getByLabelText('Total $84.00')).toBeOnTheScreen();
 });
 
+test('a job that has the lines of its approved estimate, and one more, keeps the discount', async () => {
+  const job = buildJob({
+    clientId: client.id,
+    lineItems: [buildLineItem(), buildLineItem({ description: 'Filter' })],
+  });
+  const estimate = buildEstimate({
+    jobId: job.id,
+    status: 'approved',
+    discountCents: 2000,
+  });
+
+  await renderForm({ jobId: job.id }, { jobs: [job], estimates: [estimate] });
+
+  expect(screen.getByLabelText('Discount -$20.00')).toBeOnTheScreen();
+});
+
 test('Minor units: a JPY invoice of 8,000 at 10% shows ¥8,800', async () => {
   await renderInvoice(
     { status: 'draft', lineItems: [buildLineItem({ unitPriceCents: 8000 })] },

@@ -72,8 +72,6 @@ const LineItemsEditor = ({ lineItems, totals, onChange }) => {
           <ListRow
             icon="plus-circle-outline"
             title="Add line item"
-            subtitle="Labor, parts or a flat fee"
-            label="Add line item"
             tone="primary"
             onPress={openNewLine}
           />

@@ -2,25 +2,21 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import {
-  AppText,
   EmptyState,
   Fab,
   GroupedList,
   Header,
-  ListRow,
   Screen,
   SearchField,
   Skeleton,
 } from '../../Control';
 import { searchPriceBookItems } from '../../Core/priceBookSearch';
-import { useMoney } from '../../Hooks/useMoney';
 import { selectSortedPriceBookItems } from '../../Redux/PriceBook/priceBookSelectors';
 import { selectIsLoading } from '../../Redux/Sync/syncSelectors';
-import SyncMark from '../Sync/SyncMark';
 import PriceBookItemSheet from './PriceBookItemSheet';
+import PriceBookRow from './PriceBookRow';
 
 const PriceBookScreen = () => {
-  const { formatMoney } = useMoney();
   const items = useSelector(selectSortedPriceBookItems);
   const isLoading = useSelector(selectIsLoading);
   const [query, setQuery] = useState('');
@@ -32,22 +28,9 @@ const PriceBookScreen = () => {
   );
   const hasItems = items.length > 0;
 
-  const renderItem = item => {
-    const price = formatMoney(item.unitPriceCents);
-    const subtitle = item.taxable ? undefined : 'No tax';
-    return (
-      <ListRow
-        title={item.description}
-        titleVariant="body"
-        subtitle={subtitle}
-        trailing={<AppText variant="bodyStrong">{price}</AppText>}
-        label={[item.description, subtitle, price].filter(Boolean).join(', ')}
-        onPress={() => setSheet({ item })}
-      >
-        <SyncMark recordId={item.id} />
-      </ListRow>
-    );
-  };
+  const renderItem = item => (
+    <PriceBookRow item={item} onPress={() => setSheet({ item })} />
+  );
 
   const renderBody = () => {
     if (matches.length > 0) {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { sortDocuments } from '../../Core/documents';
-import { calculateSubtotalCents } from '../../Core/totals';
+import { hasAllLines } from '../../Core/lineItemRules';
 import { createIndexSelector } from '../Records/createIndexSelector';
 import {
   selectEstimateById,
@@ -31,6 +31,5 @@ export const selectJobEstimate = (state, job) =>
   selectEstimateById(state, job.estimateId) ??
   selectEstimatesByJob(state, job.id).find(
     estimate =>
-      estimate.status === 'approved' &&
-      estimate.subtotalCents === calculateSubtotalCents(job.lineItems),
+      estimate.status === 'approved' && hasAllLines(job, estimate.lineItems),
   );

@@ -72,6 +72,7 @@ const RevenueCard = ({ dashboard }) => {
       {isListOpen && (
         <RevenueListSheet
           dashboard={dashboard}
+          onSelectDay={setSelectedDay}
           onClose={() => setIsListOpen(false)}
         />
       )}

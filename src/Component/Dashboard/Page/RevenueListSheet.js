@@ -1,38 +1,48 @@
 import { StyleSheet } from 'react-native';
 
-import { Sheet } from '../../../Control';
-import { formatPeriod } from '../../../Core/dashboardRules';
+import { GroupedList, Sheet } from '../../../Control';
+import { findBestDay, formatPeriod } from '../../../Core/dashboardRules';
 import { formatRelativeDay } from '../../../Core/dateFormat';
 import { useToday } from '../../../Hooks/useToday';
-import { SPACING } from '../../../Themes';
-import AmountRow from '../../LineItems/Items/AmountRow';
+import BarRow from '../Items/BarRow';
 
 /** The chart as text: the days with revenue, latest first. */
-const RevenueListSheet = ({ dashboard, onClose }) => {
+const RevenueListSheet = ({ dashboard, onSelectDay, onClose }) => {
   const today = useToday();
-  const points = dashboard.revenueByDay
-    .filter(point => point.revenueCents > 0)
-    .reverse();
+  const { revenueByDay } = dashboard;
+  const maxCents = findBestDay(revenueByDay).revenueCents;
+
+  const renderDay = ({ day, revenueCents }) => (
+    <BarRow
+      title={formatRelativeDay(day, today)}
+      cents={revenueCents}
+      maxCents={maxCents}
+      onPress={() => {
+        onSelectDay(day);
+        onClose();
+      }}
+    />
+  );
 
   return (
     <Sheet
       title="Revenue by day"
       subtitle={formatPeriod(dashboard, today)}
-      contentStyle={styles.content}
+      scrollable={false}
       onClose={onClose}
     >
-      <AmountRow label="Total" cents={dashboard.revenueCents} isStrong />
-      {points.map(({ day, revenueCents }) => (
-        <AmountRow
-          key={day}
-          label={formatRelativeDay(day, today)}
-          cents={revenueCents}
-        />
-      ))}
+      <GroupedList
+        data={revenueByDay.filter(point => point.revenueCents > 0).reverse()}
+        keyExtractor={point => point.day}
+        renderItem={renderDay}
+        contentContainerStyle={styles.list}
+      />
     </Sheet>
   );
 };
 
-const styles = StyleSheet.create({ content: { gap: SPACING.md } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: 0, paddingTop: 0 },
+});
 
 export default RevenueListSheet;

@@ -29,7 +29,7 @@ const DocumentRow = ({
     <ListRow
       title={title}
       subtitle={subtitleParts.join(' · ')}
-      label={[title, ...subtitleParts, amount, statusChip.label, syncLabel]
+      label={[title, ...subtitleParts, syncLabel, amount, statusChip.label]
         .filter(Boolean)
         .join(', ')}
       trailing={

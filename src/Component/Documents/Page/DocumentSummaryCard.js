@@ -12,6 +12,7 @@ const DocumentSummaryCard = ({
   label,
   cents,
   statusChip,
+  title,
   leftCaption,
   rightCaption,
   rightColor = 'textMuted',
@@ -26,7 +27,7 @@ const DocumentSummaryCard = ({
       <View
         accessible
         role="group"
-        aria-label={[status, leftCaption, rightCaption]
+        aria-label={[status, title, leftCaption, rightCaption]
           .filter(Boolean)
           .join(', ')}
         style={styles.content}
@@ -40,6 +41,7 @@ const DocumentSummaryCard = ({
           </SplitRow>
           <AppText variant="display">{amount}</AppText>
         </View>
+        {Boolean(title) && <AppText variant="headline">{title}</AppText>}
         {children}
         <View style={styles.captions}>
           <AppText variant="caption" color="textMuted">

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
-  AppText,
   Button,
   confirmAction,
   Header,
@@ -121,11 +120,8 @@ const EstimateDetail = ({ estimate }) => {
         cents={estimate.totalCents}
         statusChip={ESTIMATE_STATUS_CHIPS[status]}
         {...formatEstimateCaptions(estimate, today, timeZone)}
-      >
-        {Boolean(estimate.title) && (
-          <AppText variant="headline">{estimate.title}</AppText>
-        )}
-      </DocumentSummaryCard>
+        title={estimate.title}
+      />
       <DocumentPartyCard clientId={estimate.clientId} jobId={estimate.jobId} />
       <LineItemsCard lineItems={estimate.lineItems} totals={estimate} />
       {isApproved && <ApprovalSection estimate={estimate} />}

@@ -152,7 +152,7 @@ const SignatureForm = ({ estimate }) => {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.lg },
   terms: { gap: SPACING.xs },
-  clear: { alignSelf: 'flex-end', marginBottom: -SPACING.xxl },
+  clear: { position: 'absolute', top: 0, right: SPACING.sm },
 });
 
 export default SignatureForm;

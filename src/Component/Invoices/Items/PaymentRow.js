@@ -57,7 +57,7 @@ const PaymentRow = ({ payment, onPress }) => {
       title={title}
       titleVariant="body"
       subtitle={subtitle}
-      label={[title, subtitle, amount, syncLabel].filter(Boolean).join(', ')}
+      label={[title, subtitle, syncLabel, amount].filter(Boolean).join(', ')}
       hasChevron={Boolean(onPress)}
       trailing={
         <>

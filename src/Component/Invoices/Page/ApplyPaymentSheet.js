@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import {
@@ -18,11 +17,12 @@ import { useMoney } from '../../../Hooks/useMoney';
 import { selectSortedInvoices } from '../../../Redux/Invoices/invoiceSelectors';
 import { applyUnappliedPayment } from '../../../Redux/Invoices/paymentThunks';
 import { selectClients } from '../../../Redux/Records/recordSelectors';
-import { SPACING } from '../../../Themes';
+import { createStyles, SPACING } from '../../../Themes';
 import InvoiceRow from '../Items/InvoiceRow';
 
 /** Lists the invoices whose balance covers the payment, the payer's first. */
 const ApplyPaymentSheet = ({ payment, onClose }) => {
+  const styles = useStyles();
   const runAction = useAction();
   const { formatMoney } = useMoney();
   const invoices = useSelector(selectSortedInvoices);
@@ -68,6 +68,7 @@ const ApplyPaymentSheet = ({ payment, onClose }) => {
       title={`Apply ${amount}`}
       subtitle="Choose an invoice with at least that much due."
       scrollable={false}
+      contentStyle={styles.content}
       onClose={onClose}
     >
       <SearchField
@@ -96,8 +97,9 @@ const ApplyPaymentSheet = ({ payment, onClose }) => {
   );
 };
 
-const styles = StyleSheet.create({
-  search: { marginHorizontal: SPACING.lg, marginTop: SPACING.sm },
-});
+const useStyles = createStyles(colors => ({
+  content: { marginTop: SPACING.sm, backgroundColor: colors.background },
+  search: { marginHorizontal: SPACING.lg, marginTop: SPACING.md },
+}));
 
 export default ApplyPaymentSheet;

@@ -22,7 +22,10 @@ import ReasonSheet from '../../Documents/ReasonSheet';
 import { useAction } from '../../../Hooks/useAction';
 import PaymentRow from '../Items/PaymentRow';
 
-const REVERSAL_REASONS = ['Entered by mistake', 'Check bounced', 'Refunded'];
+const listReversalReasons = ({ method }) => [
+  'Entered by mistake',
+  method === 'check' ? 'Check bounced' : 'Money returned',
+];
 
 const PaymentsSection = ({ invoice }) => {
   const dispatch = useDispatch();
@@ -93,7 +96,7 @@ const PaymentsSection = ({ invoice }) => {
           title="Reverse payment"
           subtitle={formatPayment(reversedPayment)}
           hint="It stays in the history, and the amount is due again."
-          usualReasons={REVERSAL_REASONS}
+          usualReasons={listReversalReasons(reversedPayment)}
           submitLabel="Reverse payment"
           onSave={reason => dispatch(reversePayment(reversedPayment, reason))}
           onClose={() => setReversedPayment(null)}
