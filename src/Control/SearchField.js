@@ -26,7 +26,7 @@ const SearchField = ({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxScale={1.75}
+        maxScale={1.5}
         style={styles.input}
         {...inputProps}
       />
@@ -52,7 +52,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.card,
   },
   outlined: { borderWidth: 1, borderColor: colors.inputBorder },
-  input: { minHeight: TOUCH_TARGET },
+  input: { minHeight: TOUCH_TARGET, marginRight: SPACING.sm },
 }));
 
 export default SearchField;

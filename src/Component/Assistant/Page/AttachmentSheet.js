@@ -70,7 +70,7 @@ const AttachmentSheet = ({ onSelect, onClose }) => {
     : [{ key: 'jobs', title: "Today's jobs", data: todayJobs }];
 
   return (
-    <Sheet title="Attach a record" scrollable={false} onClose={onClose}>
+    <Sheet title="What is it about?" scrollable={false} onClose={onClose}>
       <SearchField
         outlined
         placeholder="Jobs, clients and invoices"
@@ -94,7 +94,9 @@ const AttachmentSheet = ({ onSelect, onClose }) => {
       ) : (
         <EmptyState
           icon="magnify"
-          title={searchedQuery ? 'Nothing matches.' : 'Search for a record.'}
+          title={
+            searchedQuery ? 'Nothing matches.' : 'Search to attach something.'
+          }
         />
       )}
     </Sheet>

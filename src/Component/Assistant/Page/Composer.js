@@ -53,7 +53,14 @@ const explainError = (error, isOnline) => {
 };
 
 /** onSend(text) rejects when no reply came; the text then stays available for Retry. */
-const Composer = ({ attachment, isWaiting, onSend, onAttach, onDetach }) => {
+const Composer = ({
+  attachment,
+  lastQuestion,
+  isWaiting,
+  onSend,
+  onAttach,
+  onDetach,
+}) => {
   const styles = useStyles();
   const isManager = useSelector(selectIsManager);
   const isOnline = useSelector(selectIsOnline);
@@ -62,6 +69,13 @@ const Composer = ({ attachment, isWaiting, onSend, onAttach, onDetach }) => {
   const [failure, setFailure] = useState(null);
   const lengthError = validateLength(text, MAX_MESSAGE_LENGTH);
   const canSend = text.trim() !== '' && !lengthError && !isWaiting;
+
+  const isJustAsked = prompt =>
+    prompt === lastQuestion?.content &&
+    (lastQuestion.contextId ?? null) === (attachment?.contextId ?? null);
+  const prompts = listPrompts(attachment, isManager).filter(
+    prompt => !isJustAsked(prompt),
+  );
 
   const send = async message => {
     setFailure(null);
@@ -91,7 +105,7 @@ const Composer = ({ attachment, isWaiting, onSend, onAttach, onDetach }) => {
       )}
       {text === '' && (
         <ChipScroller style={styles.prompts}>
-          {listPrompts(attachment, isManager).map(prompt => (
+          {prompts.map(prompt => (
             <Chip
               key={prompt}
               label={prompt}
@@ -111,6 +125,7 @@ const Composer = ({ attachment, isWaiting, onSend, onAttach, onDetach }) => {
           <FieldBox style={styles.box}>
             <AppTextInput
               multiline
+              rows={text === '' ? 1 : undefined}
               aria-label="Message"
               placeholder={
                 attachment
