@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useIsLargeText } from '../Hooks';
-import { createStyles, RADIUS, SPACING } from '../Themes';
+import { useIsLargeText, useIsNarrow } from '../Hooks';
+import { createStyles, RADIUS, SPACING, TOUCH_TARGET } from '../Themes';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -9,6 +9,7 @@ import Touchable from './Touchable';
 const ActionTiles = ({ actions, style }) => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={[styles.tiles, style]}>
@@ -22,6 +23,7 @@ const ActionTiles = ({ actions, style }) => {
             onPress={onPress}
             style={[
               styles.tile,
+              isNarrow && styles.fittedTile,
               isLargeText && styles.wideTile,
               disabled && styles.disabled,
             ]}
@@ -50,6 +52,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.infoSurface,
   },
+  fittedTile: { flexBasis: 'auto', minWidth: TOUCH_TARGET },
   wideTile: {
     flexBasis: 'auto',
     minWidth: '45%',

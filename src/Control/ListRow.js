@@ -1,11 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
-import { useIsLargeText } from '../Hooks';
+import { View } from 'react-native';
+import { useIsLargeText, useIsNarrow } from '../Hooks';
 import { createStyles, SPACING } from '../Themes';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
-
-const NARROW_WIDTH = 360;
 
 /**
  * A row of ListCard or GroupedList. trailing and value move below the title at
@@ -30,7 +28,7 @@ const ListRow = ({
 }) => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const isStacked = isLargeText || (isNarrow && stacksWhenNarrow);
   const numberOfLines = isLargeText ? undefined : 2;
 

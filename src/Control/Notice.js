@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: SPACING.md,
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.md,
   },

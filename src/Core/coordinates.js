@@ -24,7 +24,7 @@ const LINK_PATTERNS = [
 ].map(source => new RegExp(source, 'i'));
 
 /** Rounds to about 10 cm. */
-export const roundDegrees = degrees => Number(degrees.toFixed(6));
+const roundDegrees = degrees => Number(degrees.toFixed(6));
 
 const buildCoordinates = (lat, lng) =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
@@ -60,4 +60,6 @@ export const parseCoordinates = text => {
 
 /** Returns text that parseCoordinates reads back, or '' without coordinates. */
 export const formatCoordinates = ({ lat, lng }) =>
-  Number.isFinite(lat) && Number.isFinite(lng) ? `${lat}, ${lng}` : '';
+  Number.isFinite(lat) && Number.isFinite(lng)
+    ? `${roundDegrees(lat)}, ${roundDegrees(lng)}`
+    : '';

@@ -1,4 +1,5 @@
 export * from './accessibility';
 export * from './useBottomInset';
+export * from './useIsNarrow';
 export * from './usePressGuard';
 export * from './useScaledTextStyle';

@@ -34,10 +34,9 @@ const Conversation = ({ initialAttachment }) => {
         composer={
           <Composer
             attachment={attachment}
-            lastQuestion={
-              thread.pendingQuestion ??
-              thread.messages.find(message => message.role === 'user')
-            }
+            lastQuestion={thread.messages.find(
+              message => message.role === 'user',
+            )}
             isWaiting={Boolean(thread.pendingQuestion)}
             onSend={text => thread.askQuestion(text, attachment)}
             onAttach={() => setIsAttaching(true)}

@@ -25,7 +25,7 @@ export const useClientMenu = (client, { canDelete }) => {
     const isConfirmed = await confirmAction({
       title: `Archive ${client.name}?`,
       message:
-        'They leave the client picker. Their history and anything they owe stay, and you can restore them any time.',
+        "They won't be offered for new jobs. Their history and anything they owe stay, and you can restore them any time.",
       confirmLabel: 'Archive',
     });
     if (isConfirmed) {

@@ -30,6 +30,11 @@ const HostedSignInScreen = () => {
     }
   };
 
+  const showLoadError = () =>
+    setErrorMessage(
+      "The page didn't load. Check your connection and the server address.",
+    );
+
   // Covers the web view, which is white until the page has been drawn.
   const renderLoading = () => (
     <View style={[StyleSheet.absoluteFill, styles.page]}>
@@ -60,11 +65,8 @@ const HostedSignInScreen = () => {
               hasServerOrigin(url, serverUrl)
             }
             onMessage={handleMessage}
-            onError={() =>
-              setErrorMessage(
-                "The page didn't load. Check your connection and the server address.",
-              )
-            }
+            onError={showLoadError}
+            onHttpError={showLoadError}
             startInLoadingState
             renderLoading={renderLoading}
             style={styles.page}

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useReducedMotion } from '../../Hooks';
@@ -41,6 +41,16 @@ const SheetFrame = ({
   }, []);
   useImperativeHandle(ref, () => ({ hide: () => sheetRef.current.hide() }), []);
 
+  // ActionSheet repositions only when its content is laid out again, so each
+  // window resize (rotation, split screen) changes the content by one point.
+  const [resizeCount, setResizeCount] = useState(0);
+  const resizeObserver = (
+    <View
+      style={styles.resizeObserver}
+      onLayout={() => setResizeCount(count => count + 1)}
+    />
+  );
+
   const canClose = () => callbacksRef.current.onRequestClose?.() ?? true;
   const requestClose = () => canClose() && sheetRef.current.hide();
 
@@ -55,6 +65,7 @@ const SheetFrame = ({
       backdropProps={BACKDROP_PROPS}
       containerStyle={[styles.sheet, !scrollable && styles.tallSheet]}
       indicatorStyle={styles.indicator}
+      ExtraOverlayComponent={resizeObserver}
       onRequestClose={canClose}
       onClose={() => callbacksRef.current.onClose()}
     >
@@ -63,7 +74,10 @@ const SheetFrame = ({
         role="dialog"
         aria-label={title}
         onAccessibilityEscape={requestClose}
-        style={scrollable ? styles.dialog : styles.fill}
+        style={[
+          scrollable ? styles.dialog : styles.fill,
+          { paddingBottom: resizeCount % 2 },
+        ]}
       >
         <View style={styles.header}>
           <View style={styles.titles}>
@@ -115,6 +129,7 @@ const useStyles = createStyles(colors => ({
     marginBottom: 0,
     backgroundColor: colors.border,
   },
+  resizeObserver: { position: 'absolute', top: 0, bottom: 0, width: 1 },
   dialog: { flexShrink: 1 },
   fill: { flex: 1 },
   header: {

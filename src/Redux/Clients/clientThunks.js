@@ -21,7 +21,7 @@ export const createClient = values => async (dispatch, getState) => {
 /**
  * Queues the difference between form values and client, the record as the form
  * loaded it. Fields that the user did not edit are not sent, even where the
- * form would store them differently (an imported tag with a comma).
+ * form would store them differently (a tag with a comma, rounded coordinates).
  */
 export const saveClient = (client, values) => {
   const initialFields = buildClientFields(buildClientValues(client));
@@ -32,13 +32,20 @@ export const saveClient = (client, values) => {
     ([field]) =>
       isEdited(field) || (isLocationEdited && LOCATION_FIELDS.includes(field)),
   );
+  const addresses = additionalAddresses.map(address =>
+    initialFields.additionalAddresses.some(initialAddress =>
+      isSameValue(initialAddress, address),
+    )
+      ? client.additionalAddresses.find(({ id }) => id === address.id)
+      : address,
+  );
 
   return queueChanges([
     buildUpdate('clients', client, Object.fromEntries(editedFields)),
     ...buildListChanges(
       'client_addresses',
       client.additionalAddresses,
-      additionalAddresses,
+      addresses,
       {
         clientId: client.id,
       },

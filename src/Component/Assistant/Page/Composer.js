@@ -103,15 +103,10 @@ const Composer = ({
       {lengthError && (
         <Notice tone="danger" message={lengthError} style={styles.notice} />
       )}
-      {text === '' && (
+      {text === '' && !isWaiting && (
         <ChipScroller style={styles.prompts}>
           {prompts.map(prompt => (
-            <Chip
-              key={prompt}
-              label={prompt}
-              disabled={isWaiting}
-              onPress={() => send(prompt)}
-            />
+            <Chip key={prompt} label={prompt} onPress={() => send(prompt)} />
           ))}
         </ChipScroller>
       )}

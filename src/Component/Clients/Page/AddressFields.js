@@ -3,11 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../../Context';
 import { Button, Notice, TextField } from '../../../Control';
 import { CLIENT_RULES } from '../../../Core/clientForm';
-import {
-  formatCoordinates,
-  parseCoordinates,
-  roundDegrees,
-} from '../../../Core/coordinates';
+import { formatCoordinates, parseCoordinates } from '../../../Core/coordinates';
 import { SPACING } from '../../../Themes';
 
 const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -51,8 +47,7 @@ const AddressFields = ({ form, isRequired = false }) => {
         setLocationStatus('denied');
         return;
       }
-      const { lat, lng } = await location.getPosition();
-      setCoordinates({ lat: roundDegrees(lat), lng: roundDegrees(lng) });
+      setCoordinates(await location.getPosition());
       setLocationStatus(null);
     } catch {
       setLocationStatus('failed');
