@@ -4,7 +4,7 @@ export const formatDocumentNumber = document =>
   document.number ?? 'Number pending';
 
 /** Newest first. Numbers compare by length first, so INV-10000 precedes INV-9999. Unnumbered documents lead. */
-export const compareDocuments = (first, second) => {
+const compareDocuments = (first, second) => {
   if (first.number && second.number) {
     return (
       second.number.length - first.number.length ||

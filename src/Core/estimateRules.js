@@ -5,7 +5,7 @@ import { calculateTotals } from './totals';
 export const DEFAULT_VALIDITY_DAY_COUNT = 30;
 
 /** Returns true for a sent estimate whose expiryDate is before today (YYYY-MM-DD, organisation time zone). */
-export const isEstimateExpired = (estimate, today) =>
+const isEstimateExpired = (estimate, today) =>
   estimate.status === 'sent' &&
   Boolean(estimate.expiryDate) &&
   estimate.expiryDate < today;

@@ -34,7 +34,7 @@ export const canTakePayment = invoice => getBalanceCents(invoice) > 0;
 export const isPaymentSucceeded = payment => payment.status === 'succeeded';
 
 /** Returns the sum of the issued deposits among one job's invoices. */
-export const calculateDepositCents = jobInvoices =>
+const calculateDepositCents = jobInvoices =>
   sumCents(
     jobInvoices.filter(
       invoice => isDepositInvoice(invoice) && isInvoiceIssued(invoice),
@@ -47,17 +47,9 @@ export const getCreditableDepositCents = (invoice, jobInvoices) => {
   if (isDepositInvoice(invoice)) {
     return 0;
   }
-  const storedCents =
-    (invoice.depositCreditCents ?? 0) + (invoice.depositExcessCents ?? 0);
-  if (invoice.status !== 'draft') {
-    return invoice.depositCreditCents ?? 0;
-  }
-  const cachedCents = calculateDepositCents(jobInvoices);
-  const hasVoidDeposit = jobInvoices.some(
-    other => isDepositInvoice(other) && other.status === 'void',
-  );
-  // The stored figure also covers a deposit that has left the cache, but can predate a void.
-  return hasVoidDeposit ? cachedCents : Math.max(storedCents, cachedCents);
+  return invoice.status === 'draft'
+    ? calculateDepositCents(jobInvoices)
+    : (invoice.depositCreditCents ?? 0);
 };
 
 const deriveInvoiceStatus = (status, totalCents, paidCents) => {
