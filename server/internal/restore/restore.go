@@ -30,7 +30,7 @@ func Finish(ctx context.Context, db *database.DB, skippedCount int) ([]queries.A
 		if err := tx.DeleteSessionsAndLinks(ctx); err != nil {
 			return fmt.Errorf("delete sessions and links: %w", err)
 		}
-		if nextNumbers, err = tx.AdvanceDocumentNumbers(ctx, int32(skippedCount)); err != nil {
+		if nextNumbers, err = tx.AdvanceDocumentNumbers(ctx, int32(skippedCount)); err != nil { //nolint:gosec // The range is checked above.
 			return fmt.Errorf("advance document numbers by %d: %w", skippedCount, err)
 		}
 		return nil

@@ -40,5 +40,5 @@ func ServeStatic(w http.ResponseWriter, r *http.Request) {
 	if version, err := getStaticVersion(); err == nil && r.URL.Query().Get("v") == version {
 		w.Header().Set("Cache-Control", "public, max-age=31536000, immutable")
 	}
-	http.ServeFileFS(w, r, staticFiles, "static/"+r.PathValue("name"))
+	http.ServeFileFS(w, r, staticFiles, "static/"+r.PathValue("name")) //nolint:gosec // The file system holds only public, embedded files.
 }

@@ -29,7 +29,7 @@ func (s *session) FormatTime(value time.Time) string {
 
 // buildCookie marks the cookie Secure unless the server is reached over plain HTTP, where browsers would drop it.
 func (s *server) buildCookie(value string, maxAge int) *http.Cookie {
-	cookie := &http.Cookie{
+	cookie := &http.Cookie{ //nolint:gosec // Secure is cleared only for plain HTTP.
 		Name: "__Host-session", Value: value, Path: "/", MaxAge: maxAge,
 		Secure: true, HttpOnly: true, SameSite: http.SameSiteLaxMode,
 	}
