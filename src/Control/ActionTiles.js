@@ -17,6 +17,7 @@ const ActionTiles = ({ actions, style }) => {
         const color = disabled ? 'inputBorder' : 'info';
         return (
           <Touchable
+            role="button"
             key={label}
             label={label}
             disabled={disabled}

@@ -8,7 +8,12 @@ const Card = ({ onPress, label, style, children }) => {
 
   if (onPress) {
     return (
-      <Touchable label={label} onPress={onPress} style={[styles.card, style]}>
+      <Touchable
+        role="button"
+        label={label}
+        onPress={onPress}
+        style={[styles.card, style]}
+      >
         {children}
       </Touchable>
     );

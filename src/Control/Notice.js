@@ -43,6 +43,7 @@ const Notice = ({
         </AppText>
         {Boolean(actionLabel && onAction) && (
           <Touchable
+            role="button"
             label={actionLabel}
             onPress={() => onAction()}
             style={styles.action}

@@ -43,6 +43,7 @@ const TabHeader = ({
           )}
           {onTitlePress ? (
             <Touchable
+              role="button"
               label={titleHint ? `${title}, ${titleHint}` : title}
               onPress={onTitlePress}
               style={styles.titleButton}

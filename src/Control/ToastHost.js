@@ -34,6 +34,7 @@ const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
       </AppText>
       {Boolean(actionLabel) && (
         <Touchable
+          role="button"
           label={actionLabel}
           onPress={handleAction}
           style={styles.action}

@@ -57,6 +57,7 @@ const HostedSignInScreen = () => {
           style={styles.page}
         >
           <WebView
+            key={mode}
             incognito
             source={{ uri: `${serverUrl}/app/sign-in?appearance=${mode}` }}
             originWhitelist={ALL_ORIGINS}

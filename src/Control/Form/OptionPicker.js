@@ -37,6 +37,7 @@ const WheelPicker = ({ disabled, children, ...pickerProps }) => {
   return (
     <>
       <Touchable
+        role="button"
         label={`${label}, ${options[selectedIndex].label}`}
         disabled={disabled}
         onPress={() => setIsOpen(true)}

@@ -16,6 +16,7 @@ const SelectInput = ({
 }) => (
   <FieldFrame label={label} hint={hint} error={error} style={style}>
     <Touchable
+      role="button"
       label={`${label}, ${text || placeholder}`}
       disabled={disabled}
       onPress={onPress}

@@ -129,7 +129,14 @@ const useStyles = createStyles(colors => ({
     marginBottom: 0,
     backgroundColor: colors.border,
   },
-  resizeObserver: { position: 'absolute', top: 0, bottom: 0, width: 1 },
+  resizeObserver: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: 1,
+    pointerEvents: 'none',
+  },
   dialog: { flexShrink: 1 },
   fill: { flex: 1 },
   header: {
