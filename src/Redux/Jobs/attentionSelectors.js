@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { DAY_MS, toIsoString } from '../../Core/dates';
 import { isInvoiceOverdue } from '../../Core/invoiceRules';
 import { JOB_FILTERS } from '../../Core/jobList';
 import { isJobAwaitingInvoice } from '../../Core/jobStatus';
@@ -37,10 +38,17 @@ const selectUnfinishedJobs = createSelector(
     state => selectJobsByStatus(state, 'scheduled'),
     state => selectJobsByStatus(state, 'in_progress'),
   ],
-  ({ startMs }, ...jobGroups) =>
-    jobGroups
-      .flat()
-      .filter(job => JOB_FILTERS.unfinished.matches(job, startMs)),
+  ({ startMs }, ...jobGroups) => {
+    // Most open jobs are in the future. Comparing text skips them without parsing their times.
+    const upperBound = toIsoString(startMs + DAY_MS);
+    return jobGroups.flatMap(jobs =>
+      jobs.filter(
+        job =>
+          job.endAt < upperBound &&
+          JOB_FILTERS.unfinished.matches(job, startMs),
+      ),
+    );
+  },
 );
 
 const selectInvoicesByStatus = createIndexSelector(
