@@ -6,6 +6,8 @@ import {
   chooseOption,
   fillField,
 } from '../../dev/browser/jobActions';
+import { formatDayAs } from '../../src/Core/dateFormat';
+import { addMonths } from '../../src/Core/dates';
 import { expectHidden, expectVisible, openDevice } from './support';
 import { createCrew, createNoonBusiness } from './support/jobFixtures';
 
@@ -131,4 +133,27 @@ test('a half-filled job survives a restart', async () => {
   await expectVisible(
     device.page.getByRole('heading', { name: 'Replace blower motor' }),
   );
+});
+
+test('an owner picks a date next month and books a free slot on it', async () => {
+  const { owner, today } = await createCrew();
+  const day = addMonths(`${today.slice(0, 7)}-20`, 1);
+  const dayLabel = formatDayAs(day, 'ddd D MMMM');
+  const device = await openDevice({ member: owner });
+  await device.openTab('Schedule');
+  await device.tap('choose a date');
+  await device.tap('Next month');
+  await device.page
+    .getByRole('dialog')
+    .getByRole('button', { name: dayLabel })
+    .click();
+
+  await device.tap('New job at 9:30 AM');
+  await chooseClient(device, 'Dana Reyes');
+  await device.tap('Save job');
+  await expectVisible(findButton(device, 'Start job'));
+  await device.tap('Back');
+
+  await expectVisible(findButton(device, `${dayLabel}, 1 job, selected`));
+  await expectVisible(findButton(device, /Dana Reyes.*9:30 – 10:30 AM/));
 });

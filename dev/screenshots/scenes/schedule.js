@@ -16,16 +16,18 @@ const LONG_NAME = 'Wolfeschlegelsteinhausen-Bergerdorff Property Management';
 
 /** Six overlapping jobs with long names, and an overnight one. */
 const prepareBusyDay = async ({ stack, seed: { timezone } }) => {
-  const { owner } = await createBusiness(stack, { timezone });
+  const { owner, addMember } = await createBusiness(stack, { timezone });
+  const assignees = [owner, await addMember({ name: 'Sam Okafor' }), null];
   const client = await owner.api.post('/clients', {
     name: LONG_NAME,
     address: '14500 North Lakeshore Boulevard, Building C, Springfield',
   });
   const today = getToday(timezone);
-  for (const startHour of [-1.5, 9, 9, 9.5, 10, 10, 10.25]) {
+  for (const [index, startHour] of [-1.5, 9, 9, 9.5, 10, 10, 10.25].entries()) {
     const startMs = getDayBounds(today, timezone).startMs + startHour * HOUR_MS;
     await owner.api.post('/jobs', {
       clientId: client.id,
+      assigneeId: assignees[index % assignees.length]?.id,
       title: 'Replace the rooftop condenser and recharge the system',
       ...buildJobTimes(startMs, 2 * HOUR_MS),
     });

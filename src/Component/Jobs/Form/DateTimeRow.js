@@ -1,8 +1,8 @@
 import { useFormContext } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DateField, TimeField } from '../../../Control';
-import { useTextScale } from '../../../Hooks';
+import { useTextWidth } from '../../../Hooks/useTextWidth';
 import { useTimeZone } from '../../../Hooks/useToday';
 import { SPACING } from '../../../Themes';
 
@@ -11,7 +11,7 @@ const MIN_ROW_WIDTH = 360;
 /** The date and time fields of one end of a job. name is 'start' or 'end'. */
 const DateTimeRow = ({ name, label, onDayChange, onTimeChange }) => {
   const { control } = useFormContext();
-  const isRow = useWindowDimensions().width / useTextScale() >= MIN_ROW_WIDTH;
+  const isRow = useTextWidth() >= MIN_ROW_WIDTH;
   return (
     <View style={[styles.fields, isRow && styles.row]}>
       <DateField
@@ -19,6 +19,7 @@ const DateTimeRow = ({ name, label, onDayChange, onTimeChange }) => {
         name={`${name}Day`}
         label={`${label} date`}
         timeZone={useTimeZone()}
+        isCompact={isRow}
         onChange={onDayChange}
         style={isRow && styles.date}
       />
@@ -36,8 +37,8 @@ const DateTimeRow = ({ name, label, onDayChange, onTimeChange }) => {
 const styles = StyleSheet.create({
   fields: { gap: SPACING.sm },
   row: { flexDirection: 'row' },
-  date: { flex: 3 },
-  time: { flex: 2 },
+  date: { flex: 6 },
+  time: { flex: 5 },
 });
 
 export default DateTimeRow;

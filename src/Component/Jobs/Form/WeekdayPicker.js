@@ -3,11 +3,15 @@ import { View } from 'react-native';
 import { AppText, FieldFrame, Touchable } from '../../../Control';
 import { getWeekday } from '../../../Core/dates';
 import { WEEKDAY_NAMES } from '../../../Core/recurrence';
+import { useTextScale } from '../../../Hooks';
 import { createStyles, RADIUS, SPACING, TOUCH_TARGET } from '../../../Themes';
+
+const MIN_DAY_WIDTH = 37;
 
 /** value lists the weekdays besides firstDay's, which is always selected. */
 const WeekdayPicker = ({ firstDay, value, onChange }) => {
   const styles = useStyles();
+  const flexBasis = MIN_DAY_WIDTH * useTextScale();
   const firstWeekday = getWeekday(firstDay);
   const toggleWeekday = weekday =>
     onChange(
@@ -33,7 +37,7 @@ const WeekdayPicker = ({ firstDay, value, onChange }) => {
               aria-checked={isSelected}
               disabled={weekday === firstWeekday}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, isSelected && styles.selected]}
+              style={[styles.day, { flexBasis }, isSelected && styles.selected]}
             >
               <AppText
                 variant="labelStrong"
@@ -53,11 +57,9 @@ const useStyles = createStyles(colors => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
   day: {
     flexGrow: 1,
-    minWidth: 37,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.field,
     backgroundColor: colors.neutralSurface,
   },

@@ -19,46 +19,66 @@ const JobBlock = ({ job, width, height, children }) => {
   const lineHeight = TYPOGRAPHY.chip.lineHeight * useTextScale();
   const lineCount = Math.floor((height - 2 * VERTICAL_PADDING) / lineHeight);
   const { clientName, assigneeFirstName, statusLabel, timeRange } = summary;
-  const titleLineCount = width < WIDE_WIDTH && lineCount > 3 ? 2 : 1;
+  const isNarrow = width < MEDIUM_WIDTH;
+  // A narrow column fits only a few letters, and the assignee is what tells such columns apart.
+  const heading = (isNarrow && assigneeFirstName) || job.title;
+  const headingLineCount =
+    !isNarrow && width < WIDE_WIDTH && lineCount > 3 ? 2 : 1;
 
   const listDetailLines = () => {
-    if (width >= WIDE_WIDTH) {
-      return [
-        [clientName, assigneeFirstName, statusLabel],
-        [timeRange],
-        [job.address],
-      ];
+    if (isNarrow) {
+      return [[assigneeFirstName && job.title], [clientName]];
     }
-    return width >= MEDIUM_WIDTH
+    return width < WIDE_WIDTH
       ? [[assigneeFirstName, statusLabel], [clientName], [timeRange]]
-      : [[assigneeFirstName], [statusLabel], [clientName], [timeRange]];
+      : [
+          [clientName, assigneeFirstName, statusLabel],
+          [timeRange],
+          [job.address],
+        ];
   };
   const detailLines = listDetailLines().filter(parts => parts.some(Boolean));
+  const labelParts = new Set([
+    heading,
+    ...detailLines.flat(),
+    statusLabel,
+    timeRange,
+    summary.syncLabel,
+  ]);
+  const statusIcon = (
+    <Icon name={icon} size={15} color={tone} style={styles.icon} />
+  );
 
   return (
     <Touchable
       role="button"
-      label={joinLabel(job.title, ...detailLines.flat(), summary.syncLabel)}
+      label={joinLabel(...labelParts)}
       onPress={summary.openJob}
-      style={[styles.block, { backgroundColor: colors[`${tone}Surface`] }]}
+      style={[
+        styles.block,
+        isNarrow && styles.narrowBlock,
+        { backgroundColor: colors[`${tone}Surface`] },
+      ]}
     >
       <View style={[styles.accent, { backgroundColor: colors[tone] }]} />
       {children}
+      {isNarrow && statusIcon}
       <View style={styles.titleRow}>
-        {width >= MEDIUM_WIDTH && (
-          <Icon name={icon} size={15} color={tone} style={styles.icon} />
-        )}
+        {!isNarrow && statusIcon}
         <AppText
           variant="chip"
           color={tone}
-          numberOfLines={titleLineCount}
+          numberOfLines={headingLineCount}
           style={[styles.title, job.status === 'cancelled' && styles.cancelled]}
         >
-          {job.title}
+          {heading}
         </AppText>
       </View>
       {detailLines
-        .slice(0, Math.max(0, lineCount - titleLineCount))
+        .slice(
+          0,
+          Math.max(0, lineCount - headingLineCount - (isNarrow ? 1 : 0)),
+        )
         .map((parts, index) => (
           <AppText
             key={index}
@@ -86,6 +106,7 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     overflow: 'hidden',
   },
+  narrowBlock: { paddingLeft: SPACING.xs + 2, paddingRight: 1 },
   accent: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 3 },
   titleRow: { flexDirection: 'row', gap: SPACING.xs },
   icon: { marginTop: 1 },

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { Dimensions, useWindowDimensions } from 'react-native';
 import { Timeline } from 'react-native-calendars';
 
 import { getMinuteOfDay } from '../../../Core/dates';
@@ -19,10 +20,14 @@ import {
   TIME_COLUMN_WIDTH,
 } from '../timelineLayout';
 
+// Timeline lays out for the window's width when it was loaded, which a split screen can reduce.
+const INITIAL_WIDTH = Dimensions.get('window').width;
+
 /** Without onNewJob, free time is not tappable. */
 const DayTimeline = ({ day, jobs, onNewJob }) => {
   const colors = useColors();
   const timeZone = useTimeZone();
+  const { width } = useWindowDimensions();
   const now = useNow();
   const nowMinute = day === useToday() ? getMinuteOfDay(now, timeZone) : null;
   const hasSlots = Boolean(onNewJob);
@@ -44,14 +49,14 @@ const DayTimeline = ({ day, jobs, onNewJob }) => {
 
   return (
     <Timeline
-      // The library reads its theme once.
-      key={colors.card}
+      // The library reads its theme and its spacing once.
+      key={`${colors.card}:${width}`}
       date={LAYOUT_DAY}
       events={events}
       format24h={false}
       scrollOffset={scrollOffset}
       timelineLeftInset={TIME_COLUMN_WIDTH}
-      rightEdgeSpacing={SPACING.md}
+      rightEdgeSpacing={SPACING.md + Math.max(0, INITIAL_WIDTH - width)}
       theme={buildTimelineTheme(colors)}
       // showNowIndicator follows the phone's time zone, so the now line is a thin unavailable block.
       unavailableHours={

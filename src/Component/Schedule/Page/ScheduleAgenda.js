@@ -2,18 +2,19 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { GroupedList } from '../../../Control';
 import { formatFieldDay } from '../../../Core/dateFormat';
-import { useIsLargeText } from '../../../Hooks';
+import { useTextWidth } from '../../../Hooks/useTextWidth';
 import { useToday } from '../../../Hooks/useToday';
 import JobRow from '../../Jobs/Items/JobRow';
 import AgendaRow from '../Items/AgendaRow';
 import FreeDayRow from '../Items/FreeDayRow';
 
 const FREE_DAY = 'free';
+const MIN_TIME_COLUMN_LAYOUT_WIDTH = 350;
 
 /** The week view, and the day view at large text sizes: each day's jobs as a list. */
 const ScheduleAgenda = ({ days, jobsByDay, selectedDay, onNewJob }) => {
   const today = useToday();
-  const isLargeText = useIsLargeText();
+  const hasTimeColumn = useTextWidth() >= MIN_TIME_COLUMN_LAYOUT_WIDTH;
   const listRef = useRef(null);
   const sections = days.map((day, index) => ({
     key: day,
@@ -39,10 +40,10 @@ const ScheduleAgenda = ({ days, jobsByDay, selectedDay, onNewJob }) => {
     if (item === FREE_DAY) {
       return <FreeDayRow day={day} onNewJob={onNewJob} />;
     }
-    return isLargeText ? (
-      <JobRow jobId={item.id} showsDay={false} />
-    ) : (
+    return hasTimeColumn ? (
       <AgendaRow job={item} />
+    ) : (
+      <JobRow jobId={item.id} showsDay={false} />
     );
   };
 

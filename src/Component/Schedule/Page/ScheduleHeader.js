@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton, SegmentedControl, TabHeader } from '../../../Control';
 import { formatDayAs } from '../../../Core/dateFormat';
-import { useTextScale } from '../../../Hooks';
+import { useTextWidth } from '../../../Hooks/useTextWidth';
 import { useToday } from '../../../Hooks/useToday';
 import { SPACING } from '../../../Themes';
 import DatePickerSheet from './DatePickerSheet';
@@ -26,8 +26,7 @@ const ScheduleHeader = ({
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   // A long month name must leave room for the today button.
-  const hasRoom =
-    useWindowDimensions().width / useTextScale() >= MIN_LONG_TITLE_WIDTH;
+  const hasRoom = useTextWidth() >= MIN_LONG_TITLE_WIDTH;
   const monthPattern = hasRoom ? 'MMMM' : 'MMM';
   const calendarProps = { day, assigneeFilter, onSelectDay };
 

@@ -3,15 +3,16 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 
 import { countDaysBetween } from '../../../Core/dates';
-import { SPACING, useColors } from '../../../Themes';
+import { SPACING } from '../../../Themes';
 import StripDay, { STRIP_DAY_HEIGHT } from '../Items/StripDay';
 import { useMarkedDates } from '../useMarkedDates';
 
 // WeekCalendar builds 50 pages either side of its first date, and cannot jump past them.
 const MAX_JUMP_DAYS = 25 * 7;
 
+const THEME = { calendarBackground: 'transparent' };
+
 const WeekStrip = ({ day, assigneeFilter, onSelectDay }) => {
-  const colors = useColors();
   const { width } = useWindowDimensions();
   const [anchorDay, setAnchorDay] = useState(day);
   const markedDates = useMarkedDates({
@@ -25,10 +26,10 @@ const WeekStrip = ({ day, assigneeFilter, onSelectDay }) => {
     setAnchorDay(day);
   }
 
-  // The library reads its theme, width and first date once, so a change remounts it.
+  // The library reads its width and first date once, so a change remounts it.
   return (
     <CalendarProvider
-      key={`${colors.header}:${width}:${anchorDay}`}
+      key={`${width}:${anchorDay}`}
       date={day}
       onDateChanged={onSelectDay}
       style={styles.strip}
@@ -40,7 +41,7 @@ const WeekStrip = ({ day, assigneeFilter, onSelectDay }) => {
         calendarHeight={STRIP_DAY_HEIGHT}
         dayComponent={StripDay}
         markedDates={markedDates}
-        theme={{ calendarBackground: colors.header }}
+        theme={THEME}
         style={styles.week}
       />
     </CalendarProvider>

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useTextScale } from './accessibility';
+
+/** The window's width divided by the text scale: how much text fits across, in points at the default size. */
+export const useTextWidth = () => useWindowDimensions().width / useTextScale();
