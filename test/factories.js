@@ -158,6 +158,7 @@ export const buildPayment = overrides => ({
   status: 'succeeded',
   receivedAt: TIMESTAMP,
   recordedBy: createId(),
+  recordedAt: TIMESTAMP,
   reversalReason: null,
   reversedAt: null,
   reversedBy: null,

@@ -123,6 +123,7 @@ export const buildPayment = (fields, { createdAt }, memberId) => ({
   reference: fields.reference ?? null,
   receivedAt: fields.receivedAt ?? createdAt,
   recordedBy: fields.recordedBy ?? memberId,
+  recordedAt: createdAt,
   processorRef: null,
   status: 'succeeded',
   reversalReason: null,
