@@ -51,33 +51,56 @@ const applyVariant = async (
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 };
 
-/** Returns `{images, problems}`: a PNG buffer for each variant of `scene`, or only those of `layout`. */
-export const captureScene = async (scene, { browser, stack, seed, layout }) => {
-  const variants = (scene.isWebsite ? WEBSITE_VARIANTS : APP_VARIANTS).filter(
-    variant => !layout || variant.layout === layout,
-  );
+/** Opens a device and arranges the scene on it. A failure is added to `problems`, so that it is still captured. */
+const openScene = async (
+  scene,
+  { browser, stack, seed },
+  viewport,
+  problems,
+) => {
   const fixture = await scene.prepare?.({ stack, seed });
   const device = await openBrowserDevice(browser, {
     url: scene.isWebsite ? stack.url : stack.previewUrl,
+    viewport,
     member: fixture?.member ?? seed.members[scene.member],
     location: scene.location,
     query: scene.query,
   });
-  const { page } = device;
-  const images = [];
-  const problems = [];
   try {
-    await scene.arrange?.({ device, page, stack, seed, fixture });
+    await scene.arrange?.({ device, page: device.page, stack, seed, fixture });
   } catch (error) {
     problems.push(error.message);
   }
+  return device;
+};
+
+/** Returns `{images, problems}`: a PNG buffer for each variant of `scene`, or only those of `context.layout`. */
+export const captureScene = async (scene, context) => {
+  const variants = (scene.isWebsite ? WEBSITE_VARIANTS : APP_VARIANTS).filter(
+    variant => !context.layout || variant.layout === context.layout,
+  );
+  const images = [];
+  const problems = [];
+  const mainDevice = await openScene(scene, context, PHONE_VIEWPORT, problems);
+  const devices = [mainDevice];
+  // An open sheet does not follow a change of the window's height, which never happens on a phone.
+  const hasOpenSheet = (await mainDevice.page.getByRole('dialog').count()) > 0;
+
   for (const variant of variants) {
+    let { page } = mainDevice;
+    if (hasOpenSheet && variant.viewport !== PHONE_VIEWPORT) {
+      devices.push(await openScene(scene, context, variant.viewport, problems));
+      page = devices.at(-1).page;
+    }
     await applyVariant(page, variant);
     images.push(await page.screenshot({ fullPage: scene.isWebsite }));
     if (variant.isAudited) {
       problems.push(...(await findAccessibilityViolations(page)));
     }
   }
-  await device.close();
-  return { images, problems: [...problems, ...device.pageErrors] };
+  await Promise.all(devices.map(device => device.close()));
+  return {
+    images,
+    problems: [...problems, ...devices.flatMap(device => device.pageErrors)],
+  };
 };

@@ -1,7 +1,0 @@
-export default ['Today', 'Schedule', 'Clients', 'Invoices', 'More'].map(
-  tab => ({
-    name: tab.toLowerCase(),
-    member: 'owner',
-    arrange: ({ device }) => device.openTab(tab),
-  }),
-);
