@@ -60,6 +60,7 @@ components:
           status,
           receivedAt,
           recordedBy,
+          recordedAt,
           reversalReason,
           reversedAt,
           reversedBy,
@@ -77,6 +78,10 @@ components:
           enum: [pending, succeeded, failed, refunded]
         receivedAt: { type: string, format: date-time }
         recordedBy: { type: string, format: uuid }
+        recordedAt:
+          description: When the member saved the payment. receivedAt may be backdated.
+          type: string
+          format: date-time
         reversalReason: { type: string, nullable: true }
         reversedAt: { type: string, format: date-time, nullable: true }
         reversedBy: { type: string, format: uuid, nullable: true }

@@ -10,7 +10,8 @@ CREATE VIEW line_item_documents WITH (security_invoker = true) AS
 CREATE VIEW payment_documents WITH (security_invoker = true) AS
   SELECT org_id, id, invoice_id, received_at, (SELECT row_to_json(fields) FROM (SELECT
     id, invoice_id AS "invoiceId", amount_cents AS "amountCents", method, reference, processor_ref AS "processorRef", status,
-    format_timestamp(received_at) AS "receivedAt", recorded_by AS "recordedBy", reversal_reason AS "reversalReason",
+    format_timestamp(received_at) AS "receivedAt", recorded_by AS "recordedBy",
+    format_timestamp(recorded_at) AS "recordedAt", reversal_reason AS "reversalReason",
     format_timestamp(reversed_at) AS "reversedAt", reversed_by AS "reversedBy"
   ) fields)::json AS document FROM payments;
 

@@ -35,7 +35,7 @@ func (s *server) answerEstimate(w http.ResponseWriter, r *http.Request, found ta
 		return s.renderPage(w, r, found, refusal.HTTPStatus(), form)
 	}
 	if err == nil {
-		http.Redirect(w, r, getPagePath(r), http.StatusSeeOther)
+		http.Redirect(w, r, getPagePath(r), http.StatusSeeOther) //nolint:gosec // A local path, whose token matched tokenPattern.
 	}
 	return err
 }

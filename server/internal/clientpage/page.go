@@ -60,7 +60,7 @@ func (s *server) readPage(r *http.Request, found target) (*page, error) {
 	})
 }
 
-func getPagePath(r *http.Request) string { return "/documents/" + url.PathEscape(r.PathValue("token")) }
+func getPagePath(r *http.Request) string { return "/documents/" + r.PathValue("token") }
 
 func (p *page) readInvoice(ctx context.Context, tx *database.Tx, found target) error {
 	invoice, err := billing.GetInvoice(ctx, tx, found.ID)
