@@ -99,3 +99,21 @@ test('a client is archived, restored and deleted', async () => {
   await waitForClients(owner, clients => clients.length === 0);
   await expectVisible(page.getByText('Add your first client.'));
 });
+
+test('going back from an edited form asks first, with animations on', async () => {
+  const { owner } = await createBusiness(stack);
+  const { page, tap } = await openClients(owner, {
+    reducedMotion: 'no-preference',
+  });
+  await tap('New client');
+  await fillFields(page, { Name: 'Dana Reyes' });
+
+  await tap('Back');
+  await tap('Keep editing');
+  await expectHidden(page.getByText('Discard changes?'));
+  await tap('Back');
+  await tap('Discard');
+
+  await expectHidden(page.getByRole('button', { name: 'Save client' }));
+  await expectVisible(page.getByText('Add your first client.'));
+});
