@@ -6,6 +6,8 @@ CREATE TABLE estimates (
   -- The job that the estimate became when is_converted, and otherwise the job that it was made from.
   job_id uuid,
   is_converted boolean NOT NULL DEFAULT false,
+  -- When the lines were copied onto the job that the estimate was made from.
+  added_to_job_at timestamptz,
   title text NOT NULL DEFAULT '',
   status text NOT NULL DEFAULT 'draft' CHECK (status IN ('draft', 'sent', 'approved', 'declined')),
   issue_date date,
@@ -40,7 +42,7 @@ SELECT enable_sync('estimates');
 SELECT enable_field_edits('estimates', 'title', 'expiry_date', 'tax_rate', 'discount_cents', 'message');
 GRANT SELECT, INSERT, UPDATE (job_id, is_converted, title, status, issue_date, expiry_date, tax_rate, subtotal_cents,
   discount_cents, tax_cents, total_cents, message, signer_name, signature_path, decided_at, parties, public_token,
-  updated_at, synced_at) ON estimates TO app_member;
+  added_to_job_at, updated_at, synced_at) ON estimates TO app_member;
 CREATE POLICY member_access ON estimates TO app_member
   USING ((SELECT is_manager()) OR EXISTS (
     SELECT FROM jobs WHERE jobs.id = estimates.job_id AND jobs.assignee_id = (SELECT get_member_id())));

@@ -46,6 +46,7 @@ CREATE VIEW invoice_documents WITH (security_invoker = true) AS
 CREATE VIEW estimate_documents WITH (security_invoker = true) AS
   SELECT org_id, id, number, client_id, (SELECT row_to_json(fields) FROM (SELECT
     id, org_id AS "orgId", format_document_number('EST', number) AS number, client_id AS "clientId", job_id AS "jobId",
+    format_timestamp(added_to_job_at) AS "addedToJobAt",
     title, status, issue_date AS "issueDate", expiry_date AS "expiryDate", trim_scale(tax_rate) AS "taxRate",
     subtotal_cents AS "subtotalCents", discount_cents AS "discountCents", tax_cents AS "taxCents", total_cents AS "totalCents",
     message, signer_name AS "signerName", signature_path AS "signaturePath", format_timestamp(decided_at) AS "decidedAt",

@@ -21,6 +21,8 @@ func updateEstimate(ctx context.Context, c *change) error {
 	if err != nil || update.isEmpty() {
 		return err
 	}
-	update.values.DecidedAt = c.getEventTime(update.values.DecidedAt)
+	if update.values.Status != nil {
+		update.values.DecidedAt = c.getEventTime(update.values.DecidedAt)
+	}
 	return estimate.Update(ctx, c.tx, update.ID, update.values)
 }

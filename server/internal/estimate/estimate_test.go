@@ -81,6 +81,19 @@ func TestApprovalFreezesTheEstimate(t *testing.T) {
 	assert.Equal(t, approved, f.Owner.Patch("/estimates/"+id, object{"status": "approved", "signerName": "Sam"}).Expect(http.StatusOK))
 }
 
+func TestApprovedEstimateRecordsBeingAddedToItsJobUntilItBecomesAnother(t *testing.T) {
+	f := billingtest.Start(t)
+	id := f.CreateEstimate()
+	f.Owner.Patch("/estimates/"+id, buildApproval()).Expect(http.StatusOK)
+	added := object{"addedToJobAt": "2027-06-01T15:00:00.000Z"}
+
+	f.Technician.ExpectApplied(f.BuildUpdate("estimates", id, added, object{"addedToJobAt": nil}))
+	billingtest.AssertFields(t, added, f.GetEstimate(id))
+	f.Owner.Post("/jobs", buildJob(f, id)).Expect(http.StatusCreated)
+
+	assert.Nil(t, f.GetEstimate(id)["addedToJobAt"])
+}
+
 func TestSignatureForAnotherTotalIsRejected(t *testing.T) {
 	f := billingtest.Start(t)
 	id := f.CreateEstimate()

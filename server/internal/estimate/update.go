@@ -3,6 +3,8 @@ package estimate
 import (
 	"context"
 	"crypto/rand"
+	"fmt"
+	"reflect"
 	"strings"
 	"time"
 
@@ -31,6 +33,12 @@ func Update(ctx context.Context, tx *database.Tx, id uuid.UUID, update openapi.E
 	estimate, err := Get(ctx, tx, id)
 	if err != nil {
 		return err
+	}
+	if update.AddedToJobAt != nil {
+		err := markAddedToJob(ctx, tx, estimate, *update.AddedToJobAt)
+		if update.AddedToJobAt = nil; err != nil || reflect.ValueOf(update).IsZero() {
+			return err
+		}
 	}
 	status := string(fields.GetOrZero(update.Status))
 	if estimate.Status == StatusApproved {
@@ -68,6 +76,19 @@ func Answer(ctx context.Context, tx *database.Tx, id uuid.UUID, answer openapi.E
 	default:
 		return Update(ctx, tx, id, answer)
 	}
+}
+
+func markAddedToJob(ctx context.Context, tx *database.Tx, estimate queries.Estimate, addedAt time.Time) error {
+	if estimate.JobID == nil {
+		return apperror.NewValidation("addedToJobAt", "This estimate wasn't made from a job.")
+	}
+	if err := billing.ValidateYear("addedToJobAt", addedAt); err != nil {
+		return err
+	}
+	if err := tx.MarkEstimateAddedToJob(ctx, queries.MarkEstimateAddedToJobParams{ID: estimate.ID, AddedAt: addedAt, Now: tx.Now}); err != nil {
+		return fmt.Errorf("mark estimate %s as added to its job: %w", estimate.ID, err)
+	}
+	return nil
 }
 
 func editFields(ctx context.Context, tx *database.Tx, estimate *queries.Estimate, update openapi.EstimateUpdate) error {

@@ -28,8 +28,12 @@ UPDATE estimates SET
   updated_at = @now
 WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
+-- name: MarkEstimateAddedToJob :exec
+UPDATE estimates SET added_to_job_at = sqlc.arg(added_at)::timestamptz, updated_at = @now
+WHERE org_id = (SELECT get_org_id()) AND id = @id;
+
 -- name: ConvertEstimate :execrows
-UPDATE estimates SET job_id = jobs.id, is_converted = true, updated_at = @now
+UPDATE estimates SET job_id = jobs.id, is_converted = true, added_to_job_at = NULL, updated_at = @now
 FROM jobs
 WHERE estimates.org_id = (SELECT get_org_id()) AND estimates.id = @id
   AND jobs.org_id = estimates.org_id AND jobs.id = @job_id AND jobs.client_id = estimates.client_id;
