@@ -37,6 +37,11 @@
         display: flex;
         height: 100%;
       }
+      /* A list in a screen with display: none would measure its rows as zero high and render every one. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -17,7 +17,7 @@ import { WebView } from './standIns/WebView';
 const getParameter = name =>
   new URLSearchParams(window.location.search).get(name);
 
-// As on a phone, a screen that is covered or in another tab leaves the view hierarchy.
+// As on a phone, a screen that is covered or in another tab is hidden and takes no focus.
 enableScreens();
 
 setSafeAreaInsets({
