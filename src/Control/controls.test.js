@@ -3,14 +3,27 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { pressButton, renderElement } from '../../test/renderScreen';
-import { AppText, Button, DateField, PickerField, Sheet, showToast, TextField } from '.';
+import {
+  AppText,
+  Button,
+  DateField,
+  PickerField,
+  Sheet,
+  showToast,
+  TextField,
+} from '.';
 
 const FieldForm = ({ Field, defaultValue, onSave, ...fieldProps }) => {
-  const { control, handleSubmit } = useForm({ defaultValues: { value: defaultValue } });
+  const { control, handleSubmit } = useForm({
+    defaultValues: { value: defaultValue },
+  });
   return (
     <>
       <Field control={control} name="value" {...fieldProps} />
-      <Button label="Save" onPress={handleSubmit(({ value }) => onSave(value))} />
+      <Button
+        label="Save"
+        onPress={handleSubmit(({ value }) => onSave(value))}
+      />
     </>
   );
 };
@@ -39,7 +52,10 @@ test('a button can be pressed again after its cooldown', async () => {
 test("text follows the platform's text scale", async () => {
   await renderElement(<AppText>Dana</AppText>, { platform: { textScale: 2 } });
 
-  expect(screen.getByText('Dana')).toHaveStyle({ fontSize: 32, lineHeight: 44 });
+  expect(screen.getByText('Dana')).toHaveStyle({
+    fontSize: 32,
+    lineHeight: 44,
+  });
 });
 
 test('a toast is announced', async () => {
@@ -47,23 +63,44 @@ test('a toast is announced', async () => {
 
   act(() => showToast({ message: 'Client saved.' }));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Client saved.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Client saved.',
+  );
 });
 
 test('a field error is announced with its label', async () => {
-  await renderElement(<FieldForm Field={TextField} label="Name" rules={{ required: 'Enter a name.' }} />);
+  await renderElement(
+    <FieldForm
+      Field={TextField}
+      label="Name"
+      rules={{ required: 'Enter a name.' }}
+    />,
+  );
 
   await pressButton('Save');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Name: Enter a name.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Name: Enter a name.',
+  );
 });
 
 test("a date field stores the day in the organisation's time zone", async () => {
   const onSave = jest.fn();
-  await renderElement(<FieldForm Field={DateField} label="Due" timeZone="America/Chicago" onSave={onSave} />);
+  await renderElement(
+    <FieldForm
+      Field={DateField}
+      label="Due"
+      timeZone="America/Chicago"
+      onSave={onSave}
+    />,
+  );
 
   await pressButton(/^Due/);
-  fireEvent(screen.getByTestId('DateTimePicker'), 'confirm', new Date('2027-06-16T01:30:00Z'));
+  fireEvent(
+    screen.getByTestId('DateTimePicker'),
+    'confirm',
+    new Date('2027-06-16T01:30:00Z'),
+  );
   await pressButton('Save');
 
   expect(onSave).toHaveBeenCalledWith('2027-06-15');
@@ -75,7 +112,15 @@ test('a picker field stores the value of the chosen option, null included', asyn
     { value: 'sam', label: 'Sam' },
     { value: null, label: 'Unassigned' },
   ];
-  await renderElement(<FieldForm Field={PickerField} label="Assignee" options={options} defaultValue="sam" onSave={onSave} />);
+  await renderElement(
+    <FieldForm
+      Field={PickerField}
+      label="Assignee"
+      options={options}
+      defaultValue="sam"
+      onSave={onSave}
+    />,
+  );
 
   if (Platform.OS === 'ios') {
     await pressButton('Assignee, Sam');

@@ -14,11 +14,15 @@ describe.each([
   test('screen transitions', async () => {
     const { navigation } = await renderElement(null, { isMotionReduced });
 
-    expect(navigation.getCurrentOptions().animation === 'none').toBe(isMotionReduced);
+    expect(navigation.getCurrentOptions().animation === 'none').toBe(
+      isMotionReduced,
+    );
   });
 
   test('sheets', async () => {
-    await renderElement(<Sheet title="Note" onClose={jest.fn()} />, { isMotionReduced });
+    await renderElement(<Sheet title="Note" onClose={jest.fn()} />, {
+      isMotionReduced,
+    });
 
     expect(getProps(ActionSheet).animated).toBe(!isMotionReduced);
   });
@@ -26,12 +30,16 @@ describe.each([
   test('toasts', async () => {
     await renderElement(null, { isMotionReduced });
 
-    expect(getProps(Toast).animationConfig.duration === 0).toBe(isMotionReduced);
+    expect(getProps(Toast).animationConfig.duration === 0).toBe(
+      isMotionReduced,
+    );
   });
 
   test.each([Skeleton, TypingBubble])('%p', async Component => {
     await renderElement(<Component />, { isMotionReduced });
 
-    expect(screen.UNSAFE_queryAllByProps({ animation: 'pulse' }).length === 0).toBe(isMotionReduced);
+    expect(
+      screen.UNSAFE_queryAllByProps({ animation: 'pulse' }).length === 0,
+    ).toBe(isMotionReduced);
   });
 });

@@ -10,13 +10,21 @@ const LINE_ITEMS = [
 test.each([
   ['plain rows', 'Labor | 1.5 | 95\nHeat exchanger | 1 | $1,250.00'],
   ['a list', '1. **Labor** | 1.5 | $95.00\n- Heat exchanger | 1 | 1250'],
-  ['a table', '| Item | Qty | Price |\n|---|:-:|--:|\n| Labor | 1.5 | 95 |\n| Heat exchanger | 1 | 1250 |'],
+  [
+    'a table',
+    '| Item | Qty | Price |\n|---|:-:|--:|\n| Labor | 1.5 | 95 |\n| Heat exchanger | 1 | 1250 |',
+  ],
 ])('line items are read from %s', (_name, reply) => {
-  expect(parseSuggestedLineItems(reply, organisation)).toEqual({ lineItems: LINE_ITEMS, text: '' });
+  expect(parseSuggestedLineItems(reply, organisation)).toEqual({
+    lineItems: LINE_ITEMS,
+    text: '',
+  });
 });
 
 test('text around the rows is kept', () => {
-  expect(parseSuggestedLineItems('Try these:\n\nLabor | 1 | 95', organisation).text).toBe('Try these:');
+  expect(
+    parseSuggestedLineItems('Try these:\n\nLabor | 1 | 95', organisation).text,
+  ).toBe('Try these:');
 });
 
 test.each([

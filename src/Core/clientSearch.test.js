@@ -1,5 +1,10 @@
 import { buildClient, buildClientAddress } from '../../test/factories';
-import { findDuplicateClient, groupClientsByInitial, searchClients, sortClients } from './clientSearch';
+import {
+  findDuplicateClient,
+  groupClientsByInitial,
+  searchClients,
+  sortClients,
+} from './clientSearch';
 
 const buildClients = (...names) => names.map(name => buildClient({ name }));
 const listNames = clients => clients.map(client => client.name);
@@ -12,20 +17,40 @@ describe('searchClients', () => {
     tags: ['Service plan'],
     additionalAddresses: [buildClientAddress({ address: '77 Alder Court' })],
   });
-  const clients = [dana, buildClient({ name: 'Tom Whitaker', phone: '(614) 555-0199' })];
+  const clients = [
+    dana,
+    buildClient({ name: 'Tom Whitaker', phone: '(614) 555-0199' }),
+  ];
 
-  test.each(['9375550142', '+1 937 555 0142', '555-0142', '19375550142', '+1 937 5', '937.555', '0142'])(
-    'phone search: %s finds (937) 555-0142',
-    query => {
-      expect(searchClients(clients, query)).toEqual([dana]);
-    },
-  );
-
-  test('a national number with a trunk prefix finds the international form', () => {
-    expect(searchClients([buildClient({ phone: '+44 7700 900123' })], '07700 900123')).toHaveLength(1);
+  test.each([
+    '9375550142',
+    '+1 937 555 0142',
+    '555-0142',
+    '19375550142',
+    '+1 937 5',
+    '937.555',
+    '0142',
+  ])('phone search: %s finds (937) 555-0142', query => {
+    expect(searchClients(clients, query)).toEqual([dana]);
   });
 
-  test.each(['DANA', 'reyes dana', 'dreyes@', '418 juniper', 'alder', 'service plan'])('%s finds the client', query => {
+  test('a national number with a trunk prefix finds the international form', () => {
+    expect(
+      searchClients(
+        [buildClient({ phone: '+44 7700 900123' })],
+        '07700 900123',
+      ),
+    ).toHaveLength(1);
+  });
+
+  test.each([
+    'DANA',
+    'reyes dana',
+    'dreyes@',
+    '418 juniper',
+    'alder',
+    'service plan',
+  ])('%s finds the client', query => {
     expect(searchClients(clients, query)).toEqual([dana]);
   });
 
@@ -46,26 +71,50 @@ describe('searchClients', () => {
   });
 
   test('name matches come before address matches', () => {
-    const sortedClients = [buildClient({ name: 'Ana Ruiz', address: '1 Park Road' }), ...buildClients('Lee Park', 'Parker Dental')];
+    const sortedClients = [
+      buildClient({ name: 'Ana Ruiz', address: '1 Park Road' }),
+      ...buildClients('Lee Park', 'Parker Dental'),
+    ];
 
-    expect(listNames(searchClients(sortedClients, 'park'))).toEqual(['Parker Dental', 'Lee Park', 'Ana Ruiz']);
+    expect(listNames(searchClients(sortedClients, 'park'))).toEqual([
+      'Parker Dental',
+      'Lee Park',
+      'Ana Ruiz',
+    ]);
   });
 });
 
 test('clients sort by name whatever its case, accents and other fields', () => {
-  const clients = [...buildClients('Eva', 'émile', 'Ann Lee'), buildClient({ name: 'Ann', address: 'Zinnia Way' })];
+  const clients = [
+    ...buildClients('Eva', 'émile', 'Ann Lee'),
+    buildClient({ name: 'Ann', address: 'Zinnia Way' }),
+  ];
 
-  expect(listNames(sortClients(clients))).toEqual(['Ann', 'Ann Lee', 'émile', 'Eva']);
+  expect(listNames(sortClients(clients))).toEqual([
+    'Ann',
+    'Ann Lee',
+    'émile',
+    'Eva',
+  ]);
 });
 
 test('clients group by unaccented initial, with other initials last', () => {
-  const sections = groupClientsByInitial(sortClients(buildClients('Émile', '7 Oaks', 'Elena', 'Dana')));
+  const sections = groupClientsByInitial(
+    sortClients(buildClients('Émile', '7 Oaks', 'Elena', 'Dana')),
+  );
 
-  expect(sections.map(({ title, data }) => [title, data.length])).toEqual([['D', 1], ['E', 2], ['#', 1]]);
+  expect(sections.map(({ title, data }) => [title, data.length])).toEqual([
+    ['D', 1],
+    ['E', 2],
+    ['#', 1],
+  ]);
 });
 
 describe('findDuplicateClient', () => {
-  const client = buildClient({ phone: '(937) 555-0142', email: 'Dana@example.com' });
+  const client = buildClient({
+    phone: '(937) 555-0142',
+    email: 'Dana@example.com',
+  });
 
   test.each([
     ['phone', { phone: '+1 937 555 0142' }],

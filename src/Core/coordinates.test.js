@@ -19,20 +19,34 @@ test.each([
   expect(parseCoordinates(text)).toEqual({ lat: 39.925, lng: -83.8 });
 });
 
-test.each(['', '418 Juniper Lane', '39.925', '39,925', '91, 10', '10.5, 181', 'geo:0,0?q=Juniper+Lane', 'https://maps.app.goo.gl/AbC123'])(
-  '"%s" holds no coordinates',
-  text => {
-    expect(parseCoordinates(text)).toBeNull();
-  },
-);
+test.each([
+  '',
+  '418 Juniper Lane',
+  '39.925',
+  '39,925',
+  '91, 10',
+  '10.5, 181',
+  'geo:0,0?q=Juniper+Lane',
+  'https://maps.app.goo.gl/AbC123',
+])('"%s" holds no coordinates', text => {
+  expect(parseCoordinates(text)).toBeNull();
+});
 
 test('formatted coordinates parse back', () => {
-  const buildDegrees = limit => fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map(value => value / 1e6);
+  const buildDegrees = limit =>
+    fc
+      .integer({ min: -limit * 1e6, max: limit * 1e6 })
+      .map(value => value / 1e6);
 
   fc.assert(
-    fc.property(fc.record({ lat: buildDegrees(90), lng: buildDegrees(180) }), coordinates => {
-      expect(parseCoordinates(formatCoordinates(coordinates))).toEqual(coordinates);
-    }),
+    fc.property(
+      fc.record({ lat: buildDegrees(90), lng: buildDegrees(180) }),
+      coordinates => {
+        expect(parseCoordinates(formatCoordinates(coordinates))).toEqual(
+          coordinates,
+        );
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -6,9 +6,12 @@ const clientsById = new Map([[client.id, client]]);
 const job = buildJob({ clientId: client.id });
 const invoice = buildInvoice({ clientId: client.id, number: 'INV-0214' });
 
-test.each(['no heat', 'juniper', 'dana heat', '555-0142'])('%s finds the job', query => {
-  expect(searchJobs([job], clientsById, query)).toEqual([job]);
-});
+test.each(['no heat', 'juniper', 'dana heat', '555-0142'])(
+  '%s finds the job',
+  query => {
+    expect(searchJobs([job], clientsById, query)).toEqual([job]);
+  },
+);
 
 test("a client's tag does not match their jobs", () => {
   expect(searchJobs([job], clientsById, 'landlord')).toEqual([]);

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getQueuedChanges } from '../../../test/createTestStore';
-import { buildClient, buildInvoice, buildJob, buildMember } from '../../../test/factories';
+import {
+  buildClient,
+  buildInvoice,
+  buildJob,
+  buildMember,
+} from '../../../test/factories';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
 import { ROUTES } from '../../routeNames';
 
@@ -26,14 +31,27 @@ test('Call dials the client', async () => {
 });
 
 test("a technician's balance is labelled as covering their jobs", async () => {
-  await renderDetail({ member: buildMember({ role: 'technician' }), invoices: [buildInvoice({ clientId: client.id, dueDate: '2999-01-01' })] });
+  await renderDetail({
+    member: buildMember({ role: 'technician' }),
+    invoices: [buildInvoice({ clientId: client.id, dueDate: '2999-01-01' })],
+  });
 
-  expect(screen.getByLabelText('Unpaid balance on your jobs, $110.00')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Unpaid balance on your jobs, $110.00'),
+  ).toBeOnTheScreen();
 });
 
 test('older jobs are fetched on demand', async () => {
-  const oldJob = buildJob({ clientId: client.id, title: 'Original install', startAt: '2020-03-09T16:00:00Z', endAt: '2020-03-09T17:00:00Z' });
-  const getJobs = ({ query }) => (query.cursor ? { items: [oldJob], nextCursor: null } : { items: [job], nextCursor: 'older' });
+  const oldJob = buildJob({
+    clientId: client.id,
+    title: 'Original install',
+    startAt: '2020-03-09T16:00:00Z',
+    endAt: '2020-03-09T17:00:00Z',
+  });
+  const getJobs = ({ query }) =>
+    query.cursor
+      ? { items: [oldJob], nextCursor: null }
+      : { items: [job], nextCursor: 'older' };
   await renderDetail({ jobs: [job], routes: { 'GET /jobs': getJobs } });
 
   await pressButton('Show older jobs');
@@ -55,29 +73,41 @@ test('a client without history is deleted after a confirmation', async () => {
   await pressButton('Delete');
 
   await screen.findByText('Client deleted.');
-  expect(getQueuedChanges(store)).toEqual([{ table: 'clients', op: 'delete', payload: { id: client.id } }]);
+  expect(getQueuedChanges(store)).toEqual([
+    { table: 'clients', op: 'delete', payload: { id: client.id } },
+  ]);
 });
 
 test('a client whose only job is outside the cache can be archived but not deleted', async () => {
-  await renderDetail({ routes: { 'GET /jobs': { items: [job], nextCursor: null } } });
+  await renderDetail({
+    routes: { 'GET /jobs': { items: [job], nextCursor: null } },
+  });
   await screen.findByText(job.title);
 
   await pressButton('More actions');
 
-  expect(screen.getByRole('button', { name: 'Archive client' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Archive client' }),
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete client' })).toBeNull();
 });
 
 test('an archived client is restored', async () => {
-  const { store } = await renderDetail({ clients: [{ ...client, archived: true }] });
+  const { store } = await renderDetail({
+    clients: [{ ...client, archived: true }],
+  });
 
   await pressButton('Restore client');
 
-  expect(getQueuedChanges(store)[0].payload.changedFields).toEqual({ archived: false });
+  expect(getQueuedChanges(store)[0].payload.changedFields).toEqual({
+    archived: false,
+  });
 });
 
 test('a removed client is explained', async () => {
   await renderDetail({ clients: [] });
 
-  expect(screen.getByText('This client is no longer available.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('This client is no longer available.'),
+  ).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getQueuedChanges } from '../../../test/createTestStore';
-import { buildClient, buildClientAddress, buildMember } from '../../../test/factories';
+import {
+  buildClient,
+  buildClientAddress,
+  buildMember,
+} from '../../../test/factories';
 import { buildLocation } from '../../../test/fakes/location';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
 import { ROUTES } from '../../routeNames';
@@ -15,8 +19,14 @@ const client = buildClient({
 });
 
 const renderNewForm = options => renderScreen(ROUTES.CLIENT_FORM, options);
-const renderEditForm = options => renderScreen(ROUTES.CLIENT_FORM, { clients: [client], params: { clientId: client.id }, ...options });
-const fillField = (label, text) => fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+const renderEditForm = options =>
+  renderScreen(ROUTES.CLIENT_FORM, {
+    clients: [client],
+    params: { clientId: client.id },
+    ...options,
+  });
+const fillField = (label, text) =>
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
 
 const saveAndListChanges = async store => {
   await pressButton('Save client');
@@ -30,8 +40,15 @@ test('a name is enough, and saving opens the client', async () => {
 
   const [{ payload }] = await saveAndListChanges(store);
 
-  expect(payload).toMatchObject({ name: 'Priya Natarajan', phone: null, email: null });
-  expect(navigation.getCurrentRoute()).toMatchObject({ name: ROUTES.CLIENT_DETAIL, params: { clientId: payload.id } });
+  expect(payload).toMatchObject({
+    name: 'Priya Natarajan',
+    phone: null,
+    email: null,
+  });
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: ROUTES.CLIENT_DETAIL,
+    params: { clientId: payload.id },
+  });
 });
 
 test.each([
@@ -39,15 +56,18 @@ test.each([
   ['Name', 'a'.repeat(201), 'Use 200 characters or fewer.'],
   ['Email', 'dana@', 'Enter an email like name@example.com.'],
   ['Map location', 'the big house', /^Paste a pair/],
-])('an invalid %s is refused beside its field', async (label, text, message) => {
-  const { store } = await renderEditForm();
-  fillField(label, text);
+])(
+  'an invalid %s is refused beside its field',
+  async (label, text, message) => {
+    const { store } = await renderEditForm();
+    fillField(label, text);
 
-  await pressButton('Save client');
+    await pressButton('Save client');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(message);
-  expect(getQueuedChanges(store)).toEqual([]);
-});
+    expect(await screen.findByRole('alert')).toHaveTextContent(message);
+    expect(getQueuedChanges(store)).toEqual([]);
+  },
+);
 
 test('only the edited field is queued', async () => {
   const { store } = await renderEditForm();
@@ -55,7 +75,9 @@ test('only the edited field is queued', async () => {
 
   const changes = await saveAndListChanges(store);
 
-  expect(changes.map(change => change.payload.changedFields)).toEqual([{ email: 'dana@example.com' }]);
+  expect(changes.map(change => change.payload.changedFields)).toEqual([
+    { email: 'dana@example.com' },
+  ]);
 });
 
 test('a new address clears the coordinates', async () => {
@@ -64,7 +86,11 @@ test('a new address clears the coordinates', async () => {
 
   const [{ payload }] = await saveAndListChanges(store);
 
-  expect(payload.changedFields).toEqual({ address: '9 Quarry Road', lat: null, lng: null });
+  expect(payload.changedFields).toEqual({
+    address: '9 Quarry Road',
+    lat: null,
+    lng: null,
+  });
 });
 
 test('a pasted maps link sets the coordinates', async () => {
@@ -77,19 +103,32 @@ test('a pasted maps link sets the coordinates', async () => {
 });
 
 test('Use my location fills in the position', async () => {
-  await renderNewForm({ platform: { location: buildLocation({ permission: 'granted', position: { lat: 40.1, lng: -82.5 } }) } });
+  await renderNewForm({
+    platform: {
+      location: buildLocation({
+        permission: 'granted',
+        position: { lat: 40.1, lng: -82.5 },
+      }),
+    },
+  });
 
   await pressButton('Use my location');
 
-  expect(screen.getByLabelText('Map location')).toHaveDisplayValue('40.1, -82.5');
+  expect(screen.getByLabelText('Map location')).toHaveDisplayValue(
+    '40.1, -82.5',
+  );
 });
 
 test("a refused location permission links to the phone's settings", async () => {
-  await renderNewForm({ platform: { location: buildLocation({ permission: 'denied' }) } });
+  await renderNewForm({
+    platform: { location: buildLocation({ permission: 'denied' }) },
+  });
 
   await pressButton('Use my location');
 
-  expect(screen.getByRole('button', { name: 'Open phone settings' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Open phone settings' }),
+  ).toBeOnTheScreen();
 });
 
 test('another address is queued with its access notes', async () => {
@@ -100,7 +139,15 @@ test('another address is queued with its access notes', async () => {
   await pressButton('Done');
 
   expect(await saveAndListChanges(store)).toMatchObject([
-    { table: 'client_addresses', op: 'insert', payload: { clientId: client.id, address: '6 School Lane', accessNotes: 'Gate 4410' } },
+    {
+      table: 'client_addresses',
+      op: 'insert',
+      payload: {
+        clientId: client.id,
+        address: '6 School Lane',
+        accessNotes: 'Gate 4410',
+      },
+    },
   ]);
 });
 

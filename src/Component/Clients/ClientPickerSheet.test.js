@@ -7,12 +7,18 @@ const dana = buildClient({ phone: '(937) 555-0142' });
 
 const renderPicker = async clients => {
   const onSelect = jest.fn();
-  await renderElement(<ClientPickerSheet onSelect={onSelect} onClose={jest.fn()} />, { clients });
+  await renderElement(
+    <ClientPickerSheet onSelect={onSelect} onClose={jest.fn()} />,
+    { clients },
+  );
   return onSelect;
 };
 
 test('archived clients are not offered', async () => {
-  await renderPicker([dana, buildClient({ name: 'Tom Whitaker', archived: true })]);
+  await renderPicker([
+    dana,
+    buildClient({ name: 'Tom Whitaker', archived: true }),
+  ]);
 
   expect(screen.getByText('Dana Reyes')).toBeOnTheScreen();
   expect(screen.queryByText('Tom Whitaker')).toBeNull();
@@ -20,12 +26,17 @@ test('archived clients are not offered', async () => {
 
 test('a searched name becomes a new client', async () => {
   const onSelect = await renderPicker([dana]);
-  fireEvent.changeText(screen.getByLabelText('Search clients'), 'Priya Natarajan');
+  fireEvent.changeText(
+    screen.getByLabelText('Search clients'),
+    'Priya Natarajan',
+  );
 
   await pressButton(/^New client/);
   await pressButton('Add client');
 
-  expect(onSelect).toHaveBeenCalledWith(expect.objectContaining({ name: 'Priya Natarajan' }));
+  expect(onSelect).toHaveBeenCalledWith(
+    expect.objectContaining({ name: 'Priya Natarajan' }),
+  );
 });
 
 test('the duplicate warning selects the existing client', async () => {

@@ -20,7 +20,9 @@ describe('Settings', () => {
 
     await pressButton('Dark', 'radio');
 
-    expect(screen.getByText('Morgan Ellis')).toHaveStyle({ color: PALETTES.dark.text });
+    expect(screen.getByText('Morgan Ellis')).toHaveStyle({
+      color: PALETTES.dark.text,
+    });
   });
 
   test('an owner changes the default tax rate', async () => {
@@ -29,7 +31,12 @@ describe('Settings', () => {
 
     await submitField('Tax rate (%)', '7.25');
 
-    expect(getQueuedChanges(store)).toMatchObject([{ table: 'organisations', payload: { changedFields: { defaultTaxRate: 7.25 } } }]);
+    expect(getQueuedChanges(store)).toMatchObject([
+      {
+        table: 'organisations',
+        payload: { changedFields: { defaultTaxRate: 7.25 } },
+      },
+    ]);
   });
 
   test('a tax rate above 30 is refused', async () => {
@@ -68,7 +75,12 @@ describe('Settings', () => {
 });
 
 describe('Service types', () => {
-  const expectTypes = (store, expected) => waitFor(() => expect(selectOrganisation(store.getState()).serviceTypes).toEqual(expected));
+  const expectTypes = (store, expected) =>
+    waitFor(() =>
+      expect(selectOrganisation(store.getState()).serviceTypes).toEqual(
+        expected,
+      ),
+    );
 
   test('a new type is appended', async () => {
     const { store } = await renderScreen(ROUTES.SERVICE_TYPES);
@@ -76,7 +88,12 @@ describe('Service types', () => {
 
     await submitField('Name', 'Duct cleaning');
 
-    await expectTypes(store, ['Repair', 'Maintenance', 'Installation', 'Duct cleaning']);
+    await expectTypes(store, [
+      'Repair',
+      'Maintenance',
+      'Installation',
+      'Duct cleaning',
+    ]);
   });
 
   test('a repeated name is refused', async () => {
@@ -107,5 +124,7 @@ test.each([
 ])('More offers the Dashboard to %s', async (_name, member, expectedCount) => {
   await renderScreen(ROUTES.MORE, { member });
 
-  expect(screen.queryAllByRole('button', { name: /^Dashboard/ })).toHaveLength(expectedCount);
+  expect(screen.queryAllByRole('button', { name: /^Dashboard/ })).toHaveLength(
+    expectedCount,
+  );
 });
