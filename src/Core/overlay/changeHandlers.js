@@ -97,6 +97,10 @@ const updateSeries = (workspace, change, context) => {
       workspace.put('jobs', {
         ...job,
         ...fields,
+        // changedFields.lineItems are for the later, uninvoiced visits. The first has line_items changes of its own.
+        ...((job.id === firstJob.id || job.invoiceId) && {
+          lineItems: job.lineItems,
+        }),
         ...(job.id !== firstJob.id && {
           startAt: job.startAt,
           endAt: job.endAt,
