@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
@@ -13,8 +12,8 @@ import {
   Screen,
   showErrorToast,
   TextField,
-  useDiscardGuard,
 } from '../../Control';
+import RestoredDraftNotice from '../../Control/Form/RestoredDraftNotice';
 import { formatDecimal, parseDecimal } from '../../Core/decimal';
 import { getDefaultTaxRate } from '../../Core/invoiceRules';
 import { MAX_NAME_LENGTH, validateLength } from '../../Core/limits';
@@ -30,6 +29,7 @@ import ClientField from '../Clients/ClientField';
 import LineItemsEditor from '../LineItems/LineItemsEditor';
 import DocumentPartyCard from './Page/DocumentPartyCard';
 import DocumentTermsFields from './Page/DocumentTermsFields';
+import { useDocumentForm } from './useDocumentForm';
 
 const LINE_ITEMS_RULES = {
   validate: lineItems => lineItems.length > 0 || 'Add at least one line item.',
@@ -37,7 +37,8 @@ const LINE_ITEMS_RULES = {
 
 /**
  * The editor of invoices and estimates. initialDocument is a stored record, or the fields of a new one (no id); only
- * its first value is read. dateField is {name, label, placeholder}. lockMessage, when set, says why saving is off.
+ * its first value is read. dateField is {name, label, placeholder, resetLabel, isRequired?}. lockMessage, when set,
+ * says why saving is off.
  */
 const DocumentForm = ({
   documentType,
@@ -50,24 +51,14 @@ const DocumentForm = ({
 }) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { organisation, formatMoneyInput, parseMoney } = useMoney();
-  const [document] = useState(initialDocument);
+  const { organisation, parseMoney } = useMoney();
+  const { form, document, draft, finishEditing } = useDocumentForm(
+    documentType,
+    initialDocument,
+    dateField.name,
+  );
+  const { control } = form;
   const hasTitle = document.title !== undefined;
-  const form = useForm({
-    defaultValues: {
-      clientId: document.clientId ?? null,
-      title: document.title ?? '',
-      lineItems: document.lineItems,
-      discount: document.discountCents
-        ? formatMoneyInput(document.discountCents)
-        : '',
-      taxRate: formatDecimal(document.taxRate),
-      date: document[dateField.name] ?? null,
-      message: document.message ?? '',
-    },
-  });
-  const { control, formState } = form;
-  const allowLeave = useDiscardGuard(formState.isDirty);
   const { field: linesField, fieldState: linesState } = useController({
     control,
     name: 'lineItems',
@@ -93,14 +84,14 @@ const DocumentForm = ({
     };
     if (document.id) {
       await dispatch(updateDocument(documentType, document, fields));
-      allowLeave();
+      finishEditing();
       navigation.goBack();
     } else {
       const parents = { clientId: values.clientId, jobId: document.jobId };
       const id = await dispatch(
         createDocument(documentType, { ...fields, ...parents }),
       );
-      allowLeave();
+      finishEditing();
       onCreated(id);
     }
   };
@@ -128,6 +119,7 @@ const DocumentForm = ({
       }
     >
       {Boolean(lockMessage) && <Notice tone="warning" message={lockMessage} />}
+      <RestoredDraftNotice draft={draft} />
       {document.clientId && (
         <DocumentPartyCard
           clientId={document.clientId}

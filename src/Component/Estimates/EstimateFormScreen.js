@@ -15,6 +15,7 @@ const DATE_FIELD = {
   name: 'expiryDate',
   label: 'Valid until',
   placeholder: `${DEFAULT_VALIDITY_DAY_COUNT} days after it is sent`,
+  resetLabel: `Use the usual ${DEFAULT_VALIDITY_DAY_COUNT} days`,
 };
 
 const EstimateFormScreen = ({ navigation, route }) => {
@@ -36,7 +37,8 @@ const EstimateFormScreen = ({ navigation, route }) => {
       documentType="estimate"
       title={estimateId ? 'Edit estimate' : 'New estimate'}
       initialDocument={estimate}
-      dateField={DATE_FIELD}
+      // A sent estimate without an expiryDate would never expire.
+      dateField={{ ...DATE_FIELD, isRequired: estimate.status === 'sent' }}
       lockMessage={
         estimate.status === 'approved' &&
         "The client has approved this estimate, so it can't be edited."

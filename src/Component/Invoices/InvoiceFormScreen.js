@@ -47,6 +47,7 @@ const InvoiceFormScreen = ({ navigation, route }) => {
         name: 'dueDate',
         label: 'Due date',
         placeholder: formatTerms(paymentTermsDays),
+        resetLabel: 'Use the usual terms',
       }}
       depositCents={getCreditableDepositCents(invoice, jobInvoices)}
       lockMessage={

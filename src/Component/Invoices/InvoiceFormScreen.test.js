@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getQueuedChanges } from '../../../test/createTestStore';
 import {
@@ -76,6 +76,71 @@ test('leaving with edits asks first', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
 
+test('a chosen due date can be reset to the usual terms', async () => {
+  const { store } = await renderInvoice({
+    status: 'draft',
+    dueDate: '2027-04-01',
+  });
+
+  await pressButton('Use the usual terms');
+  await pressButton('Save invoice');
+
+  await waitFor(() => expect(getQueuedChanges(store)).toHaveLength(1));
+  expect(getQueuedChanges(store)[0].payload.changedFields).toEqual({
+    dueDate: null,
+  });
+});
+
+describe('a half-filled form', () => {
+  const invoice = buildInvoice({ clientId: client.id, status: 'draft' });
+  const params = { invoiceId: invoice.id };
+
+  const reopenEditedForm = async () => {
+    const { store, user } = await renderForm(params, { invoices: [invoice] });
+    await user.paste(screen.getByLabelText('Discount'), '25');
+    await waitFor(() => expect(store.getState().memberValues).not.toEqual({}));
+    screen.unmount();
+    return renderForm(params, { store });
+  };
+
+  test('is restored, and saves its difference from the original', async () => {
+    const { store } = await reopenEditedForm();
+
+    await pressButton('Save invoice');
+
+    await waitFor(() => expect(getQueuedChanges(store)).toHaveLength(1));
+    expect(getQueuedChanges(store)[0].payload.changedFields).toEqual({
+      discountCents: 2500,
+    });
+  });
+
+  test('is emptied by Start over', async () => {
+    await reopenEditedForm();
+
+    await pressButton('Start over');
+
+    expect(screen.getByLabelText('Discount')).toHaveDisplayValue('');
+  });
+
+  test.each([
+    ['a save', ['Save invoice']],
+    ['Discard', ['Back', 'Discard']],
+  ])('is not restored after %s', async (_title, buttonNames) => {
+    const { navigation } = await reopenEditedForm();
+    for (const buttonName of buttonNames) {
+      await pressButton(buttonName);
+    }
+    await waitFor(() =>
+      expect(navigation.getCurrentRoute().name).toBe(ROUTES.MORE),
+    );
+
+    act(() => navigation.navigate(ROUTES.INVOICE_FORM, params));
+
+    await screen.findByLabelText('Discount');
+    expect(screen.queryByRole('button', { name: 'Start over' })).toBeNull();
+  });
+});
+
 test('an issued invoice cannot be saved', async () => {
   await renderInvoice({ status: 'sent' });
 
@@ -83,8 +148,13 @@ test('an issued invoice cannot be saved', async () => {
 });
 
 test("a job's invoice keeps its estimate's tax rate and discount", async () => {
-  const estimate = buildEstimate({ taxRate: 5, discountCents: 2000 });
+  const estimate = buildEstimate({
+    jobId: 'job-1',
+    taxRate: 5,
+    discountCents: 2000,
+  });
   const job = buildJob({
+    id: 'job-1',
     clientId: client.id,
     estimateId: estimate.id,
     lineItems: [buildLineItem()],

@@ -1,7 +1,9 @@
-import { StyleSheet } from 'react-native';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AmountField,
+  Button,
   ButtonRow,
   Card,
   DateField,
@@ -15,9 +17,10 @@ import { useMoney } from '../../../Hooks/useMoney';
 import { useToday } from '../../../Hooks/useToday';
 import { SPACING } from '../../../Themes';
 
-const DocumentTermsFields = ({ form: { control }, dateField }) => {
+const DocumentTermsFields = ({ form: { control, setValue }, dateField }) => {
   const { organisation } = useMoney();
   const today = useToday();
+  const date = useWatch({ control, name: 'date' });
 
   return (
     <>
@@ -46,14 +49,25 @@ const DocumentTermsFields = ({ form: { control }, dateField }) => {
             rules={{ validate: validateTaxRate }}
           />
         </ButtonRow>
-        <DateField
-          control={control}
-          name="date"
-          label={dateField.label}
-          placeholder={dateField.placeholder}
-          timeZone={organisation.timezone}
-          minimumDate={today}
-        />
+        <View>
+          <DateField
+            control={control}
+            name="date"
+            label={dateField.label}
+            placeholder={dateField.placeholder}
+            timeZone={organisation.timezone}
+            minimumDate={today}
+          />
+          {date !== null && !dateField.isRequired && (
+            <Button
+              variant="text"
+              size="small"
+              label={dateField.resetLabel}
+              onPress={() => setValue('date', null, { shouldDirty: true })}
+              style={styles.reset}
+            />
+          )}
+        </View>
         <TextField
           control={control}
           name="message"
@@ -67,6 +81,9 @@ const DocumentTermsFields = ({ form: { control }, dateField }) => {
   );
 };
 
-const styles = StyleSheet.create({ fields: { gap: SPACING.lg } });
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg },
+  reset: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
+});
 
 export default DocumentTermsFields;
