@@ -1,5 +1,7 @@
 import { formatInlineDay } from './dateFormat';
 import { addDays, getDay } from './dates';
+import { isDepositInvoice } from './invoiceRules';
+import { hasAllLines } from './lineItemRules';
 import { calculateTotals } from './totals';
 
 export const DEFAULT_VALIDITY_DAY_COUNT = 30;
@@ -47,3 +49,40 @@ export const formatEstimateCaptions = (estimate, today, timeZone) => {
     rightCaption: expiryDate && formatEvent(expiryVerb, expiryDate),
   };
 };
+
+const isEstimateApproved = estimate => estimate.status === 'approved';
+
+/** Returns true for an estimate that was added to the job or became it. */
+export const isEstimateLinked = (estimate, job) =>
+  Boolean(estimate.addedToJobAt) || estimate.id === job.estimateId;
+
+const findLastAddedEstimate = estimates =>
+  estimates
+    .filter(estimate => estimate.addedToJobAt)
+    .sort(
+      (first, second) =>
+        Date.parse(second.addedToJobAt) - Date.parse(first.addedToJobAt),
+    )[0];
+
+/**
+ * Returns the estimate that prices the job, in this order: the one that was last added to it, the one that it was
+ * booked from, or an approved one whose lines it has.
+ */
+export const findJobEstimate = (job, jobEstimates) =>
+  findLastAddedEstimate(jobEstimates) ??
+  jobEstimates.find(estimate => estimate.id === job.estimateId) ??
+  jobEstimates.find(
+    estimate =>
+      isEstimateApproved(estimate) && hasAllLines(job, estimate.lineItems),
+  );
+
+/** Returns an approved estimate with a discount when the job's draft standard invoice has none, or undefined. */
+export const findUnappliedDiscountEstimate = (invoice, jobEstimates) =>
+  invoice.status === 'draft' &&
+  !isDepositInvoice(invoice) &&
+  invoice.subtotalCents > 0 &&
+  invoice.discountCents === 0
+    ? jobEstimates.find(
+        estimate => isEstimateApproved(estimate) && estimate.discountCents > 0,
+      )
+    : undefined;

@@ -1,3 +1,4 @@
+import { drawSignature } from '../../dev/browser/signature';
 import { expectVisible, openDevice } from './support';
 import {
   addLineItem,
@@ -6,16 +7,6 @@ import {
   LINE_ITEMS,
   openDashboard,
 } from './support/billing';
-
-const drawSignature = async page => {
-  const pad = page.getByRole('img', { name: /^Signature pad/ });
-  await pad.hover({ position: { x: 40, y: 80 } });
-  const { x, y } = await pad.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x + 120, y + 30, { steps: 5 });
-  await page.mouse.move(x + 240, y + 90, { steps: 5 });
-  await page.mouse.up();
-};
 
 const takeFullPayment = async ({ page, tap }, expectedBalance) => {
   await expectFigures(page, expectedBalance);
@@ -42,7 +33,6 @@ test('Deposit: an estimate is signed offline, booked, paid in two parts and coun
   await drawSignature(page);
   await tap('Approve $1,100.00');
   await tap('Create job');
-  await tap('Save job');
   await expectVisible(page.getByRole('button', { name: 'Start job' }));
   await tap('More actions');
   await tap('Request deposit');
@@ -75,6 +65,45 @@ test('Deposit: an estimate is signed offline, booked, paid in two parts and coun
     },
   ]);
 }, 120_000);
+
+test('an estimate that a technician adds to the job keeps its discount after a line is edited', async () => {
+  const { api, client, addMember } = await createBillingBusiness();
+  const technician = await addMember({ name: 'Sam Okafor' });
+  const job = await api.post('/jobs', {
+    clientId: client.id,
+    assigneeId: technician.id,
+    title: 'No heat upstairs',
+    startAt: new Date(Date.now() - 3_600_000).toISOString(),
+    endAt: new Date(Date.now() + 3_600_000).toISOString(),
+  });
+  const estimate = await api.post('/estimates', {
+    clientId: client.id,
+    jobId: job.id,
+    lineItems: LINE_ITEMS,
+    discountCents: 2000,
+  });
+  await api.patch(`/estimates/${estimate.id}`, {
+    status: 'approved',
+    signerName: 'Dana Reyes',
+  });
+  const { page, tap } = await openDevice({ member: technician });
+  await page.getByText('No heat upstairs').click();
+  await tap(/^EST-0001/);
+
+  await tap('Add to this job');
+  await tap(/^Labor/);
+  await page.getByLabel('Quantity').fill('3');
+  await tap('Save line');
+  await tap('Start job');
+  await tap('Complete job');
+  await tap('Create invoice');
+
+  await expectVisible(page.getByRole('heading', { name: 'INV-0001' }));
+  await expectFigures(page, 'Balance due $137.50');
+  expect((await api.get(`/estimates/${estimate.id}`)).addedToJobAt).toEqual(
+    expect.any(String),
+  );
+});
 
 test("the shared link opens the client's page, and the owner sees the approval live", async () => {
   const { api, client, owner } = await createBillingBusiness();

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { getQueuedChanges } from '../../../test/createTestStore';
 import {
@@ -9,6 +9,8 @@ import {
   buildMember,
 } from '../../../test/factories';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { selectJobTotalCents } from '../../Redux/Invoices/invoiceSelectors';
+import { saveJobEdit } from '../../Redux/Jobs/jobThunks';
 import { selectJobById } from '../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../routeNames';
 
@@ -101,6 +103,66 @@ test('a technician adds an approved estimate to its job, but cannot create a job
       { description: 'Labor', unitPriceCents: 10000 },
     ]),
   );
+});
+
+test('an added estimate keeps its discount and tax rate when the job is edited', async () => {
+  const job = buildJob({ clientId: client.id });
+  const { store } = await renderEstimate(
+    { ...APPROVED, jobId: job.id, taxRate: 5, discountCents: 2000 },
+    { jobs: [job] },
+  );
+  const getJob = () => selectJobById(store.getState(), job.id);
+  await pressButton('Add to this job');
+  await screen.findByRole('button', { name: 'Start job' });
+
+  const lineItems = [{ ...getJob().lineItems[0], quantity: 2 }];
+  await act(() => store.dispatch(saveJobEdit(getJob(), { lineItems })));
+
+  expect(selectJobTotalCents(store.getState(), getJob())).toBe(18900);
+});
+
+describe('Create job', () => {
+  test("queues a job with the estimate's content in one tap, and opens it", async () => {
+    const { store } = await renderEstimate({ ...APPROVED, id: 'estimate-1' });
+
+    await pressButton('Create job');
+
+    await screen.findByRole('button', { name: 'Start job' });
+    expect(getQueuedChanges(store)).toMatchObject([
+      {
+        table: 'jobs',
+        payload: {
+          estimateId: 'estimate-1',
+          clientId: client.id,
+          title: 'Replace furnace',
+          lineItems: [{ description: 'Labor', unitPriceCents: 10000 }],
+        },
+      },
+    ]);
+  });
+
+  test('takes the address of the job that the estimate was made from', async () => {
+    const job = buildJob({ clientId: client.id, address: '9 Lake Road' });
+    const { store } = await renderEstimate(
+      { ...APPROVED, jobId: job.id },
+      { jobs: [job] },
+    );
+
+    await pressButton('Create job');
+
+    await waitFor(() =>
+      expect(getQueuedChanges(store)[0]?.payload.address).toBe('9 Lake Road'),
+    );
+  });
+
+  test('offers to reschedule the new job', async () => {
+    await renderEstimate(APPROVED);
+
+    await pressButton('Create job');
+    await pressButton('Reschedule');
+
+    expect(await screen.findByText('Edit job')).toBeOnTheScreen();
+  });
 });
 
 test('a 25% deposit is one non-taxable line of the total with tax', async () => {

@@ -19,6 +19,11 @@ export default [
   { name: ROUTES.ESTIMATES, component: EstimatesScreen },
   { name: ROUTES.ESTIMATE_DETAIL, component: EstimateDetailScreen },
   { name: ROUTES.ESTIMATE_FORM, component: EstimateFormScreen },
-  { name: ROUTES.ESTIMATE_SIGNATURE, component: EstimateSignatureScreen },
+  {
+    name: ROUTES.ESTIMATE_SIGNATURE,
+    component: EstimateSignatureScreen,
+    // The pad overlaps the edge where the back swipe starts.
+    options: { gestureEnabled: false },
+  },
   { name: ROUTES.PRICE_BOOK, component: PriceBookScreen },
 ];

@@ -1,12 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { sortDocuments } from '../../Core/documents';
-import { hasAllLines } from '../../Core/lineItemRules';
+import { findJobEstimate } from '../../Core/estimateRules';
 import { createIndexSelector } from '../Records/createIndexSelector';
-import {
-  selectEstimateById,
-  selectEstimates,
-} from '../Records/recordSelectors';
+import { selectEstimates } from '../Records/recordSelectors';
 
 /** Every cached estimate, newest first. */
 export const selectSortedEstimates = createSelector(
@@ -26,10 +23,6 @@ export const selectEstimatesByJob = createSelector(
   sortDocuments,
 );
 
-/** Returns the estimate that the job was booked from, or else an approved one whose lines were added to the job. */
+/** Returns the estimate whose tax rate and discount the job's invoice takes, or undefined. */
 export const selectJobEstimate = (state, job) =>
-  selectEstimateById(state, job.estimateId) ??
-  selectEstimatesByJob(state, job.id).find(
-    estimate =>
-      estimate.status === 'approved' && hasAllLines(job, estimate.lineItems),
-  );
+  findJobEstimate(job, selectEstimatesByJob(state, job.id));

@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { Button, ButtonRow, confirmAction } from '../../../Control';
+import { Button, ButtonRow, confirmAction, showToast } from '../../../Control';
+import { isEstimateLinked } from '../../../Core/estimateRules';
+import { hasAllLines } from '../../../Core/lineItemRules';
 import { canRequestDeposit } from '../../../Core/paymentRules';
 import { useAction } from '../../../Hooks/useAction';
-import { selectJobEstimate } from '../../../Redux/Estimates/estimateSelectors';
-import { copyEstimateLinesToJob } from '../../../Redux/Estimates/estimateThunks';
+import {
+  addEstimateToJob,
+  createJobFromEstimate,
+} from '../../../Redux/Estimates/estimateThunks';
 import { selectInvoicesByJob } from '../../../Redux/Invoices/invoiceSelectors';
 import {
   selectIsManager,
@@ -19,47 +23,52 @@ import DepositSheet from '../../Invoices/Page/DepositSheet';
 const ApprovedEstimateButtons = ({ estimate, shareButton }) => {
   const navigation = useNavigation();
   const runAction = useAction();
-  const { id: estimateId, jobId } = estimate;
+  const { jobId } = estimate;
   const [isDepositOpen, setIsDepositOpen] = useState(false);
   const isManager = useSelector(selectIsManager);
   const job = useSelector(state => selectJobById(state, jobId));
   const jobInvoices = useSelector(state => selectInvoicesByJob(state, jobId));
-  const isOnJob = useSelector(
-    state => Boolean(job) && selectJobEstimate(state, job)?.id === estimateId,
-  );
+  const isLinked = Boolean(job) && isEstimateLinked(estimate, job);
   const openJob = () => navigation.navigate(ROUTES.JOB_DETAIL, { jobId });
 
   const addToJob = async () => {
     const isConfirmed =
       job.lineItems.length === 0 ||
+      hasAllLines(estimate, job.lineItems) ||
       (await confirmAction({
         title: "Replace the job's line items?",
         message: `"${job.title}" gets this estimate's line items in place of its own.`,
         confirmLabel: 'Replace line items',
       }));
     if (isConfirmed) {
-      await runAction(copyEstimateLinesToJob(estimate, job), openJob);
+      await runAction(addEstimateToJob(estimate, job), openJob);
     }
   };
 
+  const createJob = () =>
+    runAction(createJobFromEstimate(estimate), newJobId => {
+      const params = { jobId: newJobId };
+      navigation.navigate(ROUTES.JOB_DETAIL, params);
+      showToast({
+        message: 'Job created.',
+        actionLabel: 'Reschedule',
+        onAction: () => navigation.navigate(ROUTES.JOB_FORM, params),
+      });
+    });
+
   // An uncached job is old, and is probably the one that the estimate became.
-  const canCreateJob =
-    isManager && (job ? job.estimateId !== estimateId : !jobId);
+  const canCreateJob = isManager && (job ? !isLinked : !jobId);
   const actions = [
-    isOnJob &&
+    isLinked &&
       canRequestDeposit(job, jobInvoices) && {
         label: 'Request deposit',
         onPress: () => setIsDepositOpen(true),
       },
+    isLinked && { label: 'Open job', onPress: openJob },
     job &&
-      !isOnJob &&
+      !isLinked &&
       !job.invoiceId && { label: 'Add to this job', onPress: addToJob },
-    canCreateJob
-      ? {
-          label: 'Create job',
-          onPress: () => navigation.navigate(ROUTES.JOB_FORM, { estimateId }),
-        }
-      : isOnJob && { label: 'Open job', onPress: openJob },
+    canCreateJob && { label: 'Create job', onPress: createJob },
   ].filter(Boolean);
 
   return (

@@ -16,7 +16,7 @@ const SignaturePad = ({ path, hasError, onChange }) => {
   const styles = useStyles();
   const widthRef = useRef(SIGNATURE_WIDTH);
 
-  // A native gesture that activates at once keeps the scroll view and the back swipe from taking the stroke.
+  // A native gesture that activates at once keeps the scroll view from taking the stroke.
   const gesture = useMemo(() => {
     const addPoint = (command, { x, y }) =>
       onChange(current =>

@@ -22,6 +22,7 @@ import LineItemsCard from '../../LineItems/LineItemsCard';
 import { useInvoiceButtons } from '../useInvoiceButtons';
 import { useInvoiceEmail } from '../useInvoiceEmail';
 import { useVoidMenuItems } from '../useVoidMenuItems';
+import ApprovedDiscountNotice from './ApprovedDiscountNotice';
 import DepositExcessNotice from './DepositExcessNotice';
 import DepositSheet from './DepositSheet';
 import DueDateSheet from './DueDateSheet';
@@ -110,6 +111,7 @@ const InvoiceDetail = ({ invoice, requestedAction }) => {
           message="The job has been invoiced, so this deposit is no longer needed."
         />
       )}
+      <ApprovedDiscountNotice invoice={invoice} />
       <DepositExcessNotice invoice={invoice} />
       <DocumentPartyCard clientId={invoice.clientId} jobId={invoice.jobId} />
       <LineItemsCard lineItems={invoice.lineItems} totals={invoice} />
