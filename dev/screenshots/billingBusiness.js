@@ -72,17 +72,23 @@ const createRecords = async (stack, timezone) => {
       method: 'cash',
       ...fields,
     });
-  const createEstimate = async (name, template, update) => {
+  const addEstimate = async ({ clientId, jobId }, template, update) => {
     const { title, lineItems } = JOB_TEMPLATES[template];
-    const parents = await createJob(name, { title: 'Site visit' });
     const estimate = await api.post('/estimates', {
-      ...parents,
+      clientId,
+      jobId,
       title,
       lineItems,
       discountCents: 5000,
     });
     await api.patch(`/estimates/${estimate.id}`, update);
   };
+  const createEstimate = async (name, template, update) =>
+    addEstimate(
+      await createJob(name, { title: 'Site visit' }),
+      template,
+      update,
+    );
 
   const voided = await createInvoice('Hassan Karimi', 'tuneUp', -30);
   await api.patch(`/invoices/${voided.id}`, { status: 'void' });
@@ -136,6 +142,14 @@ const createRecords = async (stack, timezone) => {
   });
   await createEstimate('Émile Sauvé', 'thermostat', { status: 'declined' });
   await createEstimate('Marcus Oyelaran', 'blowerMotor', { status: 'sent' });
+
+  const undiscounted = await createInvoice('Lena Fischer', 'thermostat', null, {
+    dueDate: getDay(30),
+  });
+  await addEstimate(undiscounted, 'thermostat', {
+    status: 'approved',
+    signerName: 'Lena Fischer',
+  });
 
   return { owner: business.owner, technician };
 };

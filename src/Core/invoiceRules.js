@@ -90,11 +90,14 @@ export const deriveInvoice = (invoice, jobInvoices = []) => {
 export const getDefaultTaxRate = (organisation, client) =>
   client?.taxExempt ? 0 : organisation.defaultTaxRate;
 
-/** Returns the fields that issue a draft today. A due date that the draft already has is kept. */
+/** Returns the fields that issue a draft today. The draft's own due date is kept unless it has passed. */
 export const buildIssueFields = (invoice, organisation, today) => ({
   status: 'sent',
   issueDate: today,
-  dueDate: invoice.dueDate ?? addDays(today, organisation.paymentTermsDays),
+  dueDate:
+    invoice.dueDate && invoice.dueDate >= today
+      ? invoice.dueDate
+      : addDays(today, organisation.paymentTermsDays),
 });
 
 /** Returns the part of the job's deposits that the invoice cannot absorb. The server's figure covers uncached deposits. */

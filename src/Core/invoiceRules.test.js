@@ -146,6 +146,8 @@ describe('Deposit: 1,000.00 of taxable work at 10%', () => {
 test.each([
   [null, '2027-03-23'],
   ['2027-04-01', '2027-04-01'],
+  ['2027-03-09', '2027-03-09'],
+  ['2027-03-08', '2027-03-23'],
 ])('a draft with due date %s is issued due %s', (dueDate, expectedDueDate) => {
   expect(
     buildIssueFields({ dueDate }, { paymentTermsDays: 14 }, '2027-03-09'),

@@ -16,7 +16,7 @@ export const PAYMENT_METHOD_LABELS = {
 };
 
 const ZERO_AMOUNT_MESSAGE = 'Enter an amount above zero.';
-const PENDING_CARD_MESSAGE =
+export const PENDING_CARD_MESSAGE =
   'A card payment is in progress on this invoice. Wait for it to finish.';
 
 const isPaymentPending = payment => payment.status === 'pending';
@@ -64,7 +64,7 @@ export const validateDepositAmount = (text, organisation) =>
     ? ZERO_AMOUNT_MESSAGE
     : validateUnitPrice(text, organisation);
 
-/** A manager reverses any cash, check or other payment, and a technician their own on the day it was received. */
+/** A manager reverses any cash, check or other payment, and a technician their own on the day that they recorded it. */
 export const canReversePayment = (
   payment,
   { memberId, isManager, today, timeZone },
@@ -73,7 +73,7 @@ export const canReversePayment = (
   payment.method !== 'card_present' &&
   (isManager ||
     (payment.recordedBy === memberId &&
-      getDay(payment.receivedAt, timeZone) === today));
+      getDay(payment.recordedAt, timeZone) === today));
 
 /** Returns true while the job has no issued standard invoice, which fixes the deposit credit. */
 const areDepositsOpen = jobInvoices =>

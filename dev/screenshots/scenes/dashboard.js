@@ -17,4 +17,14 @@ export default [
   buildScene('by-day', 'owner', device => device.tap('By day')),
   buildScene('offline', 'owner', device => device.setOffline(true)),
   buildScene('empty', 'emptyOwner'),
+  {
+    name: 'error',
+    member: 'owner',
+    arrange: async ({ device, page }) => {
+      await page.route(/\/dashboard\?/, route => route.abort());
+      await device.openTab('More');
+      await device.tap(/^Dashboard/);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
 ];

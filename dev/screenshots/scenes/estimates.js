@@ -1,3 +1,4 @@
+import { drawSignature } from '../../browser/signature';
 import { prepareBillingMember } from '../billingBusiness';
 
 const prepare = prepareBillingMember('owner');
@@ -35,12 +36,19 @@ export default [
         /^Marcus Oyelaran, EST/,
         'Get signature',
       ]);
-      await page
-        .getByRole('img', { name: /^Signature pad/ })
-        .dragTo(page.getByLabel('Your name'), { steps: 5 });
+      await drawSignature(page);
     },
   },
   buildScene('approved', [/^Estimates/, /^Grace Lindqvist, EST/]),
+  {
+    name: 'job-created',
+    prepare,
+    arrange: async ({ device }) => {
+      await tapUnderMore(device, [/^Estimates/, /^Grace Lindqvist, EST/]);
+      await device.setOffline(true);
+      await device.tap('Create job');
+    },
+  },
   buildScene('editor', [/^Estimates/, /^Émile Sauvé, EST/, 'Edit estimate']),
   {
     name: 'deposit',

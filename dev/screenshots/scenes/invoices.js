@@ -3,10 +3,14 @@ import { prepareBillingMember } from '../billingBusiness';
 const prepareOwner = prepareBillingMember('owner');
 const prepareTechnician = prepareBillingMember('technician');
 
-const openInvoice = async (device, clientName) => {
+const searchInvoices = async (device, query) => {
   await device.openTab('Invoices');
   await device.tap('Search invoices');
-  await device.page.getByRole('searchbox').fill(clientName);
+  await device.page.getByRole('searchbox').fill(query);
+};
+
+const openInvoice = async (device, clientName) => {
+  await searchInvoices(device, clientName);
   await device.tap(new RegExp(`^${clientName}, INV`));
 };
 
@@ -42,6 +46,11 @@ export default [
     name: 'list-empty',
     member: 'emptyOwner',
     arrange: ({ device }) => device.openTab('Invoices'),
+  },
+  {
+    name: 'list-no-results',
+    prepare: prepareOwner,
+    arrange: ({ device }) => searchInvoices(device, 'Zimmer'),
   },
   buildDetailScene('partially-paid', prepareTechnician, 'Dana Reyes'),
   buildDetailScene('draft-technician', prepareTechnician, 'Elena Brandt'),
@@ -80,6 +89,43 @@ export default [
   }),
   buildDetailScene('editor', prepareOwner, 'Elena Brandt', device =>
     device.tap('Edit invoice'),
+  ),
+  buildDetailScene(
+    'editor-restored',
+    prepareOwner,
+    'Lena Fischer',
+    async (device, page) => {
+      await device.tap('Edit invoice');
+      await page.getByLabel('Discount').fill('20');
+      await page.getByLabel('Message to client').fill('Thank you!');
+      await device.tap('Use the usual terms');
+      await device.restart();
+      await openInvoice(device, 'Lena Fischer');
+      await device.tap('Edit invoice');
+    },
+  ),
+  buildDetailScene(
+    'editor-due-date',
+    prepareOwner,
+    'Lena Fischer',
+    async (device, page) => {
+      await device.tap('Edit invoice');
+      await page.getByLabel('Message to client').scrollIntoViewIfNeeded();
+    },
+  ),
+  buildDetailScene('approved-discount', prepareOwner, 'Lena Fischer'),
+  buildDetailScene('due-date', prepareOwner, 'Tom Whitaker', async device => {
+    await device.tap('More actions');
+    await device.tap('Change due date');
+  }),
+  buildDetailScene(
+    'void-confirmation',
+    prepareOwner,
+    'Tom Whitaker',
+    async device => {
+      await device.tap('More actions');
+      await device.tap(/^Void and copy/);
+    },
   ),
   buildDetailScene('new-line', prepareOwner, 'Elena Brandt', async device => {
     await device.tap('Edit invoice');

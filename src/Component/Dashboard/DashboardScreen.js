@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import {
   AppText,
@@ -14,6 +13,7 @@ import {
 } from '../../Control';
 import { formatPeriod } from '../../Core/dashboardRules';
 import { formatRecentTime } from '../../Core/dateFormat';
+import { useIsNarrow } from '../../Hooks';
 import { useAction } from '../../Hooks/useAction';
 import { useTimeZone, useToday } from '../../Hooks/useToday';
 import { shareDashboard } from '../../Redux/Dashboard/dashboard';
@@ -23,16 +23,11 @@ import TopClients from './Page/TopClients';
 import UnpaidByAge from './Page/UnpaidByAge';
 import { useDashboard } from './useDashboard';
 
-const NARROW_SCREEN_WIDTH = 360;
-
-const listRangeOptions = screenWidth => [
+const listRangeOptions = isNarrow => [
   { value: '7d', label: '7 days' },
   { value: '30d', label: '30 days' },
   { value: '90d', label: '90 days' },
-  {
-    value: 'ytd',
-    label: screenWidth < NARROW_SCREEN_WIDTH ? 'Year' : 'Year to date',
-  },
+  { value: 'ytd', label: isNarrow ? 'Year' : 'Year to date' },
 ];
 
 const hasPreviousFigures = ({ previous }) =>
@@ -42,7 +37,7 @@ const DashboardScreen = () => {
   const runAction = useAction();
   const today = useToday();
   const timeZone = useTimeZone();
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const [range, setRange] = useState('30d');
   const { dashboard, error, isOnline, isStale, retry } = useDashboard(range);
 
@@ -110,7 +105,7 @@ const DashboardScreen = () => {
     >
       <SegmentedControl
         label="Range"
-        options={listRangeOptions(width)}
+        options={listRangeOptions(isNarrow)}
         value={range}
         onChange={setRange}
       />

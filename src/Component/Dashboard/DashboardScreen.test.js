@@ -79,6 +79,16 @@ test('By day lists the chart as text', async () => {
   ).toBeOnTheScreen();
 });
 
+test('Share figures shares the period and its figures as text', async () => {
+  const { platform } = await renderDashboard();
+
+  await pressButton('Share figures');
+
+  expect(platform.fileSharer.sharedTexts[0].message).toMatch(
+    /Mar 2, 2020 – Mar 4, 2020\nRevenue collected: \$112\.00\nInvoiced: \$220\.00/,
+  );
+});
+
 test('offline, the last figures show with their time', async () => {
   await renderDashboard(dashboard, {
     isOnline: false,

@@ -21,11 +21,14 @@ export const useInvoiceButtons = (
   const isDraft = invoice.status === 'draft';
   const isPayable = canTakePayment(invoice);
   const lastPayment = invoice.payments.filter(isPaymentSucceeded).at(-1);
+  const hasReceiptButton = !isPayable && Boolean(lastPayment);
+  const shareLabel = hasReceiptButton ? 'Share invoice' : 'Share';
+  const shareIcon = hasReceiptButton ? undefined : 'share-variant-outline';
   const shareButton = (
     <Button
       key="share"
-      label={isDraft ? 'Send' : 'Share'}
-      icon={isDraft ? 'send-outline' : 'share-variant-outline'}
+      label={isDraft ? 'Send' : shareLabel}
+      icon={isDraft ? 'send-outline' : shareIcon}
       variant={isPayable || lastPayment ? 'secondary' : 'primary'}
       loading={sharing.isPreparing}
       onPress={() => runAction(sendInvoice(invoice), sharing.sharePdf)}
@@ -35,7 +38,7 @@ export const useInvoiceButtons = (
   if (!isPayable) {
     return [
       shareButton,
-      lastPayment && (
+      hasReceiptButton && (
         <Button
           key="receipt"
           label="Share receipt"

@@ -24,10 +24,18 @@ const STATUS_CHIPS = {
   refunded: { label: 'Reversed', icon: 'undo-variant', tone: 'neutral' },
 };
 
-const getStatusChip = ({ status, method }) =>
+const REFUND_CHIPS = {
+  pending: { label: 'Refund pending', icon: 'timer-sand', tone: 'warning' },
+  refused: { label: 'Refund failed', icon: 'alert-circle', tone: 'danger' },
+};
+
+const REFUND_REFUSED_MESSAGE =
+  'The card processor refused the refund. Contact your payment provider.';
+
+const getStatusChip = ({ status, method, refundStatus }) =>
   status === 'refunded' && method === 'card_present'
     ? { ...STATUS_CHIPS.refunded, label: 'Refunded' }
-    : STATUS_CHIPS[status];
+    : (REFUND_CHIPS[refundStatus] ?? STATUS_CHIPS[status]);
 
 /** payment may also be an unapplied payment, which has no status. */
 const PaymentRow = ({ payment, onPress }) => {
@@ -44,6 +52,10 @@ const PaymentRow = ({ payment, onPress }) => {
     formatRelativeDay(getDay(payment.receivedAt, timeZone), today),
     member?.name,
   );
+  const note =
+    payment.refundStatus === 'refused'
+      ? REFUND_REFUSED_MESSAGE
+      : payment.reversalReason;
   const isCancelled = ['failed', 'refunded'].includes(payment.status);
 
   return (
@@ -57,7 +69,9 @@ const PaymentRow = ({ payment, onPress }) => {
       title={title}
       titleVariant="body"
       subtitle={subtitle}
-      label={[title, subtitle, syncLabel, amount].filter(Boolean).join(', ')}
+      label={[title, subtitle, syncLabel, amount, statusChip?.label, note]
+        .filter(Boolean)
+        .join(', ')}
       hasChevron={Boolean(onPress)}
       trailing={
         <>
@@ -73,9 +87,9 @@ const PaymentRow = ({ payment, onPress }) => {
       }
       onPress={onPress}
     >
-      {Boolean(payment.reversalReason) && (
+      {Boolean(note) && (
         <AppText variant="caption" color="textMuted">
-          {payment.reversalReason}
+          {note}
         </AppText>
       )}
       <SyncMark recordId={payment.id} />

@@ -1,10 +1,11 @@
 import { useController, useForm } from 'react-hook-form';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import {
   AmountField,
   DateField,
   FormSheet,
+  Notice,
   SegmentedControl,
   showToast,
   TextField,
@@ -14,10 +15,12 @@ import { getBalanceCents } from '../../../Core/invoiceRules';
 import { MAX_NAME_LENGTH, validateLength } from '../../../Core/limits';
 import {
   PAYMENT_METHOD_LABELS,
+  PENDING_CARD_MESSAGE,
   validatePaymentAmount,
 } from '../../../Core/paymentRules';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useToday } from '../../../Hooks/useToday';
+import { selectCardAttempt } from '../../../Redux/CardPayments/cardAttempt';
 import { recordPayment } from '../../../Redux/Invoices/paymentThunks';
 
 const METHOD_OPTIONS = ['cash', 'check', 'other'].map(value => ({
@@ -34,11 +37,20 @@ const REFERENCE_FIELDS = {
   other: { label: 'Reference', placeholder: 'Bank transfer, for example' },
 };
 
+// Offline, the cache can lack the pending payment of a card that this phone has read.
+const selectIsCardProcessing = (state, invoiceId) => {
+  const attempt = selectCardAttempt(state);
+  return attempt?.invoiceId === invoiceId && attempt.state === 'processing';
+};
+
 const RecordPaymentSheet = ({ invoice, onClose }) => {
   const dispatch = useDispatch();
   const today = useToday();
   const { organisation, formatMoney, formatMoneyInput, parseMoney } =
     useMoney();
+  const isCardProcessing = useSelector(state =>
+    selectIsCardProcessing(state, invoice.id),
+  );
   const balanceCents = getBalanceCents(invoice);
   const form = useForm({
     defaultValues: {
@@ -76,6 +88,9 @@ const RecordPaymentSheet = ({ invoice, onClose }) => {
       onSave={savePayment}
       onClose={onClose}
     >
+      {isCardProcessing && (
+        <Notice tone="warning" message={PENDING_CARD_MESSAGE} />
+      )}
       <SegmentedControl
         label="Payment method"
         options={METHOD_OPTIONS}
