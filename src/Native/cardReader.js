@@ -1,12 +1,6 @@
 import { Platform } from 'react-native';
 import NativeCardReader from '../../specs/NativeCardReader';
-
-const formatMajorUnits = (amountCents, currencyDigits) => {
-  const digits = String(amountCents).padStart(currencyDigits + 1, '0');
-  return currencyDigits === 0
-    ? digits
-    : `${digits.slice(0, -currencyDigits)}.${digits.slice(-currencyDigits)}`;
-};
+import { formatScaledInteger } from '../Core/decimal';
 
 /**
  * The CardReader interface. A read is not an approval: only the server reports
@@ -23,7 +17,7 @@ export const cardReader = {
     NativeCardReader.prepare(readerData, canLinkAccount),
   readCard: ({ amountCents, currency, currencyDigits }) =>
     NativeCardReader.readCard(
-      formatMajorUnits(amountCents, currencyDigits),
+      formatScaledInteger(amountCents, currencyDigits),
       currency,
     ),
   cancelRead: () => NativeCardReader.cancelRead(),

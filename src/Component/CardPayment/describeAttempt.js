@@ -32,7 +32,7 @@ export const describeAttempt = (attempt, readerType) => {
       title: 'Preparing',
       message: isReconnecting
         ? RECONNECTING_MESSAGE
-        : 'Getting this phone ready to read a card.',
+        : 'Getting ready to read a card.',
     },
     tap: { ...progress, title: 'Tap card', message: TAP_MESSAGES[readerType] },
     processing: {
