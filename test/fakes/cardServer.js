@@ -10,13 +10,14 @@ const ROUTE = /\/payments\/card-sessions(?:\/([^/]+)(?:\/(\w+))?)?$/;
 export const buildCardServer = ({
   session: initialSession = null,
   readResult = { state: 'approved' },
-  refusalMessage,
+  refusalMessage: initialRefusalMessage,
 } = {}) => {
   const steps = [];
   const sessionIds = new Set();
   const lostSteps = new Set();
   let session = initialSession;
   let isReachable = true;
+  let refusalMessage = initialRefusalMessage;
 
   const updateSession = fields => {
     session = { ...session, ...fields };
@@ -64,6 +65,9 @@ export const buildCardServer = ({
     updateSession,
     getSession: () => session,
     loseNextResponse: step => lostSteps.add(step),
+    setRefusalMessage: message => {
+      refusalMessage = message;
+    },
     setIsReachable: value => {
       isReachable = value;
     },

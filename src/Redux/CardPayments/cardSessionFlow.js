@@ -24,8 +24,13 @@ const READER_ERROR_CODES = ['cancelled', 'account_not_linked'];
 const waitForPollInterval = () =>
   new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
 
-const isOutcomeUnknown = error =>
+const isUnanswered = error =>
   error instanceof ApiError && !error.isRefusal && error.code !== 'signed_out';
+
+/** A refused request for the outcome says nothing about the charge, unless the session does not exist. */
+const isOutcomeUnknown = error =>
+  error instanceof ApiError &&
+  !['signed_out', 'not_found'].includes(error.code);
 
 /**
  * The state machine of one attempt: preparing, tap, processing, then approved
@@ -39,14 +44,14 @@ export const createCardSessionFlow = (
   const updateAttempt = fields => dispatch(updateCardAttempt(id, fields));
   const isCancelling = () => selectCardAttempt(getState())?.isCancelling;
 
-  const sendUntilAnswered = async sendRequest => {
+  const sendUntilAnswered = async (sendRequest, shouldRetry = isUnanswered) => {
     while (true) {
       try {
         const session = await sendRequest();
         updateAttempt({ isReconnecting: false });
         return session;
       } catch (error) {
-        if (!isOutcomeUnknown(error)) {
+        if (!shouldRetry(error)) {
           throw error;
         }
         updateAttempt({ isReconnecting: true });
@@ -57,10 +62,12 @@ export const createCardSessionFlow = (
 
   /** The server ignores this once it has a read, and returns the session as it is. */
   const cancelSession = reason =>
-    sendUntilAnswered(() =>
-      cancelCardSession(api, id, {
-        reason: isCancelling() ? 'cancelled' : reason,
-      }),
+    sendUntilAnswered(
+      () =>
+        cancelCardSession(api, id, {
+          reason: isCancelling() ? 'cancelled' : reason,
+        }),
+      isOutcomeUnknown,
     );
 
   const throwIfCancelling = () => {
@@ -112,7 +119,10 @@ export const createCardSessionFlow = (
     while (!isCardStateFinal(session.state)) {
       updateAttempt({ state: session.state, isCancelling: false });
       await waitForPollInterval();
-      session = await sendUntilAnswered(() => getCardSession(api, id));
+      session = await sendUntilAnswered(
+        () => getCardSession(api, id),
+        isOutcomeUnknown,
+      );
     }
     return session;
   };

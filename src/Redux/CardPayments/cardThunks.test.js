@@ -138,6 +138,19 @@ test('a session that is processing is polled until it ends', async () => {
   expect(getAttempt().declineReason).toBe('timeout');
 });
 
+test('a refused poll does not forget a payment that may be charged', async () => {
+  const { server, getAttempt, startPayment, tapCard } = setUpPayment({
+    serverOptions: { readResult: { state: 'processing' } },
+  });
+  await startPayment();
+  await tapCard();
+
+  server.setRefusalMessage('Refused.');
+  await advanceOneMinute();
+
+  expect(getAttempt().state).toBe('processing');
+});
+
 test('card data never reaches the store', async () => {
   const { server, store, startPayment, tapCard } = setUpPayment();
   await startPayment();
