@@ -214,6 +214,7 @@ export const buildEstimate = overrides =>
       signerName: null,
       signaturePath: null,
       decidedAt: null,
+      addedToJobAt: null,
       ...overrides,
     }),
   );

@@ -105,6 +105,7 @@ export const buildEstimate = (change, context) => ({
   signerName: null,
   signaturePath: null,
   decidedAt: null,
+  addedToJobAt: null,
   ...change.payload,
   lineItems: buildLineItems('estimate', change.payload),
 });
