@@ -78,27 +78,10 @@ func (m *Mailer) deliverInvoice(ctx context.Context, email invoiceEmail) error {
 	if email.invoice.Status == billing.StatusVoid {
 		return fmt.Errorf("%w: invoice %s is void", mail.ErrRejected, email.invoice.ID)
 	}
-	templateName := "invoice"
-	if email.ReminderDay != nil {
-		templateName = "overdue"
-	}
-	message, err := composeMessage(templateName, email.Recipient, email.document.Names, struct {
-		*document.Document
-		IsUnpaid bool
-		DueDate  string
-		PageURL  string
-	}{
-		Document: email.document,
-		IsUnpaid: billing.IsUnpaid(email.invoice.Status),
-		DueDate:  email.document.FormatDate(*email.invoice.DueDate),
-		PageURL:  m.PublicURL + "/documents/" + *email.invoice.PublicToken,
-	})
-	if err != nil {
-		return err
-	}
 	file, err := m.Printer.Print(email.document)
 	if err != nil {
 		return err
 	}
-	return m.Sender.Send(ctx, email.id, message, mail.Attachment{FileName: email.document.GetFileName(), Content: file.Content})
+	attachment := mail.Attachment{FileName: email.document.GetFileName(), Content: file.Content}
+	return m.Sender.Send(ctx, email.id, composeInvoiceMessage(email, m.PublicURL), attachment)
 }

@@ -73,22 +73,33 @@ func TestInvoiceMailHasThePDFTheLinkAndTheBusinessAsSender(t *testing.T) {
 	assert.Equal(t, "<office@example.com>", message.Header.Get("Reply-To"))
 	assert.Equal(t, `Hello Dana Reyes,
 
-Here is invoice INV-0001 for “Furnace repair”. The balance of $110.00 is due on June 15, 2027.
+Thank you for your business. Your invoice INV-0001 for “Furnace repair” is attached.
 
-The PDF is attached, and you can view it online:
+Balance due: $110.00
+Due date: June 15, 2027
+
+View invoice:
 `+f.URL+"/documents/"+f.GetInvoice(id).GetString("publicToken")+`
 
 How to pay
 Mail a check.
-
-Terms
-Payment is due within 14 days.
 
 Lakeside Heating
 office@example.com
 `, message.Text)
 	assert.Contains(t, pdftest.ExtractText(t, message.Attachments["INV-0001.pdf"]), "Total $110.00")
 	assert.Equal(t, []string{"sent"}, f.listEmailStatuses(id))
+}
+
+func TestMailOfAPaidDepositAsksForNoMoney(t *testing.T) {
+	f := startFixture(t)
+	id := f.CreateSentInvoice(billingtest.BuildDeposit(4000))
+	f.PayCash(id, 4000)
+
+	require.NoError(t, f.mailer.SendInvoiceEmail(t.Context(), f.Organisation.ID, f.queueEmail(id), false))
+
+	assert.Contains(t, f.smtp.WaitForMessage(t, recipient).Text,
+		"Your deposit invoice INV-0001 for “Furnace repair” is attached. It is paid in full.\n\nView invoice:")
 }
 
 func TestMailSurvivesAnOutageAndARestart(t *testing.T) {

@@ -64,7 +64,7 @@ func TestLongOverdueInvoiceGetsOneReminderWithItsBalance(t *testing.T) {
 
 	require.Equal(t, []int{1, 1}, f.countMessagesAt("2027-09-01 09:00", "2027-09-02 09:00"))
 
-	assert.Contains(t, f.smtp.WaitForMessage(t, recipient).Text, "was due on June 15, 2027. The balance is $60.00.")
+	assert.Contains(t, f.smtp.WaitForMessage(t, recipient).Text, "Balance due: $60.00\nDue date: June 15, 2027")
 	assert.Equal(t, []string{"reminder"}, f.GetInvoice(id).Pluck("emails", "kind"))
 }
 
@@ -117,7 +117,7 @@ func TestVisitReminderGoesOutOnceOnTheDayBefore(t *testing.T) {
 	counts := f.countMessagesAt("2027-06-08 09:00", "2027-06-09 07:59", "2027-06-09 08:00", "2027-06-09 15:00", "2027-06-10 09:00")
 
 	assert.Equal(t, []int{0, 0, 1, 1, 1}, counts)
-	assert.Contains(t, f.smtp.WaitForMessage(t, recipient).Text, "Furnace repair\nThursday, June 10, 2027, 10:30 PM to 11:30 PM")
+	assert.Contains(t, f.smtp.WaitForMessage(t, recipient).Text, "Date: Thursday, June 10, 2027\nTime: 10:30 PM to 11:30 PM")
 }
 
 func TestVisitReminderFollowsAReschedule(t *testing.T) {

@@ -2,7 +2,6 @@ package clientmail
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"fmt"
 
@@ -10,8 +9,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"tallyvan/internal/database"
-	"tallyvan/internal/document"
-	"tallyvan/internal/mail"
 	"tallyvan/internal/queries"
 )
 
@@ -33,7 +30,7 @@ func (m *Mailer) SendVisitReminder(ctx context.Context, orgID, reminderID uuid.U
 		return m.DB.WriteAsSystem(ctx, orgID, func(tx *database.Tx) error { return tx.DeleteVisitReminder(ctx, reminderID) })
 	}
 
-	message, err := composeVisitReminder(reminder)
+	message, err := composeVisitMessage(reminder)
 	if err != nil {
 		return err
 	}
@@ -44,22 +41,5 @@ func (m *Mailer) SendVisitReminder(ctx context.Context, orgID, reminderID uuid.U
 	ctx = context.WithoutCancel(ctx)
 	return m.DB.WriteAsSystem(ctx, orgID, func(tx *database.Tx) error {
 		return tx.MarkVisitReminderSent(ctx, queries.MarkVisitReminderSentParams{ID: reminderID, Now: &tx.Now})
-	})
-}
-
-func composeVisitReminder(reminder queries.GetUnsentVisitReminderRow) (mail.Message, error) {
-	var names document.Parties
-	if err := json.Unmarshal(reminder.Parties, &names); err != nil {
-		return mail.Message{}, fmt.Errorf("decode parties: %w", err)
-	}
-	const timeLayout = "3:04 PM"
-	return composeMessage("visit", reminder.Recipient, names, struct {
-		Names                    document.Parties
-		Date, StartTime, EndTime string
-	}{
-		Names:     names,
-		Date:      reminder.LocalStartAt.Format("Monday, " + document.GetDateLayout(reminder.Country)),
-		StartTime: reminder.LocalStartAt.Format(timeLayout),
-		EndTime:   reminder.LocalEndAt.Format(timeLayout),
 	})
 }

@@ -18,6 +18,9 @@ import (
 	"tallyvan/internal/queries"
 )
 
+// TermsHeading is the heading of the section that states the payment terms.
+const TermsHeading = "Terms"
+
 var invoiceStatuses = map[string]pdf.Status{
 	billing.StatusDraft:         {Text: "Draft", Tone: pdf.ToneNeutral},
 	billing.StatusPartiallyPaid: {Text: "Partially paid", Tone: pdf.ToneWarning},
@@ -91,7 +94,7 @@ func presentInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoic
 	d.addSection("Message", invoice.Message)
 	if balanceCents > 0 {
 		d.addSection("How to pay", d.Names.PaymentInstructions)
-		d.addSection("Terms", describeTerms(invoice))
+		d.addSection(TermsHeading, describeTerms(invoice))
 	}
 	if invoice.PaidCents == 0 {
 		return d, nil

@@ -31,7 +31,7 @@ type Config struct {
 	TLS string
 }
 
-// Message is a plain-text mail.
+// Message is one mail to one recipient.
 type Message struct {
 	To     string
 	ToName string
@@ -39,7 +39,9 @@ type Message struct {
 	FromName string
 	ReplyTo  string
 	Subject  string
-	Text     string
+	// Content is sent as plain text and as HTML. Without it, Text is sent alone.
+	Content *Content
+	Text    string
 }
 
 // Attachment is a PDF file.
@@ -131,11 +133,24 @@ func (sender *Sender) encodeMessage(id uuid.UUID, message Message, attachments [
 	}
 	encoded.SetMessageIDWithValue(id.String() + from.Address[strings.LastIndex(from.Address, "@"):])
 	encoded.Subject(collapseWhitespace(message.Subject))
-	encoded.SetBodyString(gomail.TypeTextPlain, message.Text)
+	if err := setBody(encoded, message); err != nil {
+		return nil, err
+	}
 	for _, attachment := range attachments {
 		encoded.AttachReadSeeker(attachment.FileName, bytes.NewReader(attachment.Content), gomail.WithFileContentType("application/pdf"))
 	}
 	return encoded, nil
+}
+
+func setBody(encoded *gomail.Msg, message Message) error {
+	if message.Content == nil {
+		encoded.SetBodyString(gomail.TypeTextPlain, message.Text)
+		return nil
+	}
+	text, html, err := message.Content.render()
+	encoded.SetBodyString(gomail.TypeTextPlain, text)
+	encoded.AddAlternativeString(gomail.TypeTextHTML, html)
+	return err
 }
 
 // collapseWhitespace keeps a header value on one line.

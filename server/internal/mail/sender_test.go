@@ -30,6 +30,17 @@ func TestSendDeliversTextWithAStableMessageID(t *testing.T) {
 	assert.Equal(t, "<"+uuid.Max.String()+"@tallyvan.test>", received.Header.Get("Message-ID"))
 }
 
+func TestContentStaysTextInTheHTMLPart(t *testing.T) {
+	server := mailtest.NewServer(t)
+	content := mail.Content{Introduction: "Smith & <b>Sons</b>\nUnit 2"}
+
+	require.NoError(t, sendMessage(t, server.GetConfig(), mail.Message{To: recipient, Content: &content}))
+
+	received := server.WaitForMessage(t, recipient)
+	assert.Equal(t, content.Introduction+"\n", received.Text)
+	assert.Contains(t, received.HTML, "Smith &amp; &lt;b&gt;Sons&lt;/b&gt;<br>Unit 2")
+}
+
 func TestUserTextCannotAddHeaders(t *testing.T) {
 	server := mailtest.NewServer(t)
 	text := "Dana \"D\" <d@example.com>\r\nX-Added: yes"

@@ -2,17 +2,11 @@
 package mailtest
 
 import (
-	"encoding/base64"
-	"errors"
+	"crypto/tls"
 	"io"
-	"mime"
-	"mime/multipart"
-	"mime/quotedprintable"
 	"net"
-	"net/mail"
 	"slices"
 	"strconv"
-	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -27,19 +21,12 @@ import (
 // RejectedRecipient is the address that the server answers with 550.
 const RejectedRecipient = "unknown@example.com"
 
-// Message is a received mail, decoded.
-type Message struct {
-	Recipients []string
-	Header     mail.Header
-	Subject    string
-	Text       string
-	// Attachments maps a file name to its content.
-	Attachments map[string][]byte
-}
+var loopbackAddress = net.IPv4(127, 0, 0, 1)
 
 // Server keeps the messages that it receives, across Stop and Start.
 type Server struct {
 	listener *outageListener
+	security Security
 	mutex    sync.Mutex
 	messages []Message
 }
@@ -60,13 +47,26 @@ func (l *outageListener) Accept() (net.Conn, error) {
 	}
 }
 
-// NewServer starts a server that runs until the test ends.
-func NewServer(t testing.TB) *Server {
-	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: net.IPv4(127, 0, 0, 1)})
+// NewServer starts a server with neither TLS nor a login, which runs until the test ends.
+func NewServer(t testing.TB) *Server { return NewSecureServer(t, Security{TLS: "none"}) }
+
+// NewSecureServer is NewServer with the demands of security.
+func NewSecureServer(t testing.TB, security Security) *Server {
+	listener, err := net.ListenTCP("tcp", &net.TCPAddr{IP: loopbackAddress})
 	require.NoError(t, err)
-	server := &Server{listener: &outageListener{TCPListener: listener}}
+	server := &Server{listener: &outageListener{TCPListener: listener}, security: security}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
-	go func() { _ = smtpServer.Serve(server.listener) }()
+	tlsConfig := &tls.Config{Certificates: []tls.Certificate{security.Certificate}}
+	var smtpListener net.Listener = server.listener
+	switch security.TLS {
+	case "starttls":
+		smtpServer.TLSConfig = tlsConfig
+	case "implicit":
+		smtpListener = tls.NewListener(smtpListener, tlsConfig)
+	default:
+		smtpServer.AllowInsecureAuth = true
+	}
+	go func() { _ = smtpServer.Serve(smtpListener) }()
 	t.Cleanup(func() {
 		_ = smtpServer.Close()
 		// Serve may not have registered the listener yet.
@@ -84,10 +84,14 @@ func (s *Server) Start() { s.listener.isStopped.Store(false) }
 // GetConfig returns the settings that reach this server.
 func (s *Server) GetConfig() tallyvanmail.Config {
 	address := s.listener.Addr().(*net.TCPAddr)
-	return tallyvanmail.Config{Host: address.IP.String(), Port: address.Port, From: "Tallyvan <mail@tallyvan.test>", TLS: "none"}
+	config := tallyvanmail.Config{Host: address.IP.String(), Port: address.Port, From: "Tallyvan <mail@tallyvan.test>", TLS: s.security.TLS}
+	if s.security.Mechanism != "" {
+		config.Username, config.Password = username, password
+	}
+	return config
 }
 
-// GetEnvironment returns GetConfig as environment variables.
+// GetEnvironment returns the settings of a server without a login as environment variables.
 func (s *Server) GetEnvironment() map[string]string {
 	config := s.GetConfig()
 	return map[string]string{"SMTP_HOST": config.Host, "SMTP_PORT": strconv.Itoa(config.Port), "SMTP_FROM": config.From, "SMTP_TLS": config.TLS}
@@ -110,13 +114,20 @@ func (s *Server) WaitForMessage(t testing.TB, recipient string) Message {
 }
 
 type session struct {
-	server     *Server
-	recipients []string
+	server          *Server
+	recipients      []string
+	isAuthenticated bool
 }
 
-func (s *session) Reset()                               { s.recipients = nil }
-func (s *session) Logout() error                        { return nil }
-func (s *session) Mail(string, *smtp.MailOptions) error { return nil }
+func (s *session) Reset()        { s.recipients = nil }
+func (s *session) Logout() error { return nil }
+
+func (s *session) Mail(string, *smtp.MailOptions) error {
+	if s.server.security.Mechanism != "" && !s.isAuthenticated {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	if recipient == RejectedRecipient {
@@ -127,51 +138,12 @@ func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 }
 
 func (s *session) Data(content io.Reader) error {
-	parsed, err := mail.ReadMessage(content)
+	message, err := decodeMessage(s.recipients, content)
 	if err != nil {
-		return err
-	}
-	message := Message{Recipients: s.recipients, Header: parsed.Header, Attachments: map[string][]byte{}}
-	if message.Subject, err = new(mime.WordDecoder).DecodeHeader(parsed.Header.Get("Subject")); err != nil {
-		return err
-	}
-	if err := decodeBody(&message, parsed.Body); err != nil {
 		return err
 	}
 	s.server.mutex.Lock()
 	defer s.server.mutex.Unlock()
 	s.server.messages = append(s.server.messages, message)
 	return nil
-}
-
-func decodeBody(message *Message, body io.Reader) error {
-	_, parameters, err := mime.ParseMediaType(message.Header.Get("Content-Type"))
-	if err != nil {
-		return err
-	}
-	if parameters["boundary"] == "" {
-		return decodeText(message, body)
-	}
-	parts := multipart.NewReader(body, parameters["boundary"])
-	for {
-		part, err := parts.NextRawPart()
-		switch {
-		case errors.Is(err, io.EOF):
-			return nil
-		case err != nil:
-		case part.FileName() == "":
-			err = decodeText(message, part)
-		default:
-			message.Attachments[part.FileName()], err = io.ReadAll(base64.NewDecoder(base64.StdEncoding, part))
-		}
-		if err != nil {
-			return err
-		}
-	}
-}
-
-func decodeText(message *Message, body io.Reader) error {
-	text, err := io.ReadAll(quotedprintable.NewReader(body))
-	message.Text = strings.ReplaceAll(string(text), "\r\n", "\n")
-	return err
 }
