@@ -2,11 +2,9 @@ package billing
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/shopspring/decimal"
 
 	"tallyvan/internal/apperror"
@@ -47,6 +45,8 @@ func CreateInvoice(ctx context.Context, tx *database.Tx, input openapi.InvoiceIn
 	if err := ValidateDiscount(input.DiscountCents, invoice.SubtotalCents); err != nil {
 		return id, err
 	}
+	// An estimate's discount can exceed what is left of its lines.
+	invoice.DiscountCents = min(invoice.DiscountCents, invoice.SubtotalCents)
 	return id, saveInvoice(ctx, tx, invoice)
 }
 
@@ -99,14 +99,11 @@ func requireJobNotInvoiced(ctx context.Context, tx *database.Tx, jobID *uuid.UUI
 	return refusal
 }
 
-// copyEstimateTerms takes the tax rate and the discount from the estimate that became the job, if there is one.
+// copyEstimateTerms takes the tax rate and the discount from the job's estimate, if it has one.
 func copyEstimateTerms(ctx context.Context, tx *database.Tx, params *queries.InsertInvoiceParams) error {
-	estimate, err := tx.GetEstimateOfJob(ctx, params.JobID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return nil
-	}
-	if err != nil {
-		return fmt.Errorf("read estimate of job %s: %w", params.JobID, err)
+	estimate, err := findJobEstimate(ctx, tx, *params.JobID)
+	if err != nil || estimate == nil {
+		return err
 	}
 	params.TaxRate, params.DiscountCents = estimate.TaxRate, estimate.DiscountCents
 	return nil
