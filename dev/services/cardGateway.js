@@ -8,6 +8,8 @@ import { createCardProcessor, NO_RESPONSE } from './cardProcessor';
 
 const ROUTE = /^\/payments\/([\w-]+)(?:\/(prepare|authorise|reverse|refund))?$/;
 
+const STATUS_CODES_BY_FAULT = { refused: 422, unavailable: 503 };
+
 const sendJson = (response, status, body) => {
   response.writeHead(status, { 'Content-Type': 'application/json' });
   response.end(JSON.stringify(body));
@@ -15,7 +17,7 @@ const sendJson = (response, status, body) => {
 
 /**
  * GET /ledger lists every movement of money. For tests, `setFault(operation, fault)`
- * makes an operation 'unavailable', 'lost' (performed, then the
+ * makes an operation 'refused', 'unavailable', 'lost' (performed, then the
  * connection drops) or 'delayed' (performed, never answered) until it is set to null.
  */
 export const startCardGateway = async ({ port = 0 } = {}) => {
@@ -26,8 +28,8 @@ export const startCardGateway = async ({ port = 0 } = {}) => {
   const handleOperation = async (request, response, id, operation) => {
     const body = request.method === 'POST' ? await json(request) : null;
     const fault = faults.get(operation);
-    if (fault === 'unavailable') {
-      sendJson(response, 503, { error: fault });
+    if (fault in STATUS_CODES_BY_FAULT) {
+      sendJson(response, STATUS_CODES_BY_FAULT[fault], { error: fault });
       return;
     }
     const result = processor[operation](id, body);

@@ -27,3 +27,13 @@ SELECT enable_tenant_isolation('card_sessions');
 -- Writes run under the system role, so that a session ends even if its member loses the invoice meanwhile.
 GRANT SELECT ON card_sessions TO app_member;
 CREATE POLICY member_select ON card_sessions FOR SELECT TO app_member USING (member_id = (SELECT get_member_id()));
+
+-- Sessions do not sync, so the payment tells the owner about money that the gateway has not returned.
+ALTER TABLE payments ADD refund_status text CHECK (refund_status IN ('pending', 'refused'));
+CREATE OR REPLACE VIEW payment_documents WITH (security_invoker = true) AS
+  SELECT org_id, id, invoice_id, received_at, (SELECT row_to_json(fields) FROM (SELECT
+    id, invoice_id AS "invoiceId", amount_cents AS "amountCents", method, reference, processor_ref AS "processorRef", status,
+    format_timestamp(received_at) AS "receivedAt", recorded_by AS "recordedBy",
+    format_timestamp(recorded_at) AS "recordedAt", reversal_reason AS "reversalReason",
+    format_timestamp(reversed_at) AS "reversedAt", reversed_by AS "reversedBy", refund_status AS "refundStatus"
+  ) fields)::json AS document FROM payments;

@@ -148,6 +148,11 @@ func (f *fixture) getPaymentStatuses() []string {
 	return dbtest.QueryValue[[]string](f.Organisation, "SELECT array(SELECT status FROM payments)")
 }
 
+// getRefundStatus returns refundStatus of the payment's document, or "" for null.
+func (f *fixture) getRefundStatus() string {
+	return dbtest.QueryValue[string](f.Organisation, "SELECT coalesce(document ->> 'refundStatus', '') FROM payment_documents")
+}
+
 func (f *fixture) getPaidCents() int64 {
 	return dbtest.QueryValue[int64](f.Organisation, "SELECT paid_cents FROM invoices")
 }

@@ -26,14 +26,19 @@ func (s *Service) ReverseCharge(ctx context.Context, key task.CardSessionKey) er
 	if err != nil || !hasStatus(session.ReversalStatus, statusPending) {
 		return err
 	}
-	if err := s.gateway.Reverse(ctx, session.ID); err != nil {
-		return err
+	gatewayErr := s.gateway.Reverse(ctx, session.ID)
+	if gatewayErr != nil && !errors.Is(gatewayErr, gateway.ErrRefused) {
+		return gatewayErr
 	}
-	_, err = s.updateSession(ctx, key, func(_ *database.Tx, session *Session) error {
+	_, err = s.updateSession(ctx, key, func(tx *database.Tx, session *Session) error {
+		if gatewayErr != nil {
+			// The card may stay charged for a declined payment, which the owner must see.
+			return setPaymentRefundStatus(ctx, tx, session.ID, new(statusRefused))
+		}
 		session.ReversalStatus = new(statusReversed)
-		return nil
+		return setPaymentRefundStatus(ctx, tx, session.ID, nil)
 	})
-	return err
+	return errors.Join(gatewayErr, err)
 }
 
 func (s *Service) authoriseSession(ctx context.Context, session Session, cardRead gateway.CardRead) (Session, error) {

@@ -3,6 +3,7 @@ package card
 import (
 	"context"
 	"errors"
+	"fmt"
 	"strings"
 	"time"
 
@@ -13,6 +14,7 @@ import (
 	"tallyvan/internal/billing"
 	"tallyvan/internal/database"
 	"tallyvan/internal/gateway"
+	"tallyvan/internal/queries"
 	"tallyvan/internal/task"
 )
 
@@ -71,6 +73,9 @@ func beginRefund(ctx context.Context, tx *database.Tx, session *Session, reason 
 		return nil
 	}
 	session.RefundStatus, session.RefundReason, session.RefundRequestedBy = new(statusPending), &reason, &tx.MemberID
+	if err := setPaymentRefundStatus(ctx, tx, session.ID, session.RefundStatus); err != nil {
+		return err
+	}
 	refund := task.RefundCardCharge{CardSessionKey: getKey(*session)}
 	return tx.Enqueue(ctx, refund, &river.InsertOpts{ScheduledAt: tx.Now.Add(refundRetryDelay)})
 }
@@ -92,10 +97,22 @@ func (s *Service) refundSession(ctx context.Context, session Session) (Session, 
 			return nil
 		case isRefused:
 			session.RefundStatus = new(statusRefused)
-			return nil
+			return setPaymentRefundStatus(ctx, tx, session.ID, session.RefundStatus)
 		default:
 			session.RefundStatus = new(statusRefunded)
+			if err := setPaymentRefundStatus(ctx, tx, session.ID, nil); err != nil {
+				return err
+			}
 			return billing.RefundCardPayment(ctx, tx, session.ID, *session.RefundReason, *session.RefundRequestedBy)
 		}
 	})
+}
+
+// setPaymentRefundStatus records on the payment, which syncs to phones, that money is still to be returned. A nil
+// status clears the record.
+func setPaymentRefundStatus(ctx context.Context, tx *database.Tx, id uuid.UUID, status *string) error {
+	if err := tx.SetPaymentRefundStatus(ctx, queries.SetPaymentRefundStatusParams{ID: id, RefundStatus: status}); err != nil {
+		return fmt.Errorf("set refund status of payment %s: %w", id, err)
+	}
+	return nil
 }

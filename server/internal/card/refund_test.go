@@ -58,6 +58,62 @@ func TestARefundThatTheGatewayRefusesLeavesThePayment(t *testing.T) {
 	require.Equal(t, []string{"succeeded"}, f.getPaymentStatuses())
 }
 
+func TestThePaymentShowsTheOutcomeOfARefundRetry(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		gatewayErr     error
+		expectedStatus string
+	}{
+		"no answer": {errNoAnswer, "pending"},
+		"refused":   {gateway.ErrRefused, "refused"},
+		"confirmed": {nil, ""},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			f := newPaidFixture(t)
+			f.gateway.err = errNoAnswer
+			_, err := f.requestRefund(f.Owner)
+			require.NoError(t, err)
+			f.gateway.err = testCase.gatewayErr
+
+			err = f.service.CompleteRefund(t.Context(), f.key)
+
+			require.Equal(t, testCase.expectedStatus == "pending", err != nil, "CompleteRefund returned %v", err)
+			require.Equal(t, testCase.expectedStatus, f.getRefundStatus())
+		})
+	}
+}
+
+func TestARefusedRefundCanBeRequestedAgain(t *testing.T) {
+	t.Parallel()
+	f := newPaidFixture(t)
+	f.gateway.err = gateway.ErrRefused
+	_, err := f.requestRefund(f.Owner)
+	requireCode(t, apperror.CodeConflict, err)
+	f.gateway.err = nil
+
+	status, err := f.requestRefund(f.Owner)
+
+	require.NoError(t, err)
+	require.Equal(t, "refunded", status)
+	require.Empty(t, f.getRefundStatus())
+}
+
+func TestARefusedReversalShowsOnThePaymentUntilARetrySucceeds(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	f.startSession()
+	f.gateway.err = gateway.ErrRefused
+	f.submitRead()
+	require.ErrorIs(t, f.service.ReverseCharge(t.Context(), f.key), gateway.ErrRefused)
+	require.Equal(t, "refused", f.getRefundStatus())
+	f.gateway.err = nil
+
+	require.NoError(t, f.service.ReverseCharge(t.Context(), f.key))
+
+	require.Empty(t, f.getRefundStatus())
+}
+
 func TestATechnicianCannotRefund(t *testing.T) {
 	t.Parallel()
 	f := newPaidFixture(t)

@@ -13,3 +13,7 @@ UPDATE card_sessions SET
   refund_reason = @refund_reason, refund_requested_by = @refund_requested_by, expires_at = @expires_at, updated_at = @now
 WHERE org_id = (SELECT get_org_id()) AND id = @id
 RETURNING *;
+
+-- name: SetPaymentRefundStatus :exec
+UPDATE payments SET refund_status = sqlc.narg(refund_status)::text
+WHERE org_id = (SELECT get_org_id()) AND id = @id AND refund_status IS DISTINCT FROM sqlc.narg(refund_status)::text;
