@@ -14,7 +14,7 @@ const buildScene = (name, card, arrange) => ({
   prepare: async ({ stack }) => ({
     member: (await createCardBusiness(stack)).owner,
   }),
-  arrange: ({ device }) => arrange(device),
+  arrange: ({ device, stack }) => arrange(device, stack),
 });
 
 const reachState = async (device, title) => {
@@ -25,6 +25,13 @@ const reachState = async (device, title) => {
 
 const buildStateScene = (name, card, title) =>
   buildScene(name, card, device => reachState(device, title));
+
+const openRefundSheet = async device => {
+  await reachState(device, 'Approved');
+  await device.tap('Back');
+  await device.tap(/^Card, Today/);
+  await device.page.getByText('Refund card payment').click();
+};
 
 export default [
   buildScene('amount', 'none', openCollectPayment),
@@ -62,10 +69,17 @@ export default [
     await reachState(device, 'Approved');
     await device.tap('Done');
   }),
-  buildScene('refund', 'approve', async device => {
-    await reachState(device, 'Approved');
-    await device.tap('Back');
-    await device.tap(/^Card, Today/);
-    await device.page.getByText('Refund card payment').click();
+  buildScene('refund', 'approve', openRefundSheet),
+  buildScene('refund-failed', 'approve', async (device, stack) => {
+    const { cardGateway } = stack.services;
+    await openRefundSheet(device);
+    await device.page.getByLabel('Reason').fill('Wrong invoice');
+    cardGateway.setFault('refund', 'refused');
+    await device.tap('Refund $60.00');
+    await device.page.getByText('Refund failed').waitFor();
+    cardGateway.clearFaults();
+    await device.page.reload();
+    await openOnlyInvoice(device);
+    await device.page.getByText('Refund failed').scrollIntoViewIfNeeded();
   }),
 ];
