@@ -119,7 +119,7 @@ const SearchScreen = () => {
         <Header title="Search">
           <SearchField
             autoFocus
-            placeholder="Clients, jobs and invoices"
+            placeholder="Client, job or invoice"
             value={query}
             onChangeText={changeQuery}
           />

@@ -1,34 +1,47 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { searchClients } from '../../Core/clientSearch';
-import { getDayBounds } from '../../Core/dates';
-import { sortDocuments } from '../../Core/documents';
-import { sortJobsFromToday } from '../../Core/jobList';
-import { searchDocuments, searchJobs } from '../../Core/recordSearch';
-import { useTimeZone, useToday } from '../../Hooks/useToday';
-import { selectSortedClients } from '../../Redux/Clients/clientSelectors';
 import {
-  selectClients,
-  selectEstimates,
-  selectInvoices,
-  selectJobs,
-} from '../../Redux/Records/recordSelectors';
+  indexDocuments,
+  indexJobs,
+  searchDocuments,
+  searchJobs,
+} from '../../Core/recordSearch';
+import { buildJobSections } from '../../Core/sortedJobs';
+import { useSearchIndexing } from '../../Hooks/useSearchIndexing';
+import { useToday } from '../../Hooks/useToday';
+import { selectSortedClients } from '../../Redux/Clients/clientSelectors';
+import { selectSortedEstimates } from '../../Redux/Estimates/estimateSelectors';
+import { selectSortedInvoices } from '../../Redux/Invoices/invoiceSelectors';
+import {
+  selectDayBounds,
+  selectSortedJobs,
+} from '../../Redux/Jobs/jobSelectors';
+import { selectClients } from '../../Redux/Records/recordSelectors';
 
 /** Returns the non-empty [{ key, title, data }] of cached records that match query. */
 export const useSearchSections = query => {
   const sortedClients = useSelector(selectSortedClients);
   const clients = useSelector(selectClients);
-  const jobs = useSelector(selectJobs);
-  const invoices = useSelector(selectInvoices);
-  const estimates = useSelector(selectEstimates);
-  const todayStartMs = getDayBounds(useToday(), useTimeZone()).startMs;
+  const jobs = useSelector(selectSortedJobs);
+  const invoices = useSelector(selectSortedInvoices);
+  const estimates = useSelector(selectSortedEstimates);
+  const today = useToday();
+  const todayBounds = useSelector(state => selectDayBounds(state, today));
+
+  useSearchIndexing(indexJobs, jobs, clients);
+  useSearchIndexing(indexDocuments, invoices, clients);
 
   return useMemo(() => {
     if (!query) {
       return [];
     }
     const findDocuments = documents =>
-      sortDocuments(searchDocuments(documents.values(), clients, query));
+      searchDocuments(documents, clients, query);
+    const jobGroups = buildJobSections(
+      searchJobs(jobs, clients, query),
+      todayBounds,
+    ).map(section => section.data);
     return [
       {
         key: 'clients',
@@ -38,13 +51,10 @@ export const useSearchSections = query => {
       {
         key: 'jobs',
         title: 'Jobs',
-        data: sortJobsFromToday(
-          searchJobs(jobs.values(), clients, query),
-          todayStartMs,
-        ),
+        data: [].concat(...jobGroups),
       },
       { key: 'invoices', title: 'Invoices', data: findDocuments(invoices) },
       { key: 'estimates', title: 'Estimates', data: findDocuments(estimates) },
     ].filter(section => section.data.length > 0);
-  }, [query, sortedClients, clients, jobs, invoices, estimates, todayStartMs]);
+  }, [query, sortedClients, clients, jobs, invoices, estimates, todayBounds]);
 };
