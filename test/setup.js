@@ -1,3 +1,5 @@
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./fakes/Modal'));

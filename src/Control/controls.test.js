@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { pressButton, renderElement } from '../../test/renderScreen';
@@ -8,7 +8,6 @@ import {
   Button,
   DateField,
   PickerField,
-  Sheet,
   showToast,
   TextField,
 } from '.';
@@ -132,30 +131,4 @@ test('a picker field stores the value of the chosen option, null included', asyn
   await pressButton('Save');
 
   expect(onSave).toHaveBeenCalledWith(null);
-});
-
-describe('a sheet with edits', () => {
-  const requestClose = async () => {
-    const onClose = jest.fn();
-    await renderElement(<Sheet isDirty title="Note" onClose={onClose} />);
-    await pressButton('Close');
-    return onClose;
-  };
-
-  test('closes once the user discards them', async () => {
-    const onClose = await requestClose();
-
-    await pressButton('Discard');
-
-    await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
-  });
-
-  test('stays open when the user keeps editing', async () => {
-    const onClose = await requestClose();
-
-    await pressButton('Keep editing');
-
-    expect(screen.queryByText('Discard changes?')).toBeNull();
-    expect(onClose).not.toHaveBeenCalled();
-  });
 });

@@ -4,13 +4,17 @@ import ConfirmSheet from './ConfirmSheet';
 // iOS presents a modal only from the topmost one, so each Sheet mounts a host
 // and the newest host shows the request.
 const hosts = [];
+let requestCount = 0;
 
 /**
  * Asks in a sheet and resolves to true when the user confirms.
  * options: { title, message?, confirmLabel, cancelLabel?, destructive? }
  */
 export const confirmAction = options =>
-  new Promise(resolve => hosts.at(-1)({ ...options, onResult: resolve }));
+  new Promise(resolve => {
+    requestCount += 1;
+    hosts.at(-1)({ id: requestCount, options, resolve });
+  });
 
 export const confirmDiscard = () =>
   confirmAction({
@@ -31,8 +35,16 @@ const ConfirmHost = () => {
     };
   }, []);
 
+  // The key remounts the sheet when one request follows another within a render.
   return (
-    request && <ConfirmSheet {...request} onClose={() => setRequest(null)} />
+    request && (
+      <ConfirmSheet
+        key={request.id}
+        {...request.options}
+        onResult={request.resolve}
+        onClose={() => setRequest(null)}
+      />
+    )
   );
 };
 

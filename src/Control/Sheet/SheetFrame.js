@@ -1,18 +1,33 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '../../Hooks';
 import { createStyles, RADIUS, SPACING, useColors } from '../../Themes';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import IconButton from '../IconButton';
+import SheetModal from './SheetModal';
 
 // The Close button is the accessible way out, so the backdrop takes no focus.
 const BACKDROP_PROPS = { accessible: false, tabIndex: -1, 'aria-hidden': true };
 
 /**
- * A modal bottom sheet that is open while mounted. onClose runs after the exit
- * animation. onRequestClose may return false to keep the sheet open; ref.hide()
+ * Returns how far the keyboard reaches above the bottom safe area. ActionSheet's
+ * own handler reads React Native's Keyboard events, which observe the activity's
+ * window; on Android a modal is another window, and it is not resized.
+ */
+const useKeyboardOverlap = () => {
+  const height = useKeyboardState(state =>
+    state.isVisible ? state.height : 0,
+  );
+  return Math.max(height - useSafeAreaInsets().bottom, 0);
+};
+
+/**
+ * A modal bottom sheet that is open while mounted. onClose runs once it has left
+ * the screen. onRequestClose may return false to keep the sheet open; ref.hide()
  * closes it regardless.
  */
 const SheetFrame = ({
@@ -29,6 +44,8 @@ const SheetFrame = ({
 }) => {
   const styles = useStyles();
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
+  const keyboardOverlap = useKeyboardOverlap();
   const sheetRef = useRef(null);
   // ActionSheet memoises its gesture with the callbacks of the first render.
   const callbacksRef = useRef(null);
@@ -37,6 +54,7 @@ const SheetFrame = ({
     callbacksRef.current = { onClose, onRequestClose };
   });
   useEffect(() => {
+    Keyboard.dismiss();
     sheetRef.current.show();
   }, []);
   useImperativeHandle(ref, () => ({ hide: () => sheetRef.current.hide() }), []);
@@ -54,10 +72,11 @@ const SheetFrame = ({
   const canClose = () => callbacksRef.current.onRequestClose?.() ?? true;
   const requestClose = () => canClose() && sheetRef.current.hide();
 
-  return (
+  const renderSheet = modalProps => (
     <ActionSheet
       ref={sheetRef}
-      animated={!useReducedMotion()}
+      animated={!isMotionReduced}
+      keyboardHandlerEnabled={false}
       gestureEnabled={draggable}
       headerAlwaysVisible
       overlayColor={colors.scrim}
@@ -67,7 +86,7 @@ const SheetFrame = ({
       indicatorStyle={styles.indicator}
       ExtraOverlayComponent={resizeObserver}
       onRequestClose={canClose}
-      onClose={() => callbacksRef.current.onClose()}
+      {...modalProps}
     >
       <View
         aria-modal
@@ -76,7 +95,7 @@ const SheetFrame = ({
         onAccessibilityEscape={requestClose}
         style={[
           scrollable ? styles.dialog : styles.fill,
-          { paddingBottom: resizeCount % 2 },
+          { paddingBottom: keyboardOverlap + (resizeCount % 2) },
         ]}
       >
         <View style={styles.header}>
@@ -112,6 +131,12 @@ const SheetFrame = ({
         )}
       </View>
     </ActionSheet>
+  );
+
+  return (
+    <SheetModal onClose={() => callbacksRef.current.onClose()}>
+      {renderSheet}
+    </SheetModal>
   );
 };
 

@@ -1,9 +1,5 @@
 import { useRef } from 'react';
 
-// iOS drops a modal, camera or share sheet that is presented while another
-// modal is still being dismissed.
-const DISMISSAL_DELAY_MS = 60;
-
 /**
  * For a SheetFrame whose buttons act after it has closed. Spread frameProps on
  * the frame; closeWithAction(action) hides it, calls onClose and then action.
@@ -20,9 +16,7 @@ export const useSheetAction = (onClose, defaultAction) => {
   const handleClose = () => {
     const action = actionRef.current ?? defaultAction;
     onClose();
-    if (action) {
-      setTimeout(() => action(), DISMISSAL_DELAY_MS);
-    }
+    action?.();
   };
 
   return {
