@@ -5,7 +5,8 @@ export const ReducedMotionContext = createContext(false);
 
 /** Follows the system setting while the app runs; Reanimated reads it only at launch. */
 export const ReducedMotionProvider = ({ children }) => {
-  const [isReduced, setIsReduced] = useState(false);
+  // Nothing moves until the setting has been read.
+  const [isReduced, setIsReduced] = useState(true);
 
   useEffect(() => {
     AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);

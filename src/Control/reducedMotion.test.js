@@ -1,9 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import ActionSheet from 'react-native-actions-sheet';
+import { withRepeat } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 import { renderElement } from '../../test/renderScreen';
 import TypingBubble from '../Component/Assistant/Items/TypingBubble';
+import ReaderEmblem from '../Component/CardPayment/Items/ReaderEmblem';
 import { Sheet, Skeleton } from '.';
+
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return {
+    __esModule: true,
+    ...reanimated,
+    withRepeat: jest.fn(reanimated.withRepeat),
+  };
+});
 
 describe.each([
   ['stand still', true],
@@ -33,6 +44,17 @@ describe.each([
     expect(getProps(Toast).animationConfig.duration === 0).toBe(
       isMotionReduced,
     );
+  });
+
+  test('the card tap animation', async () => {
+    withRepeat.mockClear();
+
+    await renderElement(
+      <ReaderEmblem icon="contactless-payment" tone="info" isPulsing />,
+      { isMotionReduced },
+    );
+
+    expect(withRepeat.mock.calls.length === 0).toBe(isMotionReduced);
   });
 
   test.each([Skeleton, TypingBubble])('%p', async Component => {
