@@ -11,6 +11,7 @@ import {
   SectionHeading,
   Skeleton,
 } from '../../Control';
+import { selectIsClientUnsent } from '../../Redux/Clients/clientSelectors';
 import { selectEstimatesByClient } from '../../Redux/Estimates/estimateSelectors';
 import { selectInvoicesByClient } from '../../Redux/Invoices/invoiceSelectors';
 import { selectJobsByClient } from '../../Redux/Jobs/jobSelectors';
@@ -51,8 +52,12 @@ const ClientDetail = ({ client, navigation }) => {
   );
   const jobHistory = useClientHistory('jobs', client.id);
   const invoiceHistory = useClientHistory('invoices', client.id);
-  // Offline, older records are unknown; the server then refuses the delete, for review.
-  const canDelete = jobs.length + invoices.length + estimates.length === 0;
+  const isUnsent = useSelector(state => selectIsClientUnsent(state, client.id));
+  // The cache omits old records, so only the server can confirm that there are none.
+  const isHistoryKnown =
+    isUnsent || (jobHistory.isComplete && invoiceHistory.isComplete);
+  const canDelete =
+    isHistoryKnown && jobs.length + invoices.length + estimates.length === 0;
   const { menuItems, restore } = useClientMenu(client, { canDelete });
   const params = { clientId: client.id };
 

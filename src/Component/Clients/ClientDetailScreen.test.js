@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getQueuedChanges } from '../../../test/createTestStore';
 import {
@@ -8,6 +8,8 @@ import {
   buildMember,
 } from '../../../test/factories';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
+import { buildClientValues } from '../../Core/clientForm';
+import { createClient } from '../../Redux/Clients/clientThunks';
 import { ROUTES } from '../../routeNames';
 
 const client = buildClient({ phone: '(937) 555-0142' });
@@ -90,6 +92,39 @@ test('a client whose only job is outside the cache can be archived but not delet
     screen.getByRole('button', { name: 'Archive client' }),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete client' })).toBeNull();
+});
+
+test.each([
+  ['offline', { isOnline: false }],
+  ['loading', { routes: { 'GET /jobs': () => new Promise(() => {}) } }],
+])(
+  'a client whose history is unknown (%s) can only be archived',
+  async (_state, options) => {
+    await renderDetail(options);
+
+    await pressButton('More actions');
+
+    expect(
+      screen.getByRole('button', { name: 'Archive client' }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete client' })).toBeNull();
+  },
+);
+
+test('a client that was added offline can be deleted offline', async () => {
+  const { store, navigation } = await renderScreen(ROUTES.MORE, {
+    isOnline: false,
+  });
+  const { id } = await act(() =>
+    store.dispatch(createClient({ ...buildClientValues(), name: 'Typo' })),
+  );
+  act(() => navigation.navigate(ROUTES.CLIENT_DETAIL, { clientId: id }));
+
+  await pressButton('More actions');
+
+  expect(
+    screen.getByRole('button', { name: 'Delete client' }),
+  ).toBeOnTheScreen();
 });
 
 test('an archived client is restored', async () => {

@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { groupClientsByInitial, sortClients } from '../../Core/clientSearch';
 import { selectClients } from '../Records/recordSelectors';
+import { selectUnsentChanges } from '../Sync/syncSelectors';
 
 // These results hold every client, so only the latest is kept.
 const LATEST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
@@ -28,6 +29,12 @@ export const selectClientSections = createSelector(
   ],
   LATEST_ONLY,
 );
+
+/** Returns true for a client that was added on this phone and has not reached the server. */
+export const selectIsClientUnsent = (state, clientId) =>
+  selectUnsentChanges(state).some(
+    ({ op, payload }) => op === 'insert' && payload.id === clientId,
+  );
 
 /** The most used tags, most used first. */
 export const selectCommonTags = createSelector(
