@@ -38,6 +38,35 @@ const ATTACH_JOB = ['Attach a job', /^No heat upstairs/];
 const waitForReply = ({ page }) =>
   page.getByRole('button', { name: 'Copy' }).waitFor();
 
+const REQUEST_LIMIT = 30;
+
+const prepareExhaustedLimit = async context => {
+  const { member } = await prepare(context);
+  for (let count = 0; count < REQUEST_LIMIT; count++) {
+    await member.api.post('/assistant', { message: "What's on today?" });
+  }
+  return { member };
+};
+
+const sendFailingMessage = async ({ device, page }, message) => {
+  await page.getByRole('textbox', { name: 'Message' }).fill(message);
+  await device.tap('Send');
+  await page.getByRole('alert').waitFor();
+};
+
+/** Reports the assistant as not configured in each sync, and restarts the app to run one. */
+const disableAssistant = async ({ device, page }) => {
+  await page.route(/\/sync(\?|$)/, async route => {
+    const json = await (await route.fetch()).json();
+    json.services.assistant = false;
+    await route.fulfill({ json });
+  });
+  await device.restart();
+  await device.openTab('More');
+  await device.tap('Assistant');
+  await page.getByText("The assistant isn't connected yet.").waitFor();
+};
+
 export default [
   buildScene('empty', []),
   buildScene('attach', ['Attach a job']),
@@ -61,9 +90,19 @@ export default [
     await page.route('**/assistant', () => {});
     await device.tap('Draft a follow-up message');
   }),
-  buildScene('error', [], async ({ device, page }) => {
-    await page.getByRole('textbox', { name: 'Message' }).fill(FAILURE_TRIGGER);
-    await device.tap('Send');
-    await page.getByRole('alert').waitFor();
+  buildScene('error', [], context =>
+    sendFailingMessage(context, FAILURE_TRIGGER),
+  ),
+  buildScene('offline', ["What's on today?"], async context => {
+    await waitForReply(context);
+    await context.device.setOffline(true);
+    await sendFailingMessage(context, 'And tomorrow?');
   }),
+  {
+    ...buildScene('rate-limit', [], context =>
+      sendFailingMessage(context, 'And tomorrow?'),
+    ),
+    prepare: prepareExhaustedLimit,
+  },
+  { name: 'not-configured', prepare, arrange: disableAssistant },
 ];

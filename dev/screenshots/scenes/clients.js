@@ -51,7 +51,55 @@ const prepareArchivedClient = async ({ stack }) => {
   return { member: owner };
 };
 
+const prepareDeletableClient = async ({ stack }) => {
+  const { owner } = await createBusiness(stack);
+  const client = await owner.api.post('/clients', { name: 'Dana Reyes' });
+  return { member: owner, client };
+};
+
+const deleteOnServer = async ({ page, fixture }) => {
+  await fixture.member.api.delete(`/clients/${fixture.client.id}`);
+  await page.getByText('This client is no longer available.').waitFor();
+};
+
+/** Runs in the page. Overwrites every cached client with invalid JSON. */
+const corruptCachedClients = async () => {
+  const getResult = request =>
+    new Promise(resolve => {
+      request.onsuccess = () => resolve(request.result);
+    });
+  for (const { name } of await window.indexedDB.databases()) {
+    const database = await getResult(window.indexedDB.open(name));
+    const [storeName] = database.objectStoreNames;
+    const store = database
+      .transaction(storeName, 'readwrite')
+      .objectStore(storeName);
+    for (const key of await getResult(store.getAllKeys())) {
+      if (key.startsWith('clients/')) {
+        await getResult(store.put('{', key));
+      }
+    }
+  }
+};
+
+/** An unreadable cache and an unanswered sync keep the list in its first load. */
+const stallFirstLoad = async ({ device, page }) => {
+  await page.route(/\/sync(\?|$)/, () => {});
+  await page.evaluate(corruptCachedClients);
+  await device.restart();
+  await device.openTab('Clients');
+  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
+};
+
 export default [
+  {
+    ...buildScene(
+      'loading',
+      context => searchClients(context, 'Dana'),
+      stallFirstLoad,
+    ),
+    prepare: prepareDeletableClient,
+  },
   {
     ...buildScene('empty', ({ device }) => device.openTab('Clients')),
     member: 'emptyOwner',
@@ -68,6 +116,19 @@ export default [
     ),
     prepare: prepareArchivedClient,
   },
+  {
+    ...buildScene('removed', openClient, deleteOnServer),
+    prepare: prepareDeletableClient,
+  },
+  {
+    ...buildScene('delete', openClient, 'More actions', 'Delete client'),
+    prepare: prepareDeletableClient,
+  },
+  buildScene('location-refused', openNewClient, 'Use my location', ({ page }) =>
+    page
+      .getByRole('button', { name: 'Open phone settings' })
+      .scrollIntoViewIfNeeded(),
+  ),
   buildScene('archive', openClient, 'More actions', 'Archive client'),
   buildScene('menu', openClient, 'More actions'),
   buildScene(

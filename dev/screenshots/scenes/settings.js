@@ -1,3 +1,9 @@
+import {
+  createAssignedJob,
+  openAssignedJob,
+  saveJobText,
+} from '../../browser/syncFixtures';
+
 const buildScene = (name, member, ...buttonNames) => ({
   name,
   member,
@@ -14,4 +20,17 @@ export default [
   buildScene('technician', 'technician'),
   buildScene('tax-rate', 'owner', 'Default tax rate'),
   buildScene('service-types', 'owner', 'Service types'),
+  {
+    name: 'sign-out',
+    prepare: ({ stack }) => createAssignedJob(stack),
+    arrange: async ({ device }) => {
+      await openAssignedJob(device);
+      await device.setOffline(true);
+      await saveJobText(device, 'Note', 'Left the system off at the breaker.');
+      await device.tap(/^Back$/);
+      await device.openTab('More');
+      await device.tap('Settings');
+      await device.tap('Sign out');
+    },
+  },
 ];
