@@ -3,7 +3,7 @@ import { useScaledTextStyle } from '../Hooks';
 import { TYPOGRAPHY, useColors } from '../Themes';
 
 // Headings are already large; at the full factor one word would fill a line.
-const MAX_SCALE_BY_VARIANT = { display: 1.5, title: 1.6, subtitle: 2 };
+const MAX_SCALE_BY_VARIANT = { display: 1.5, title: 1.6, subtitle: 2.75 };
 
 /** The only text primitive. color is a palette key. */
 const AppText = ({

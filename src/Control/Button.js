@@ -11,6 +11,9 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
+// Buttons sit in footers that do not scroll; larger labels would leave no room for the form.
+const MAX_LABEL_SCALE = 2;
+
 const VARIANT_COLORS = {
   primary: { surface: 'primary', content: 'onPrimary' },
   secondary: { surface: 'infoSurface', content: 'info' },
@@ -64,6 +67,7 @@ const Button = ({
         variant="bodyStrong"
         color={content}
         align="center"
+        maxScale={MAX_LABEL_SCALE}
         style={[styles.label, size === 'small' && styles.smallLabel]}
       >
         {label}

@@ -7,7 +7,7 @@ import Icon from './Icon';
 import { TONE_ICONS } from './toneIcons';
 import Touchable from './Touchable';
 
-/** An inline message. The danger tone is announced when it appears. */
+/** An inline message. The danger tone is announced when it appears. Pass maxScale where it cannot scroll. */
 const Notice = ({
   tone = 'info',
   icon = TONE_ICONS[tone],
@@ -15,28 +15,30 @@ const Notice = ({
   message,
   actionLabel,
   onAction,
+  maxScale,
   style,
 }) => {
   const backgroundColor = useColors()[`${tone}Surface`];
 
   useEffect(() => {
     if (tone === 'danger') {
-      announce(message);
+      announce([title, message].filter(Boolean).join(' '));
     }
-  }, [tone, message]);
+  }, [tone, title, message]);
 
   return (
     <View style={[styles.notice, { backgroundColor }, style]}>
       <Icon name={icon} color={tone} />
       <View style={styles.body}>
         {Boolean(title) && (
-          <AppText variant="labelStrong" color={tone}>
+          <AppText variant="labelStrong" color={tone} maxScale={maxScale}>
             {title}
           </AppText>
         )}
         <AppText
           role={tone === 'danger' ? 'alert' : undefined}
           variant="caption"
+          maxScale={maxScale}
           color={tone}
         >
           {message}
@@ -51,6 +53,7 @@ const Notice = ({
             <AppText
               variant="labelStrong"
               color={tone}
+              maxScale={maxScale}
               style={styles.actionLabel}
             >
               {actionLabel}

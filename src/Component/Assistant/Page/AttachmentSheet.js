@@ -73,7 +73,7 @@ const AttachmentSheet = ({ onSelect, onClose }) => {
     <Sheet title="What is it about?" scrollable={false} onClose={onClose}>
       <SearchField
         outlined
-        placeholder="Jobs, clients and invoices"
+        placeholder="Job, client or invoice"
         value={query}
         onChangeText={setQuery}
         style={styles.search}

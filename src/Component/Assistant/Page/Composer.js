@@ -17,6 +17,8 @@ import { createStyles, SPACING, TOUCH_TARGET } from '../../../Themes';
 import AttachmentChip from './AttachmentChip';
 
 const MAX_MESSAGE_LENGTH = 4000;
+// The composer does not scroll, and shares the screen with the keyboard.
+const MAX_TEXT_SCALE = 1.5;
 const UNAVAILABLE_MESSAGE = 'Assistant unavailable, try again.';
 
 const FOLLOW_UP_PROMPT = 'Draft a follow-up message';
@@ -97,11 +99,17 @@ const Composer = ({
           message={failure.explanation ?? UNAVAILABLE_MESSAGE}
           actionLabel="Retry"
           onAction={() => send(failure.message)}
+          maxScale={MAX_TEXT_SCALE}
           style={styles.notice}
         />
       )}
       {lengthError && (
-        <Notice tone="danger" message={lengthError} style={styles.notice} />
+        <Notice
+          tone="danger"
+          message={lengthError}
+          maxScale={MAX_TEXT_SCALE}
+          style={styles.notice}
+        />
       )}
       {text === '' && !isWaiting && (
         <ChipScroller style={styles.prompts}>
@@ -129,7 +137,7 @@ const Composer = ({
               }
               value={text}
               onChangeText={setText}
-              maxScale={1.5}
+              maxScale={MAX_TEXT_SCALE}
               style={styles.input}
             />
           </FieldBox>

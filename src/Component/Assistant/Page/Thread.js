@@ -23,8 +23,8 @@ const Introduction = ({ style }) => (
       What can I write for you?
     </AppText>
     <AppText color="textMuted" align="center">
-      I draft messages, summarise notes and suggest line items. Nothing is saved
-      or sent until you say so.
+      I draft messages, summarise notes and suggest line items. You decide what
+      is saved or sent.
     </AppText>
   </View>
 );

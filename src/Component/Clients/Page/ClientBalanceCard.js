@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Card, SplitRow, StatusChip } from '../../../Control';
 import { useMoney } from '../../../Hooks/useMoney';
@@ -31,7 +31,7 @@ const ClientBalanceCard = ({ clientId }) => {
         .join(', ')}
     >
       <SplitRow>
-        <View>
+        <View style={styles.amount}>
           <AppText variant="caption" color="textMuted">
             {title}
           </AppText>
@@ -47,5 +47,9 @@ const ClientBalanceCard = ({ clientId }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 1 },
+});
 
 export default ClientBalanceCard;
