@@ -38,7 +38,11 @@ export { default as Screen } from './Screen';
 export { default as SearchField } from './SearchField';
 export { default as SectionHeading } from './SectionHeading';
 export { default as SegmentedControl } from './SegmentedControl';
-export { default as ConfirmHost, confirmAction } from './Sheet/ConfirmHost';
+export {
+  default as ConfirmHost,
+  confirmAction,
+  confirmDiscard,
+} from './Sheet/ConfirmHost';
 export { default as FormSheet } from './Sheet/FormSheet';
 export { default as MenuSheet } from './Sheet/MenuSheet';
 export { default as Sheet } from './Sheet/Sheet';

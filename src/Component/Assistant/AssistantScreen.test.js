@@ -268,3 +268,12 @@ test('without a model, an owner is told how to connect one', async () => {
 
   expect(screen.getByText(/ASSISTANT_BASE_URL/)).toBeOnTheScreen();
 });
+
+test('leaving asks before it discards a typed message', async () => {
+  await renderAssistant();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Is the part in?');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

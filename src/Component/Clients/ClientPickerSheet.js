@@ -5,6 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   Avatar,
   Button,
+  confirmDiscard,
   Divider,
   EmptyState,
   GroupedList,
@@ -90,6 +91,11 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
     reset(buildValuesFromQuery(query));
     setIsCreating(true);
   };
+  const stopCreating = async () => {
+    if (!isDirty || (await confirmDiscard())) {
+      setIsCreating(false);
+    }
+  };
   const addClient = handleSubmit(values =>
     dispatch(createClient(values)).then(onSelect, showError),
   );
@@ -108,11 +114,7 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
       footer={
         isCreating && (
           <>
-            <Button
-              variant="secondary"
-              label="Back"
-              onPress={() => setIsCreating(false)}
-            />
+            <Button variant="secondary" label="Back" onPress={stopCreating} />
             <Button label="Add client" onPress={addClient} />
           </>
         )

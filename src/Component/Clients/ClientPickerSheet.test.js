@@ -48,3 +48,14 @@ test('the duplicate warning selects the existing client', async () => {
 
   expect(onSelect).toHaveBeenCalledWith(dana);
 });
+
+test('Back asks before it discards a typed client', async () => {
+  await renderPicker([dana]);
+  await pressButton('New client');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Priya Natarajan');
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Priya Natarajan');
+});

@@ -8,6 +8,7 @@ import {
   FieldBox,
   IconButton,
   Notice,
+  useDiscardGuard,
 } from '../../../Control';
 import { validateLength } from '../../../Core/limits';
 import { useBottomInset } from '../../../Hooks';
@@ -71,6 +72,8 @@ const Composer = ({
   const [failure, setFailure] = useState(null);
   const lengthError = validateLength(text, MAX_MESSAGE_LENGTH);
   const canSend = text.trim() !== '' && !lengthError && !isWaiting;
+
+  useDiscardGuard(text.trim() !== '');
 
   const isJustAsked = prompt =>
     prompt === lastQuestion?.content &&
