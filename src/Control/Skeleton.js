@@ -1,18 +1,16 @@
-import { Skeleton as Placeholder } from '@rneui/themed';
 import { View } from 'react-native';
-import { useReducedMotion } from '../Hooks';
 import { createStyles, SPACING } from '../Themes';
 import Card from './Card';
+import Pulse from './Pulse';
 
 const LINE_WIDTHS = ['35%', '75%', '55%'];
 
 /** Placeholder cards for a first load. */
 const Skeleton = ({ rowCount = 4, style }) => {
   const styles = useStyles();
-  const animation = useReducedMotion() ? 'none' : 'pulse';
 
   return (
-    <View
+    <Pulse
       accessible
       role="progressbar"
       aria-label="Loading"
@@ -22,27 +20,19 @@ const Skeleton = ({ rowCount = 4, style }) => {
         <View key={index} aria-hidden>
           <Card style={styles.card}>
             {LINE_WIDTHS.map(width => (
-              <Placeholder
-                key={width}
-                animation={animation}
-                width={width}
-                height={14}
-                style={styles.line}
-                skeletonStyle={styles.highlight}
-              />
+              <View key={width} style={[styles.line, { width }]} />
             ))}
           </Card>
         </View>
       ))}
-    </View>
+    </Pulse>
   );
 };
 
 const useStyles = createStyles(colors => ({
   list: { gap: SPACING.md, padding: SPACING.lg, overflow: 'hidden' },
   card: { gap: SPACING.md },
-  line: { borderRadius: 7, backgroundColor: colors.neutralSurface },
-  highlight: { backgroundColor: colors.border },
+  line: { height: 14, borderRadius: 7, backgroundColor: colors.neutralSurface },
 }));
 
 export default Skeleton;

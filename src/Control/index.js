@@ -33,6 +33,7 @@ export { default as ListCard } from './ListCard';
 export { default as ListRow } from './ListRow';
 export { default as Notice } from './Notice';
 export { default as ProgressBar } from './ProgressBar';
+export { default as Pulse } from './Pulse';
 export { default as RecordRemovedScreen } from './RecordRemovedScreen';
 export { default as Screen } from './Screen';
 export { default as SearchField } from './SearchField';

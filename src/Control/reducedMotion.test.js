@@ -46,22 +46,18 @@ describe.each([
     );
   });
 
-  test('the card tap animation', async () => {
+  test.each([
+    ['skeletons', <Skeleton />],
+    ['the typing indicator', <TypingBubble />],
+    [
+      'the card tap animation',
+      <ReaderEmblem icon="contactless-payment" tone="info" isPulsing />,
+    ],
+  ])('%s', async (_title, element) => {
     withRepeat.mockClear();
 
-    await renderElement(
-      <ReaderEmblem icon="contactless-payment" tone="info" isPulsing />,
-      { isMotionReduced },
-    );
+    await renderElement(element, { isMotionReduced });
 
     expect(withRepeat.mock.calls.length === 0).toBe(isMotionReduced);
-  });
-
-  test.each([Skeleton, TypingBubble])('%p', async Component => {
-    await renderElement(<Component />, { isMotionReduced });
-
-    expect(
-      screen.UNSAFE_queryAllByProps({ animation: 'pulse' }).length === 0,
-    ).toBe(isMotionReduced);
   });
 });

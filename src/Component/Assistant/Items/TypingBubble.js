@@ -1,7 +1,5 @@
-import { Skeleton } from '@rneui/themed';
 import { View } from 'react-native';
-import { AppText } from '../../../Control';
-import { useReducedMotion } from '../../../Hooks';
+import { AppText, Pulse } from '../../../Control';
 import { createStyles, SPACING } from '../../../Themes';
 import Bubble from './Bubble';
 
@@ -9,7 +7,6 @@ const DOT_INDEXES = [0, 1, 2];
 
 const TypingBubble = ({ style }) => {
   const styles = useStyles();
-  const animation = useReducedMotion() ? 'none' : 'pulse';
 
   return (
     <View
@@ -19,17 +16,11 @@ const TypingBubble = ({ style }) => {
       style={style}
     >
       <Bubble aria-hidden style={styles.bubble}>
-        {DOT_INDEXES.map(index => (
-          <Skeleton
-            key={index}
-            circle
-            width={8}
-            height={8}
-            animation={animation}
-            style={styles.dot}
-            skeletonStyle={styles.highlight}
-          />
-        ))}
+        <Pulse style={styles.dots}>
+          {DOT_INDEXES.map(index => (
+            <View key={index} style={styles.dot} />
+          ))}
+        </Pulse>
         <AppText variant="caption" color="textMuted" style={styles.label}>
           Writing
         </AppText>
@@ -40,8 +31,13 @@ const TypingBubble = ({ style }) => {
 
 const useStyles = createStyles(colors => ({
   bubble: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  dot: { backgroundColor: colors.inputBorder },
-  highlight: { backgroundColor: colors.primary },
+  dots: { flexDirection: 'row', gap: SPACING.xs },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.inputBorder,
+  },
   label: { marginLeft: SPACING.xs },
 }));
 
