@@ -12,7 +12,7 @@ export const ROUTES = Object.freeze({
 
   JOBS: 'Jobs', // { filter? }
   JOB_DETAIL: 'JobDetail', // { jobId }
-  JOB_FORM: 'JobForm', // { jobId } or { clientId?, startAt?, assigneeId?, copyFromJobId?, estimateId? }
+  JOB_FORM: 'JobForm', // { jobId } or { clientId?, startAt?, assigneeId?, copyFromJobId? }
   PHOTO_VIEWER: 'PhotoViewer', // { jobId, photoId }
 
   CLIENT_DETAIL: 'ClientDetail', // { clientId }
