@@ -6,8 +6,10 @@ CREATE TABLE job_series (
   first_date date NOT NULL,
   -- The fields and line items that a new visit receives, in the JobUpdate schema.
   template jsonb NOT NULL,
-  -- A visit starts day_offset days after its occurrence date, when the local clock shows start_second after midnight.
+  -- The visit of the occurrence on anchor_date was moved by day_offset days, and new visits follow it.
+  anchor_date date NOT NULL,
   day_offset integer NOT NULL DEFAULT 0,
+  -- A visit starts when the local clock shows start_second after midnight.
   start_second integer NOT NULL,
   duration_ms bigint NOT NULL,
   -- Every occurrence on or before this date has a job.

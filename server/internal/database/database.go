@@ -22,12 +22,13 @@ const maxWritersPerOrganisation = 2
 
 // DB opens transactions. It is safe for concurrent use.
 type DB struct {
-	pool          *pgxpool.Pool
-	taskClient    *river.Client[pgx.Tx]
-	logger        *slog.Logger
-	clock         func() time.Time
-	readerLimiter *organisationLimiter
-	writerLimiter *organisationLimiter
+	pool            *pgxpool.Pool
+	taskClient      *river.Client[pgx.Tx]
+	logger          *slog.Logger
+	clock           func() time.Time
+	readerLimiter   *organisationLimiter
+	writerLimiter   *organisationLimiter
+	listenerTimeout time.Duration
 }
 
 // Open connects to the database and verifies that it answers.
@@ -57,12 +58,13 @@ func Open(ctx context.Context, settings config.Database, logger *slog.Logger) (*
 		return nil, fmt.Errorf("create River insert client: %w", err)
 	}
 	return &DB{
-		pool:          pool,
-		taskClient:    taskClient,
-		logger:        logger,
-		clock:         time.Now,
-		readerLimiter: newOrganisationLimiter(int64(settings.MaxConnections / 2)),
-		writerLimiter: newOrganisationLimiter(maxWritersPerOrganisation),
+		pool:            pool,
+		taskClient:      taskClient,
+		logger:          logger,
+		clock:           time.Now,
+		readerLimiter:   newOrganisationLimiter(int64(settings.MaxConnections / 2)),
+		writerLimiter:   newOrganisationLimiter(maxWritersPerOrganisation),
+		listenerTimeout: defaultListenerTimeout,
 	}, nil
 }
 

@@ -13,9 +13,9 @@ const (
 	// ListenerApplicationName identifies the LISTEN connection in pg_stat_activity.
 	ListenerApplicationName = "tallyvan-listener"
 	listenerRetryDelay      = time.Second
-	// A connection that was dropped silently is noticed only by sending on it.
-	listenerPingInterval = 15 * time.Second
-	listenerTimeout      = 10 * time.Second
+	// A connection that was dropped silently is noticed only by sending on it. The listener sends a ping after this
+	// long without a notification, and waits as long for each answer.
+	defaultListenerTimeout = 10 * time.Second
 )
 
 // Listen calls onNotification for the notifications of every instance until ctx ends, and reconnects after a failure.
@@ -38,19 +38,19 @@ func (db *DB) Listen(ctx context.Context, onListening func(), onNotification fun
 func (db *DB) listenUntilFailure(ctx context.Context, onListening func(), onNotification func(Notification)) error {
 	connectionConfig := db.pool.Config().ConnConfig
 	connectionConfig.RuntimeParams["application_name"] = ListenerApplicationName
-	connectionConfig.ConnectTimeout = listenerTimeout
+	connectionConfig.ConnectTimeout = db.listenerTimeout
 	connection, err := pgx.ConnectConfig(ctx, connectionConfig)
 	if err != nil {
 		return fmt.Errorf("connect: %w", err)
 	}
 	defer connection.Close(context.WithoutCancel(ctx)) //nolint:errcheck // The connection is being abandoned.
 
-	if _, err := connection.Exec(ctx, "LISTEN "+notificationChannel); err != nil {
-		return fmt.Errorf("listen on channel %s: %w", notificationChannel, err)
+	if err := db.sendListen(ctx, connection); err != nil {
+		return err
 	}
 	onListening()
 	for {
-		payload, err := waitForPayload(ctx, connection)
+		payload, err := db.waitForPayload(ctx, connection)
 		if err != nil {
 			return err
 		}
@@ -62,9 +62,19 @@ func (db *DB) listenUntilFailure(ctx context.Context, onListening func(), onNoti
 	}
 }
 
-func waitForPayload(ctx context.Context, connection *pgx.Conn) (string, error) {
+// sendListen also serves as the ping, because repeating LISTEN changes nothing.
+func (db *DB) sendListen(ctx context.Context, connection *pgx.Conn) error {
+	ctx, cancel := context.WithTimeout(ctx, db.listenerTimeout)
+	defer cancel()
+	if _, err := connection.Exec(ctx, "LISTEN "+notificationChannel); err != nil {
+		return fmt.Errorf("listen on channel %s: %w", notificationChannel, err)
+	}
+	return nil
+}
+
+func (db *DB) waitForPayload(ctx context.Context, connection *pgx.Conn) (string, error) {
 	for {
-		waitCtx, cancelWait := context.WithTimeout(ctx, listenerPingInterval)
+		waitCtx, cancelWait := context.WithTimeout(ctx, db.listenerTimeout)
 		notification, err := connection.WaitForNotification(waitCtx)
 		hasTimedOut := waitCtx.Err() != nil && ctx.Err() == nil
 		cancelWait()
@@ -74,11 +84,8 @@ func waitForPayload(ctx context.Context, connection *pgx.Conn) (string, error) {
 		if !hasTimedOut {
 			return "", fmt.Errorf("wait for notification: %w", err)
 		}
-		pingCtx, cancelPing := context.WithTimeout(ctx, listenerTimeout)
-		err = connection.Ping(pingCtx)
-		cancelPing()
-		if err != nil {
-			return "", fmt.Errorf("ping: %w", err)
+		if err := db.sendListen(ctx, connection); err != nil {
+			return "", err
 		}
 	}
 }

@@ -16,6 +16,7 @@ import (
 
 const (
 	daysPerWeek         = 7
+	monthsPerYear       = 12
 	shortestMonthLength = 28
 	monthlyModeWeekday  = "weekday"
 )
@@ -71,6 +72,27 @@ func selectDayOfMonth(options *rrule.ROption, day int) {
 		options.Bymonthday = append(options.Bymonthday, candidate)
 	}
 	options.Bysetpos = []int{-1}
+}
+
+// followMove returns the date of the visit for occurrenceDate, given that the visit for anchorDate was moved by dayOffset
+// days. A monthly or yearly visit takes the moved visit's position in its own month, such as the third Thursday.
+func followMove(recurrence openapi.Recurrence, anchorDate time.Time, dayOffset int, occurrenceDate time.Time) (time.Time, error) {
+	if recurrence.Frequency == openapi.RecurrenceFrequencyWeekly {
+		return occurrenceDate.AddDate(0, 0, dayOffset), nil
+	}
+	movedDate := anchorDate.AddDate(0, 0, dayOffset)
+	monthCount := (occurrenceDate.Year()-anchorDate.Year())*monthsPerYear + int(occurrenceDate.Month()-anchorDate.Month())
+	options := buildRuleOptions(recurrence, movedDate)
+	options.Dtstart = movedDate.AddDate(0, 0, 1-movedDate.Day()).AddDate(0, monthCount, 0)
+	rule, err := rrule.NewRRule(options)
+	if err != nil {
+		return time.Time{}, fmt.Errorf("build recurrence rule from %s: %w", movedDate.Format(time.DateOnly), err)
+	}
+	return rule.After(options.Dtstart, true), nil
+}
+
+func countDaysBetween(fromDate, toDate time.Time) int {
+	return int(toDate.Sub(fromDate) / (24 * time.Hour))
 }
 
 // shiftWeekdays returns the recurrence that describes visits which were moved by dayCount days.

@@ -68,9 +68,9 @@ func ExtendSeries(ctx context.Context, tx *database.Tx, seriesID uuid.UUID) erro
 	if err != nil {
 		return err
 	}
-	var recurrence openapi.Recurrence
-	if err := json.Unmarshal(series.Recurrence, &recurrence); err != nil {
-		return fmt.Errorf("decode recurrence of series %s: %w", seriesID, err)
+	recurrence, err := decodeRecurrence(series.Recurrence)
+	if err != nil {
+		return err
 	}
 	horizon := getLaterDate(getLocalDate(tx.Now, location), series.FirstDate).AddDate(0, SeriesHorizonMonths, 0)
 	dates, hasEnded, err := listOccurrences(recurrence, series.FirstDate, horizon)
@@ -94,14 +94,8 @@ func insertVisits(ctx context.Context, tx *database.Tx, series queries.JobSeries
 	if len(dates) == 0 {
 		return nil
 	}
-	var template openapi.JobUpdate
-	if err := json.Unmarshal(series.Template, &template); err != nil {
-		return fmt.Errorf("decode template of series %s: %w", series.ID, err)
-	}
-	// A visit that nobody can see would be missed, while an unassigned one needs the owner's attention.
-	if err := validateAssignee(ctx, tx, fields.ToPointer(template.AssigneeID)); apperror.HasCode(err, apperror.CodeValidation) {
-		template.AssigneeID.SetNull()
-	} else if err != nil {
+	template, err := loadTemplate(ctx, tx, series)
+	if err != nil {
 		return err
 	}
 	recurrence, err := shiftEncodedWeekdays(series.Recurrence, int(series.DayOffset))
@@ -110,7 +104,11 @@ func insertVisits(ctx context.Context, tx *database.Tx, series queries.JobSeries
 	}
 	for _, date := range dates {
 		visit := queries.Job{ID: uuid.New(), SeriesID: &series.ID, OccurrenceDate: &date, Recurrence: recurrence, CreatedAt: tx.Now}
-		visit.StartAt, visit.EndAt = getVisitTimes(series, date.AddDate(0, 0, int(series.DayOffset)), location)
+		visitDate, err := getVisitDate(series, date)
+		if err != nil {
+			return err
+		}
+		visit.StartAt, visit.EndAt = getVisitTimes(series, visitDate, location)
 		if err := applyFields(&visit, template); err != nil {
 			return err
 		}
@@ -121,15 +119,56 @@ func insertVisits(ctx context.Context, tx *database.Tx, series queries.JobSeries
 	return nil
 }
 
+// loadTemplate returns the series' template without the references that have become invalid since it was saved.
+func loadTemplate(ctx context.Context, tx *database.Tx, series queries.JobSeries) (openapi.JobUpdate, error) {
+	var template openapi.JobUpdate
+	if err := json.Unmarshal(series.Template, &template); err != nil {
+		return template, fmt.Errorf("decode template of series %s: %w", series.ID, err)
+	}
+	// A visit that nobody can see would be missed, while an unassigned one needs the owner's attention.
+	if err := validateAssignee(ctx, tx, fields.ToPointer(template.AssigneeID)); apperror.HasCode(err, apperror.CodeValidation) {
+		template.AssigneeID.SetNull()
+	} else if err != nil {
+		return template, err
+	}
+	if _, err := getClient(ctx, tx, *template.ClientID); !apperror.HasCode(err, apperror.CodeValidation) {
+		return template, err
+	}
+	// A client can be deleted only after every visit has moved to another one, so the series follows its last visit.
+	last, err := tx.GetLastVisit(ctx, &series.ID)
+	if err != nil {
+		return template, fmt.Errorf("read last visit of series %s: %w", series.ID, err)
+	}
+	template.ClientID, template.Address, template.AccessNotes = &last.ClientID, &last.Address, &last.AccessNotes
+	template.Lat, template.Lng = fields.ToNullable(last.Lat), fields.ToNullable(last.Lng)
+	return template, nil
+}
+
+func getVisitDate(series queries.JobSeries, occurrenceDate time.Time) (time.Time, error) {
+	recurrence, err := decodeRecurrence(series.Recurrence)
+	if err != nil {
+		return time.Time{}, err
+	}
+	return followMove(recurrence, series.AnchorDate, int(series.DayOffset), occurrenceDate)
+}
+
 func getVisitTimes(series queries.JobSeries, date time.Time, location *time.Location) (startAt, endAt time.Time) {
 	startAt = getInstant(date, series.StartSecond, location)
 	return startAt, startAt.Add(time.Duration(series.DurationMs) * time.Millisecond)
 }
 
-func shiftEncodedWeekdays(encoded []byte, dayCount int) ([]byte, error) {
+func decodeRecurrence(encoded []byte) (openapi.Recurrence, error) {
 	var recurrence openapi.Recurrence
 	if err := json.Unmarshal(encoded, &recurrence); err != nil {
-		return nil, fmt.Errorf("decode recurrence: %w", err)
+		return recurrence, fmt.Errorf("decode recurrence: %w", err)
+	}
+	return recurrence, nil
+}
+
+func shiftEncodedWeekdays(encoded []byte, dayCount int) ([]byte, error) {
+	recurrence, err := decodeRecurrence(encoded)
+	if err != nil {
+		return nil, err
 	}
 	return json.Marshal(shiftWeekdays(recurrence, dayCount))
 }

@@ -18,13 +18,13 @@ import (
 
 // seriesEdit is an edit of one visit, in the form in which it applies to the later ones.
 type seriesEdit struct {
-	// series has the new start time and duration.
+	// series has the new anchor, start time and duration.
 	series   queries.JobSeries
 	location *time.Location
 	// template holds the changed fields except the times.
 	template      openapi.JobUpdate
 	isRescheduled bool
-	movedDayCount int
+	isDateChanged bool
 }
 
 // CancelSeries cancels the scheduled visits from fromJobID on, individually moved ones included, and ends the series.
@@ -46,8 +46,8 @@ func CancelSeries(ctx context.Context, tx *database.Tx, seriesID, fromJobID uuid
 }
 
 // UpdateSeries applies update to the visit fromJobID, to the later visits and to those not yet created. Only scheduled
-// visits change, and a later visit that was moved individually does not. New times move each visit by the same number
-// of days, to the same local time. update.LineItems applies only to the visits after fromJobID.
+// visits change, and a later visit that was moved individually does not. New times apply the local time to each visit,
+// and a new date moves each as followMove describes. update.LineItems applies only to the visits after fromJobID.
 func UpdateSeries(ctx context.Context, tx *database.Tx, seriesID, fromJobID uuid.UUID, update openapi.JobUpdate) error {
 	from, visits, err := listVisitsFrom(ctx, tx, seriesID, fromJobID)
 	if err != nil {
@@ -73,7 +73,7 @@ func UpdateSeries(ctx context.Context, tx *database.Tx, seriesID, fromJobID uuid
 	}
 	err = tx.UpdateJobSeriesTemplate(ctx, queries.UpdateJobSeriesTemplateParams{
 		ID: seriesID, ChangedFields: changedFields, StartSecond: edit.series.StartSecond, DurationMs: edit.series.DurationMs,
-		DayOffset: edit.series.DayOffset + int32(edit.movedDayCount), //nolint:gosec // The contract bounds the years.
+		AnchorDate: edit.series.AnchorDate, DayOffset: edit.series.DayOffset,
 	})
 	if err != nil {
 		return fmt.Errorf("update series %s: %w", seriesID, err)
@@ -124,7 +124,11 @@ func buildSeriesEdit(ctx context.Context, tx *database.Tx, from queries.Job, upd
 	if edit.isRescheduled {
 		edit.series.StartSecond = getLocalSecond(edited.StartAt, edit.location)
 		edit.series.DurationMs = edited.EndAt.Sub(edited.StartAt).Milliseconds()
-		edit.movedDayCount = int(getLocalDate(edited.StartAt, edit.location).Sub(getLocalDate(from.StartAt, edit.location)) / (24 * time.Hour))
+	}
+	date := getLocalDate(edited.StartAt, edit.location)
+	if edit.isDateChanged = !date.Equal(getLocalDate(from.StartAt, edit.location)); edit.isDateChanged {
+		edit.series.AnchorDate = *from.OccurrenceDate
+		edit.series.DayOffset = int32(countDaysBetween(*from.OccurrenceDate, date)) //nolint:gosec // The contract bounds the years.
 	}
 	return edit, nil
 }
@@ -145,12 +149,17 @@ func validateTemplate(ctx context.Context, tx *database.Tx, from, edited queries
 
 func (e seriesEdit) applyToVisit(ctx context.Context, tx *database.Tx, stored queries.Job, includesLines bool) (err error) {
 	visit := stored
-	if e.isRescheduled {
-		date := getLocalDate(stored.StartAt, e.location).AddDate(0, 0, e.movedDayCount)
-		visit.StartAt, visit.EndAt = getVisitTimes(e.series, date, e.location)
-		if visit.Recurrence, err = shiftEncodedWeekdays(stored.Recurrence, e.movedDayCount); err != nil {
+	date := getLocalDate(stored.StartAt, e.location)
+	if e.isDateChanged {
+		if date, err = getVisitDate(e.series, *stored.OccurrenceDate); err != nil {
 			return err
 		}
+		if visit.Recurrence, err = shiftEncodedWeekdays(e.series.Recurrence, int(e.series.DayOffset)); err != nil {
+			return err
+		}
+	}
+	if e.isRescheduled {
+		visit.StartAt, visit.EndAt = getVisitTimes(e.series, date, e.location)
 	}
 	if err := applyFields(&visit, e.template); err != nil {
 		return err

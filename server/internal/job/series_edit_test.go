@@ -68,6 +68,51 @@ func TestSeriesRescheduleMovesLaterVisitsToTheSameLocalTime(t *testing.T) {
 	require.Equal(t, []any{3.0}, last.GetObject("recurrence")["weekdays"])
 }
 
+func TestMonthlyRescheduleGivesLaterAndNewVisitsTheSamePositionInTheirMonth(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		monthlyMode, movedDate string
+		// The visits of May 2027, June 2027 and April 2028.
+		expectedDates []string
+	}{
+		"second Tuesday to third Thursday":            {"weekday", "2027-04-15", []string{"2027-05-20", "2027-06-17", "2028-04-20"}},
+		"second Tuesday to last Friday":               {"weekday", "2027-04-30", []string{"2027-05-28", "2027-06-25", "2028-04-28"}},
+		"second Tuesday to next month's first Monday": {"weekday", "2027-05-03", []string{"2027-06-07", "2027-07-05", "2028-05-01"}},
+		"the 9th to next month's 2nd":                 {"date", "2027-05-02", []string{"2027-06-02", "2027-07-02", "2028-05-02"}},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			server := startInMarch(t)
+			first := createJob(server, object{"recurrence": object{"frequency": "monthly", "monthlyMode": testCase.monthlyMode}})
+			times := object{"startAt": testCase.movedDate + "T15:00:00Z", "endAt": testCase.movedDate + "T16:00:00Z"}
+
+			server.Owner.ExpectApplied(buildSeriesUpdate(server, listVisits(server)[1], times))
+			server.Clock.Advance(60 * 24 * time.Hour)
+			extendSeries(t, server, first.GetID())
+
+			starts := listVisitValues(server, "startAt")
+			require.Equal(t, testCase.movedDate, starts[1][:10])
+			require.Equal(t, testCase.expectedDates, []string{starts[2][:10], starts[3][:10], starts[13][:10]})
+		})
+	}
+}
+
+func TestSeriesWhoseClientWasDeletedFollowsItsLastVisit(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	first := createJob(server, object{"recurrence": object{"frequency": "yearly"}})
+	move := object{"clientId": server.Organisation.CreateClient().String(), "address": "2 Pine Road"}
+	for _, visit := range listVisits(server) {
+		server.Owner.Patch("/jobs/"+visit.GetID(), move).Expect(http.StatusOK)
+	}
+	server.Owner.Delete("/clients/" + first.GetString("clientId")).Expect(http.StatusNoContent)
+	server.Clock.Advance(400 * 24 * time.Hour)
+
+	extendSeries(t, server, first.GetID())
+
+	require.Subset(t, listVisits(server)[2], move)
+}
+
 func TestSeriesEditReplacesTheLinesOfLaterVisits(t *testing.T) {
 	t.Parallel()
 	server := startInMarch(t)

@@ -1,13 +1,14 @@
 -- name: InsertJobSeries :exec
-INSERT INTO job_series (id, recurrence, first_date, template, start_second, duration_ms, generated_through)
-VALUES (@id, @recurrence, @first_date, @template, @start_second, @duration_ms, @first_date);
+INSERT INTO job_series (id, recurrence, first_date, anchor_date, template, start_second, duration_ms, generated_through)
+VALUES (@id, @recurrence, @first_date, @first_date, @template, @start_second, @duration_ms, @first_date);
 
 -- name: GetJobSeries :one
 SELECT * FROM job_series WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: UpdateJobSeriesTemplate :exec
 UPDATE job_series SET
-  template = template || @changed_fields::jsonb, day_offset = @day_offset, start_second = @start_second, duration_ms = @duration_ms
+  template = template || @changed_fields::jsonb, anchor_date = @anchor_date, day_offset = @day_offset,
+  start_second = @start_second, duration_ms = @duration_ms
 WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
 -- name: AdvanceJobSeries :exec
@@ -20,6 +21,9 @@ UPDATE job_series SET ended = true WHERE org_id = (SELECT get_org_id()) AND id =
 SELECT * FROM jobs
 WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id AND occurrence_date >= @from_date AND status = 'scheduled'
 ORDER BY occurrence_date;
+
+-- name: GetLastVisit :one
+SELECT * FROM jobs WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id ORDER BY occurrence_date DESC LIMIT 1;
 
 -- name: ListSeriesToExtend :many
 SELECT org_id, id FROM job_series WHERE NOT ended AND generated_through < @horizon ORDER BY generated_through;
