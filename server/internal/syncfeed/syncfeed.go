@@ -6,8 +6,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/jackc/pgx/v5"
-
 	"tallyvan/internal/database"
 	"tallyvan/internal/jsondocument"
 	"tallyvan/internal/openapi"
@@ -17,8 +15,7 @@ const (
 	// PageSize is the largest number of records and tombstones on one page.
 	PageSize = 500
 	// A full sync leaves out closed jobs and settled invoices that are older than this.
-	historyWindow       = 90 * 24 * time.Hour
-	tombstoneTableIndex = 7
+	historyWindow = 90 * 24 * time.Hour
 )
 
 // ReadPage returns the page after since. tx must come from DB.Read, so that the page and its cursor share a snapshot.
@@ -29,7 +26,7 @@ func ReadPage(ctx context.Context, tx *database.Tx, since string) (openapi.SyncP
 	}
 	page := openapi.SyncPage{Organisation: jsondocument.New(header.Organisation), Members: jsondocument.NewList(header.Members)}
 	for _, list := range getListsByTableIndex(&page) {
-		*list = []jsondocument.Document{}
+		*list.documents = []jsondocument.Document{}
 	}
 	current, err := parseCursor(since, tx, header)
 	if err != nil {
@@ -51,7 +48,7 @@ func ReadPage(ctx context.Context, tx *database.Tx, since string) (openapi.SyncP
 		next = current
 	}
 	if since == "" {
-		if page.TotalCount, err = countRecords(ctx, tx, &page); err != nil {
+		if page.TotalCount, err = estimateRecordCount(ctx, tx, &page); err != nil {
 			return page, err
 		}
 	}
@@ -59,50 +56,18 @@ func ReadPage(ctx context.Context, tx *database.Tx, since string) (openapi.SyncP
 	return page, err
 }
 
-// readRecords fills the page's lists and HasMore, and returns the position of the last row.
-func readRecords(ctx context.Context, tx *database.Tx, after cursor, page *openapi.SyncPage) (position, error) {
-	rows, _ := tx.Conn().Query(ctx, "SELECT * FROM read_sync_page($1, $2, $3, $4, $5, $6)",
-		after.SyncedAt, after.ID, after.TableIndex, PageSize, after.FullSyncAt, after.CompleteAt.Add(-historyWindow))
-	lists := getListsByTableIndex(page)
-	var last position
-	var document []byte
-	tag, err := pgx.ForEachRow(rows, []any{&last.SyncedAt, &last.ID, &last.TableIndex, &document}, func() error {
-		list := lists[last.TableIndex]
-		*list = append(*list, jsondocument.New(document))
-		return nil
-	})
-	if err != nil {
-		return position{}, fmt.Errorf("read sync page after %s: %w", after.SyncedAt, err)
+// estimateRecordCount returns the approximate size of the full sync that firstPage begins.
+func estimateRecordCount(ctx context.Context, tx *database.Tx, firstPage *openapi.SyncPage) (*int, error) {
+	recordCount := 0
+	for _, list := range getListsByTableIndex(firstPage) {
+		recordCount += len(*list.documents)
 	}
-	page.HasMore = tag.RowsAffected() == PageSize
-	return last, nil
-}
-
-// countRecords returns the size of the full sync that firstPage begins.
-func countRecords(ctx context.Context, tx *database.Tx, firstPage *openapi.SyncPage) (*int, error) {
 	if !firstPage.HasMore {
-		recordCount := 0
-		for _, list := range getListsByTableIndex(firstPage) {
-			recordCount += len(*list)
-		}
 		return &recordCount, nil
 	}
-	recordCount, err := tx.CountSyncRecords(ctx, tx.Now.Add(-historyWindow))
+	estimate, err := tx.EstimateSyncRecordCount(ctx, tx.Now.Add(-historyWindow))
 	if err != nil {
-		return nil, fmt.Errorf("count sync records: %w", err)
+		return nil, fmt.Errorf("estimate sync record count: %w", err)
 	}
-	return new(int(recordCount)), nil
-}
-
-// getListsByTableIndex follows the table indexes of the SQL function list_sync_keys.
-func getListsByTableIndex(page *openapi.SyncPage) map[int32]*[]jsondocument.Document {
-	return map[int32]*[]jsondocument.Document{
-		1:                   &page.Clients,
-		2:                   &page.Jobs,
-		3:                   &page.Invoices,
-		4:                   &page.Estimates,
-		5:                   &page.PriceBookItems,
-		6:                   &page.UnappliedPayments,
-		tombstoneTableIndex: &page.Tombstones,
-	}
+	return new(max(recordCount, int(estimate))), nil
 }
