@@ -3289,7 +3289,7 @@ components:
           description: The cursor is no longer usable. Sync again without since.
         totalCount:
           type: integer
-          description: The number of paged records. Only on the first page of a full sync.
+          description: An estimate of the number of paged records for showing progress. Only on the first page of a full sync.
         services:
           $ref: "#/components/schemas/SyncServices"
         organisation:

@@ -16,6 +16,7 @@ CREATE FUNCTION format_timestamp(value timestamptz) RETURNS text LANGUAGE sql ST
   RETURN to_char(value AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
 -- Forces row-level security on a tenant table. app_member still needs grants and a permissive policy.
+-- End a policy's EXISTS subquery with OFFSET 0. Otherwise the planner may hash every visible parent to check one row.
 CREATE FUNCTION enable_tenant_isolation(table_name text, org_column text DEFAULT 'org_id') RETURNS void
 LANGUAGE plpgsql AS $$
 BEGIN

@@ -49,4 +49,4 @@ SELECT enable_parent_sync('client_addresses', 'clients', 'client_id');
 SELECT enable_field_edits('client_addresses', 'label', 'address', 'access_notes', 'lat', 'lng');
 GRANT SELECT, INSERT, UPDATE (label, address, access_notes, lat, lng), DELETE ON client_addresses TO app_member;
 CREATE POLICY member_access ON client_addresses TO app_member
-  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM clients WHERE clients.id = client_addresses.client_id));
+  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM clients WHERE clients.id = client_addresses.client_id OFFSET 0));

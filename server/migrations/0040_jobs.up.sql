@@ -63,7 +63,7 @@ CREATE TABLE jobs (
   FOREIGN KEY (org_id, series_id) REFERENCES job_series
 );
 CREATE UNIQUE INDEX jobs_occurrence_index ON jobs (org_id, series_id, occurrence_date) WHERE series_id IS NOT NULL;
-CREATE INDEX jobs_assignee_client_index ON jobs (org_id, assignee_id, client_id) INCLUDE (id);
+CREATE INDEX jobs_assignee_client_index ON jobs (org_id, assignee_id, client_id);
 CREATE INDEX jobs_start_index ON jobs (org_id, start_at, id);
 CREATE INDEX jobs_completed_index ON jobs (org_id, completed_at) WHERE status = 'completed';
 SELECT enable_tenant_isolation('jobs');
@@ -78,7 +78,7 @@ CREATE POLICY manager_insert ON jobs AS RESTRICTIVE FOR INSERT TO app_member WIT
 
 CREATE POLICY member_access ON clients TO app_member
   USING ((SELECT is_manager()) OR EXISTS (
-    SELECT FROM jobs WHERE jobs.client_id = clients.id AND jobs.assignee_id = (SELECT get_member_id())));
+    SELECT FROM jobs WHERE jobs.client_id = clients.id AND jobs.assignee_id = (SELECT get_member_id()) OFFSET 0));
 
 CREATE TABLE job_notes (
   org_id uuid NOT NULL DEFAULT get_org_id(),
@@ -96,7 +96,7 @@ SELECT enable_tenant_isolation('job_notes');
 SELECT enable_parent_sync('job_notes', 'jobs', 'job_id');
 GRANT SELECT, INSERT ON job_notes TO app_member;
 CREATE POLICY member_access ON job_notes TO app_member
-  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM jobs WHERE jobs.id = job_notes.job_id));
+  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM jobs WHERE jobs.id = job_notes.job_id OFFSET 0));
 CREATE POLICY author_insert ON job_notes AS RESTRICTIVE FOR INSERT TO app_member
   WITH CHECK (author_id = (SELECT get_member_id()));
 
@@ -122,6 +122,6 @@ SELECT enable_tenant_isolation('job_photos');
 SELECT enable_parent_sync('job_photos', 'jobs', 'job_id');
 GRANT SELECT, INSERT ON job_photos TO app_member;
 CREATE POLICY member_access ON job_photos TO app_member
-  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM jobs WHERE jobs.id = job_photos.job_id));
+  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM jobs WHERE jobs.id = job_photos.job_id OFFSET 0));
 CREATE POLICY uploader_insert ON job_photos AS RESTRICTIVE FOR INSERT TO app_member
   WITH CHECK (uploaded_by = (SELECT get_member_id()));

@@ -68,8 +68,7 @@ GRANT SELECT, INSERT, UPDATE (status, issue_date, due_date, tax_rate, subtotal_c
   deposit_credit_cents, deposit_excess_cents, total_cents, paid_cents, message, parties, public_token, updated_at, synced_at)
   ON invoices TO app_member;
 CREATE POLICY member_access ON invoices TO app_member
-  USING ((SELECT is_manager()) OR EXISTS (
-    SELECT FROM jobs WHERE jobs.id = invoices.job_id AND jobs.assignee_id = (SELECT get_member_id())));
+  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM jobs WHERE jobs.id = invoices.job_id OFFSET 0));
 
 -- The PDF of an invoice as it was issued.
 CREATE TABLE invoice_files (
@@ -88,4 +87,4 @@ CREATE TABLE invoice_files (
 SELECT enable_tenant_isolation('invoice_files');
 GRANT SELECT ON invoice_files TO app_member;
 CREATE POLICY member_select ON invoice_files FOR SELECT TO app_member
-  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM invoices WHERE invoices.id = invoice_files.invoice_id));
+  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM invoices WHERE invoices.id = invoice_files.invoice_id OFFSET 0));

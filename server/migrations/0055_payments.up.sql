@@ -27,7 +27,7 @@ SELECT enable_tenant_isolation('payments');
 SELECT enable_parent_sync('payments', 'invoices', 'invoice_id');
 GRANT SELECT, INSERT, UPDATE (status, reversal_reason, reversed_at, reversed_by) ON payments TO app_member;
 CREATE POLICY member_access ON payments TO app_member
-  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM invoices WHERE invoices.id = payments.invoice_id));
+  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM invoices WHERE invoices.id = payments.invoice_id OFFSET 0));
 
 -- A queued payment that could not be applied. A resolved row stays, so that a resent payment is recognised.
 CREATE TABLE unapplied_payments (

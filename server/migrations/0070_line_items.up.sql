@@ -26,6 +26,6 @@ SELECT enable_field_edits('line_items', 'description', 'quantity', 'unit_price_c
 GRANT SELECT, INSERT, UPDATE (description, quantity, unit_price_cents, taxable, sort), DELETE ON line_items TO app_member;
 CREATE POLICY member_access ON line_items TO app_member
   USING ((SELECT is_manager())
-    OR EXISTS (SELECT FROM jobs WHERE jobs.id = line_items.job_id)
-    OR EXISTS (SELECT FROM invoices WHERE invoices.id = line_items.invoice_id)
-    OR EXISTS (SELECT FROM estimates WHERE estimates.id = line_items.estimate_id));
+    OR EXISTS (SELECT FROM jobs WHERE jobs.id = line_items.job_id OFFSET 0)
+    OR EXISTS (SELECT FROM invoices WHERE invoices.id = line_items.invoice_id OFFSET 0)
+    OR EXISTS (SELECT FROM estimates WHERE estimates.id = line_items.estimate_id OFFSET 0));

@@ -26,7 +26,7 @@ SELECT enable_tenant_isolation('invoice_emails');
 SELECT enable_parent_sync('invoice_emails', 'invoices', 'invoice_id');
 GRANT SELECT, INSERT ON invoice_emails TO app_member;
 CREATE POLICY member_access ON invoice_emails TO app_member
-  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM invoices WHERE invoices.id = invoice_emails.invoice_id));
+  USING ((SELECT is_manager()) OR EXISTS (SELECT FROM invoices WHERE invoices.id = invoice_emails.invoice_id OFFSET 0));
 
 -- One row for each local date on which a job was announced to its client.
 CREATE TABLE visit_reminders (

@@ -35,6 +35,7 @@ type Tx struct {
 	connection            *pgx.Conn
 	taskClient            *river.Client[pgx.Tx]
 	isSystem              bool
+	hasEditSavepoint      bool
 	syncedAt              *time.Time
 	disconnectedMemberIDs []uuid.UUID
 }
@@ -86,25 +87,32 @@ func (tx *Tx) RunInSavepoint(ctx context.Context, action func() error) error {
 	if _, err := tx.connection.Exec(ctx, "SAVEPOINT action"); err != nil {
 		return fmt.Errorf("create savepoint: %w", err)
 	}
-	return tx.finishSavepoint(ctx, action())
+	if err := action(); err != nil {
+		return tx.finishSavepoint(ctx, "ROLLBACK TO action; RELEASE action", err)
+	}
+	return tx.finishSavepoint(ctx, "RELEASE action", nil)
 }
 
 // RunEdit is RunInSavepoint for an edit that a user made at editedAt, which becomes the edit time of the changed fields.
+// To save a round trip, its savepoint is released by the next edit or by the commit, so it must not run in a savepoint.
 func (tx *Tx) RunEdit(ctx context.Context, editedAt time.Time, action func() error) error {
 	batch := &pgx.Batch{}
-	batch.Queue("SAVEPOINT action")
+	if tx.hasEditSavepoint {
+		batch.Queue("RELEASE edit")
+	}
+	batch.Queue("SAVEPOINT edit")
 	batch.Queue("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
 	if err := tx.connection.SendBatch(ctx, batch).Close(); err != nil {
-		return fmt.Errorf("create savepoint: %w", err)
+		return errors.Join(errSavepointLost, err)
 	}
-	return tx.finishSavepoint(ctx, action())
+	tx.hasEditSavepoint = true
+	if err := action(); err != nil {
+		return tx.finishSavepoint(ctx, "ROLLBACK TO edit", err)
+	}
+	return nil
 }
 
-func (tx *Tx) finishSavepoint(ctx context.Context, actionErr error) error {
-	statement := "RELEASE action"
-	if actionErr != nil {
-		statement = "ROLLBACK TO action; RELEASE action"
-	}
+func (tx *Tx) finishSavepoint(ctx context.Context, statement string, actionErr error) error {
 	if _, err := tx.connection.Exec(ctx, statement); err != nil {
 		return errors.Join(errSavepointLost, err)
 	}

@@ -16,7 +16,7 @@ func (s *Server) ListClients(ctx context.Context, request openapi.ListClientsReq
 	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
 		return client.List(ctx, tx, pageRequest)
 	})
-	return openapi.ListClients200JSONResponse(page), err
+	return newPageResponse(page), err
 }
 
 // CreateClient implements POST /clients.

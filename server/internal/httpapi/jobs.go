@@ -18,7 +18,7 @@ func (s *Server) ListJobs(ctx context.Context, request openapi.ListJobsRequestOb
 	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
 		return job.List(ctx, tx, pageRequest, request.Params.ClientID)
 	})
-	return openapi.ListJobs200JSONResponse(page), err
+	return newPageResponse(page), err
 }
 
 // CreateJob implements POST /jobs.

@@ -21,5 +21,5 @@ func (s *Server) GetSyncPage(ctx context.Context, request openapi.GetSyncPageReq
 		CardGateway: s.Config.CardGateway.IsConfigured(),
 		Assistant:   s.Config.Assistant.IsConfigured(),
 	}
-	return openapi.GetSyncPage200JSONResponse(page), err
+	return newSyncResponse(page), err
 }
