@@ -47,6 +47,9 @@ func (s *Server) CreateInvoiceEmail(ctx context.Context, request openapi.CreateI
 	if !s.Config.SMTP.IsConfigured() {
 		return nil, billing.ErrMailNotConfigured
 	}
+	if err := requireSameParent("invoiceId", request.Body.InvoiceID, request.ID); err != nil {
+		return nil, err
+	}
 	document, err := s.writeDocument(ctx, billing.EmailRecord, func(tx *database.Tx) (uuid.UUID, error) {
 		id := fields.GetOrNewID(request.Body.ID)
 		return id, billing.QueueEmail(ctx, tx, id, request.ID)

@@ -12,6 +12,9 @@ import (
 
 // CreatePayment implements POST /invoices/{id}/payments.
 func (s *Server) CreatePayment(ctx context.Context, request openapi.CreatePaymentRequestObject) (openapi.CreatePaymentResponseObject, error) {
+	if err := requireSameParent("invoiceId", request.Body.InvoiceID, request.ID); err != nil {
+		return nil, err
+	}
 	document, err := s.writeDocument(ctx, billing.PaymentRecord, func(tx *database.Tx) (uuid.UUID, error) {
 		return billing.RecordPayment(ctx, tx, request.ID, *request.Body)
 	})
