@@ -2,7 +2,7 @@ import axe from 'axe-core';
 
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
-/** Runs in the page. It corrects two things that exist only in the browser's rendering of the app. */
+/** Runs in the page. It corrects three things that exist only in the browser's rendering of the app. */
 const runAxe = async () => {
   // react-native-web's Modal wraps the app's named dialog in an unnamed one, which a phone does not have.
   for (const wrapper of document.querySelectorAll(
@@ -15,9 +15,25 @@ const runAxe = async () => {
     ...document.querySelectorAll('[role=button] [aria-hidden=true]'),
   ];
   pictures.forEach(({ style }) => style.setProperty('visibility', 'hidden'));
-  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  const { violations } = await window.axe.run({
+    resultTypes: ['violations'],
+    elementRef: true,
+  });
+  // axe omits the text that a list's edge cuts off a row, so a label mismatch is confirmed on an unclipped copy.
+  const labelViolation = violations.find(
+    ({ id }) => id === 'label-content-name-mismatch',
+  );
+  for (const node of labelViolation?.nodes.splice(0) ?? []) {
+    const copy = document.body.appendChild(node.element.cloneNode(true));
+    Object.assign(copy.style, { position: 'fixed', top: 0, left: 0 });
+    const result = await window.axe.run(copy, { runOnly: [labelViolation.id] });
+    copy.remove();
+    if (result.passes.length === 0) {
+      labelViolation.nodes.push(node);
+    }
+  }
   pictures.forEach(({ style }) => style.removeProperty('visibility'));
-  return violations;
+  return violations.filter(({ nodes }) => nodes.length > 0);
 };
 
 /** Runs axe on `page` and returns one line for each serious or critical violation. */
