@@ -148,12 +148,12 @@ test('an owner picks a date next month and books a free slot on it', async () =>
     .getByRole('button', { name: dayLabel })
     .click();
 
-  await device.tap('New job at 9:30 AM');
+  await device.tap('New job at 10:00 AM');
   await chooseClient(device, 'Dana Reyes');
   await device.tap('Save job');
   await expectVisible(findButton(device, 'Start job'));
   await device.tap('Back');
 
   await expectVisible(findButton(device, `${dayLabel}, 1 job, selected`));
-  await expectVisible(findButton(device, /Dana Reyes.*9:30 – 10:30 AM/));
+  await expectVisible(findButton(device, /Dana Reyes.*10:00 – 11:00 AM/));
 });

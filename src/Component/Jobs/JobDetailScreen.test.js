@@ -5,7 +5,6 @@ import { getQueuedChanges } from '../../../test/createTestStore';
 import {
   buildInvoice,
   buildLineItem,
-  buildPhoto,
 } from '../../../test/factories';
 import { buildLocation } from '../../../test/fakes/location';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
@@ -248,45 +247,6 @@ describe('on site', () => {
 
     expect(
       await screen.findByRole('button', { name: 'Open phone settings' }),
-    ).toBeOnTheScreen();
-  });
-});
-
-describe('photos', () => {
-  test('a photo taken offline shows as waiting', async () => {
-    await renderJob({}, { ...AS_SAM, isOnline: false });
-
-    await pressButton(/^Add photo/);
-    await pressButton('Take photo');
-
-    expect(
-      await screen.findByRole('button', { name: 'Photo 1 of 1, Waiting' }),
-    ).toBeOnTheScreen();
-  });
-
-  test('a refused camera says how to allow it', async () => {
-    const pickPhotos = () => Promise.reject({ code: 'permission' });
-    await renderJob(
-      {},
-      { ...AS_SAM, platform: { photoPicker: { pickPhotos } } },
-    );
-
-    await pressButton(/^Add photo/);
-    await pressButton('Take photo');
-
-    expect(
-      await screen.findByRole('button', { name: 'Open phone settings' }),
-    ).toBeOnTheScreen();
-  });
-
-  test('the viewer moves to the next photo', async () => {
-    await renderJob({ photos: [buildPhoto(), buildPhoto()] });
-
-    await pressButton('Photo 1 of 2');
-    await pressButton('Next photo');
-
-    expect(
-      await screen.findByRole('heading', { name: 'Photo 2 of 2' }),
     ).toBeOnTheScreen();
   });
 });

@@ -13,6 +13,8 @@ import {
   useDiscardGuard,
   useField,
 } from '../../Control';
+import RestoredDraftNotice from '../../Control/Form/RestoredDraftNotice';
+import { useFormDraft } from '../../Control/Form/useFormDraft';
 import {
   buildEditedJobFields,
   buildNewJobFields,
@@ -30,7 +32,8 @@ import JobClientFields from './Form/JobClientFields';
 import JobTimeFields from './Form/JobTimeFields';
 import JobWorkFields from './Form/JobWorkFields';
 import SeriesScopeSheet from './Page/SeriesScopeSheet';
-import { useJobDraft } from './useJobDraft';
+
+const TEXT_FIELD_NAMES = ['title', 'description', 'address', 'accessNotes'];
 
 // The field with the error can be scrolled out of view, so a toast repeats it.
 const showError = message => showToast({ tone: 'danger', message });
@@ -50,7 +53,11 @@ const JobFormScreen = ({ route }) => {
   const form = useForm({ defaultValues: formStart.defaultValues });
   const { isDirty } = form.formState;
   const lineItems = useField({ control: form.control, name: 'lineItems' });
-  const draft = useJobDraft(form, formStart);
+  const draft = useFormDraft(form, {
+    ...formStart,
+    record: job,
+    textFieldNames: TEXT_FIELD_NAMES,
+  });
   const allowLeave = useDiscardGuard(isDirty, { onDiscard: draft.clearDraft });
   const [isChoosingScope, setIsChoosingScope] = useState(false);
 
@@ -100,14 +107,7 @@ const JobFormScreen = ({ route }) => {
         />
       }
     >
-      {draft.draftState === 'restored' && (
-        <Notice
-          icon="history"
-          message="We kept what you entered last time."
-          actionLabel="Start over"
-          onAction={draft.startOver}
-        />
-      )}
+      <RestoredDraftNotice draft={draft} />
       {draft.draftState === 'offered' && (
         <Notice
           icon="history"

@@ -1,41 +1,33 @@
-import { MINUTE_MS, toIsoString } from '../../Core/dates';
-import { TYPOGRAPHY } from '../../Themes';
+import { SPACING, TOUCH_TARGET } from '../../Themes';
 
-/** Timeline draws an hour 100 points high, and has no setting for it. */
-export const POINTS_PER_MINUTE = 100 / 60;
-export const TIME_COLUMN_WIDTH = 68;
+export const TIME_COLUMN_WIDTH = 56;
+export const TIMELINE_RIGHT_PADDING = SPACING.md;
 
-/**
- * Timeline parses times in the phone's time zone. Every day is laid out on this
- * date, on which no zone changed its clocks, so positions are wall-clock minutes.
- */
-export const LAYOUT_DAY = '2021-06-15';
+// The narrowest block that shows a whole status label.
+const MIN_COLUMN_WIDTH = 96;
+const MAX_TOUCH_TARGET_MINUTES = 45;
 
-const formatLayoutTime = minuteOfDay =>
-  toIsoString(Date.parse(LAYOUT_DAY) + minuteOfDay * MINUTE_MS)
-    .slice(0, 19)
-    .replace('T', ' ');
+/** An hour is 64 points high, or more on a day with a short job, so that every block is a full touch target. */
+export const getPointsPerMinute = (jobBlocks, textScale) =>
+  (TOUCH_TARGET * Math.max(1, textScale)) /
+  Math.min(
+    MAX_TOUCH_TARGET_MINUTES,
+    ...jobBlocks.map(block => block.endMinute - block.startMinute),
+  );
 
-/** block is a job block or a free slot of Core/timeline. */
-export const buildTimelineEvent = block => ({
-  ...block,
-  id: block.job?.id ?? `slot-${block.startMinute}`,
-  start: formatLayoutTime(block.startMinute),
-  end: formatLayoutTime(block.endMinute),
-  color: 'transparent',
-});
-
-export const buildTimelineTheme = colors => ({
-  calendarBackground: colors.card,
-  line: { backgroundColor: colors.border },
-  verticalLine: { width: 0 },
-  timeLabel: {
-    ...TYPOGRAPHY.chip,
-    fontFamily: undefined,
-    fontWeight: '400',
-    color: colors.textMuted,
-    marginTop: -3,
-    paddingLeft: 0,
-  },
-  event: { paddingLeft: 0, paddingTop: 0, borderWidth: 0 },
-});
+/** The rectangle of a job block or free slot. Columns that do not fit in visibleWidth extend past it. */
+export const getBlockFrame = (
+  { startMinute, endMinute, columnIndex = 0, columnCount = 1 },
+  { pointsPerMinute, visibleWidth, textScale },
+) => {
+  const width = Math.max(
+    MIN_COLUMN_WIDTH * textScale,
+    visibleWidth / columnCount,
+  );
+  return {
+    top: startMinute * pointsPerMinute,
+    left: columnIndex * width,
+    width,
+    height: (endMinute - startMinute) * pointsPerMinute,
+  };
+};

@@ -30,7 +30,7 @@ const selectNewValues = (state, params) => {
 export const selectJobFormStart = (state, { jobId, ...prefill }) => {
   const draftKey = `jobDraft:${jobId ?? 'new'}`;
   const draft = selectMemberValue(state, draftKey);
-  const job = jobId && (draft?.job ?? selectJobById(state, jobId));
+  const job = jobId && (draft?.record ?? selectJobById(state, jobId));
   return {
     job,
     draftKey,

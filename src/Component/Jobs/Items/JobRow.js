@@ -6,7 +6,7 @@ import { formatDateTime } from '../../../Core/dateFormat';
 import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectJobById } from '../../../Redux/Records/recordSelectors';
-import SyncMark from '../../Sync/SyncMark';
+import JobSyncMark from './JobSyncMark';
 import { useJobSummary } from '../useJobSummary';
 import JobStatusChip from './JobStatusChip';
 
@@ -39,7 +39,7 @@ const JobRowContent = ({ job, showsClient, showsDay }) => {
       <AppText variant="caption" color="textMuted">
         {time}
       </AppText>
-      <SyncMark recordId={job.id} />
+      <JobSyncMark job={job} />
     </ListRow>
   );
 };

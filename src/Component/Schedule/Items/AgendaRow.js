@@ -11,7 +11,7 @@ import { SPACING } from '../../../Themes';
 import IconText from '../../Jobs/Items/IconText';
 import { JOB_STATUS_APPEARANCE } from '../../Jobs/jobStatusAppearance';
 import { useJobSummary } from '../../Jobs/useJobSummary';
-import SyncMark from '../../Sync/SyncMark';
+import JobSyncMark from '../../Jobs/Items/JobSyncMark';
 
 const TIME_COLUMN_WIDTH = 66;
 
@@ -74,7 +74,7 @@ const AgendaRow = ({ job }) => {
       {overnightRange && (
         <IconText icon="weather-night">{overnightRange}</IconText>
       )}
-      <SyncMark recordId={job.id} />
+      <JobSyncMark job={job} />
     </ListRow>
   );
 };

@@ -1,79 +1,114 @@
-import { useMemo, useState } from 'react';
-import { Dimensions, useWindowDimensions } from 'react-native';
-import { Timeline } from 'react-native-calendars';
+import { useMemo, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { getMinuteOfDay } from '../../../Core/dates';
+import { getMinuteOfDay, MINUTES_PER_DAY } from '../../../Core/dates';
 import {
+  assignColumns,
   buildFreeSlots,
   buildJobBlocks,
   getFirstVisibleMinute,
 } from '../../../Core/timeline';
+import { useTextScale } from '../../../Hooks';
 import { useNow } from '../../../Hooks/useNow';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
-import { SPACING, useColors } from '../../../Themes';
-import TimelineEvent from '../Items/TimelineEvent';
+import { createStyles, FAB_SIZE, SPACING } from '../../../Themes';
+import FreeSlot from '../Items/FreeSlot';
+import HourGrid from '../Items/HourGrid';
+import JobBlock from '../Items/JobBlock';
+import NowLine from '../Items/NowLine';
 import {
-  buildTimelineEvent,
-  buildTimelineTheme,
-  LAYOUT_DAY,
-  POINTS_PER_MINUTE,
+  getBlockFrame,
+  getPointsPerMinute,
   TIME_COLUMN_WIDTH,
+  TIMELINE_RIGHT_PADDING,
 } from '../timelineLayout';
 
-// Timeline lays out for the window's width when it was loaded, which a split screen can reduce.
-const INITIAL_WIDTH = Dimensions.get('window').width;
-
-/** Without onNewJob, free time is not tappable. */
+/**
+ * Without onNewJob, free time is not tappable. The Timeline of react-native-calendars is not used: it puts each
+ * event in a touchable with no role, and fixes the hour height, the width and the time zone.
+ */
 const DayTimeline = ({ day, jobs, onNewJob }) => {
-  const colors = useColors();
+  const styles = useStyles();
   const timeZone = useTimeZone();
-  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const now = useNow();
   const nowMinute = day === useToday() ? getMinuteOfDay(now, timeZone) : null;
-  const hasSlots = Boolean(onNewJob);
+  const scrollViewRef = useRef(null);
   const jobBlocks = useMemo(
-    () => buildJobBlocks(jobs, day, timeZone),
+    () => assignColumns(buildJobBlocks(jobs, day, timeZone)),
     [day, jobs, timeZone],
   );
-  // Timeline's own background press does not work on React Native 0.86, so free slots are events.
-  const events = useMemo(
-    () =>
-      [...jobBlocks, ...(hasSlots ? buildFreeSlots(jobBlocks) : [])].map(
-        buildTimelineEvent,
-      ),
-    [hasSlots, jobBlocks],
-  );
-  const [scrollOffset] = useState(
-    () => getFirstVisibleMinute(jobBlocks, nowMinute) * POINTS_PER_MINUTE,
-  );
+
+  const timeColumnWidth = TIME_COLUMN_WIDTH * textScale;
+  const visibleWidth =
+    useWindowDimensions().width - timeColumnWidth - TIMELINE_RIGHT_PADDING;
+  const pointsPerMinute = getPointsPerMinute(jobBlocks, textScale);
+  // A screen reader follows this order.
+  const entries = [...jobBlocks, ...(onNewJob ? buildFreeSlots(jobBlocks) : [])]
+    .sort((first, second) => first.startMinute - second.startMinute)
+    .map(block => ({
+      ...block,
+      frame: getBlockFrame(block, { pointsPerMinute, visibleWidth, textScale }),
+    }));
+  const canvasSize = {
+    width: Math.max(0, ...entries.map(({ frame }) => frame.left + frame.width)),
+    height: MINUTES_PER_DAY * pointsPerMinute,
+  };
+
+  const scrollToFirstVisibleMinute = () =>
+    scrollViewRef.current.scrollTo({
+      y: getFirstVisibleMinute(jobBlocks, nowMinute) * pointsPerMinute,
+      animated: false,
+    });
 
   return (
-    <Timeline
-      // The library reads its theme and its spacing once.
-      key={`${colors.card}:${width}`}
-      date={LAYOUT_DAY}
-      events={events}
-      format24h={false}
-      scrollOffset={scrollOffset}
-      timelineLeftInset={TIME_COLUMN_WIDTH}
-      rightEdgeSpacing={SPACING.md + Math.max(0, INITIAL_WIDTH - width)}
-      theme={buildTimelineTheme(colors)}
-      // showNowIndicator follows the phone's time zone, so the now line is a thin unavailable block.
-      unavailableHours={
-        nowMinute === null
-          ? undefined
-          : [{ start: nowMinute / 60, end: (nowMinute + 1) / 60 }]
-      }
-      unavailableHoursColor={colors.danger}
-      renderEvent={event => (
-        <TimelineEvent
-          event={event}
-          nowMinute={nowMinute}
-          onSelectSlot={minute => onNewJob(day, minute)}
+    <ScrollView
+      ref={scrollViewRef}
+      style={styles.timeline}
+      contentContainerStyle={styles.content}
+      onContentSizeChange={scrollToFirstVisibleMinute}
+    >
+      <View>
+        <HourGrid
+          hourHeight={60 * pointsPerMinute}
+          labelWidth={timeColumnWidth}
         />
-      )}
-    />
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          style={{ marginLeft: timeColumnWidth }}
+          contentContainerStyle={styles.columns}
+        >
+          <View style={canvasSize}>
+            {entries.map(({ job, startMinute, frame }) =>
+              job ? (
+                <JobBlock key={job.id} job={job} frame={frame} />
+              ) : (
+                <FreeSlot
+                  key={startMinute}
+                  startMinute={startMinute}
+                  frame={frame}
+                  onPress={() => onNewJob(day, startMinute)}
+                />
+              ),
+            )}
+          </View>
+        </ScrollView>
+        {nowMinute !== null && (
+          <NowLine top={nowMinute * pointsPerMinute} left={timeColumnWidth} />
+        )}
+      </View>
+    </ScrollView>
   );
 };
+
+const useStyles = createStyles(colors => ({
+  timeline: { backgroundColor: colors.card },
+  content: {
+    paddingTop: SPACING.lg,
+    paddingBottom: FAB_SIZE + 2 * SPACING.lg,
+  },
+  columns: { paddingRight: TIMELINE_RIGHT_PADDING },
+}));
 
 export default DayTimeline;

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CalendarProvider, WeekCalendar } from 'react-native-calendars';
 
-import { countDaysBetween } from '../../../Core/dates';
+import { countDaysBetween, getWeekday, getWeekDays } from '../../../Core/dates';
 import { SPACING } from '../../../Themes';
 import StripDay, { STRIP_DAY_HEIGHT } from '../Items/StripDay';
 import { useMarkedDates } from '../useMarkedDates';
@@ -22,16 +22,31 @@ const WeekStrip = ({ day, assigneeFilter, onSelectDay }) => {
     assigneeFilter,
   });
 
+  // The library keeps the first onDateChanged it receives, so the handler reads the props from a ref.
+  const propsRef = useRef(null);
+  useEffect(() => {
+    propsRef.current = { day, onSelectDay };
+  });
+  const handleDateChange = (date, source) => {
+    const props = propsRef.current;
+    if (source === 'dayPress') {
+      props.onSelectDay(date);
+    } else if (source === 'weekScroll') {
+      props.onSelectDay(getWeekDays(date)[getWeekday(props.day)]);
+    }
+  };
+
   if (Math.abs(countDaysBetween(anchorDay, day)) > MAX_JUMP_DAYS) {
     setAnchorDay(day);
   }
 
-  // The library reads its width and first date once, so a change remounts it.
+  // The library reads its width and first date once, so a change remounts it. It is given the week's
+  // first day, which a swipe also reports, because any other date would interrupt the swipe.
   return (
     <CalendarProvider
       key={`${width}:${anchorDay}`}
-      date={day}
-      onDateChanged={onSelectDay}
+      date={getWeekDays(day)[0]}
+      onDateChanged={handleDateChange}
       style={styles.strip}
     >
       <WeekCalendar
