@@ -69,7 +69,6 @@ export const buildEditValues = (job, timeZone) => ({
   assigneeId: job.assigneeId,
   lineItems: job.lineItems,
   recurrence: null,
-  estimateId: null,
   ...buildTimeValues(job, timeZone),
   ...buildAddressValues(job),
 });
@@ -82,28 +81,25 @@ const getDefaultAssigneeId = (members, sourceJob) => {
   return activeIds.length === 1 ? activeIds[0] : null;
 };
 
-/** The values of New Job. sourceJob ("Book again") or estimate supplies the content. */
+/** The values of New Job. sourceJob ("Book again") supplies the content. */
 export const buildNewValues = ({
   organisation,
   members,
   now,
   client,
   sourceJob,
-  estimate,
   startAt = getNextQuarterHour(now),
   assigneeId = getDefaultAssigneeId(members, sourceJob),
 }) => {
-  const source = sourceJob ?? estimate;
   const times = buildJobTimes(startAt, sourceJob && getJobDuration(sourceJob));
   return {
-    clientId: source?.clientId ?? client?.id ?? null,
+    clientId: sourceJob?.clientId ?? client?.id ?? null,
     serviceType: sourceJob?.serviceType ?? organisation.serviceTypes[0] ?? '',
-    title: source?.title ?? '',
+    title: sourceJob?.title ?? '',
     description: sourceJob?.description ?? '',
     assigneeId,
-    lineItems: copyLineItems(source?.lineItems ?? []),
+    lineItems: copyLineItems(sourceJob?.lineItems ?? []),
     recurrence: null,
-    estimateId: estimate?.id ?? null,
     ...buildTimeValues(times, organisation.timezone),
     ...buildAddressValues(sourceJob ?? client),
   };
@@ -131,7 +127,6 @@ const buildCommonFields = values => {
 export const buildNewJobFields = (values, timeZone) => ({
   ...buildCommonFields(values),
   ...parseTimeValues(values, timeZone),
-  ...(values.estimateId && { estimateId: values.estimateId }),
   ...(values.recurrence && {
     recurrence: alignRecurrence(values.recurrence, values.startDay),
   }),

@@ -4,7 +4,6 @@ import { getQueuedChanges } from '../../../test/createTestStore';
 import {
   buildClient,
   buildClientAddress,
-  buildEstimate,
   buildLineItem,
 } from '../../../test/factories';
 import {
@@ -94,25 +93,6 @@ describe('New Job', () => {
       accessNotes: 'Gate 4410',
       lat: 1,
       lng: 2,
-    });
-  });
-
-  test('takes its client, title and lines from an estimate', async () => {
-    const estimate = buildEstimate({
-      clientId: dana.id,
-      title: 'New furnace',
-      lineItems: [buildLineItem({ description: 'Furnace' })],
-    });
-    const { store } = await renderForm(
-      { estimateId: estimate.id },
-      { estimates: [estimate] },
-    );
-
-    expect(await saveJob(store)).toMatchObject({
-      estimateId: estimate.id,
-      clientId: dana.id,
-      title: 'New furnace',
-      lineItems: [{ description: 'Furnace' }],
     });
   });
 

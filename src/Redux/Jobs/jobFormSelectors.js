@@ -2,25 +2,21 @@ import { buildEditValues, buildNewValues } from '../../Core/jobForm';
 import { selectMemberValue } from '../MemberValues/memberValues';
 import {
   selectClientById,
-  selectEstimateById,
   selectJobById,
   selectOrganisation,
 } from '../Records/recordSelectors';
 import { selectSortedMembers, selectTimeZone } from './jobSelectors';
 
-const selectNewValues = (state, params) => {
-  const estimate = selectEstimateById(state, params.estimateId);
-  return buildNewValues({
+const selectNewValues = (state, params) =>
+  buildNewValues({
     organisation: selectOrganisation(state),
     members: selectSortedMembers(state),
     now: Date.now(),
-    client: selectClientById(state, estimate?.clientId ?? params.clientId),
+    client: selectClientById(state, params.clientId),
     sourceJob: selectJobById(state, params.copyFromJobId),
-    estimate,
     startAt: params.startAt,
     assigneeId: params.assigneeId,
   });
-};
 
 /**
  * What the job form starts from, for its route params. Read it once: `job` is

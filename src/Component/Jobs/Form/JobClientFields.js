@@ -25,9 +25,9 @@ const listAddresses = client =>
 const JobClientFields = ({ job }) => {
   const form = useFormContext();
   const { control } = form;
-  const [clientId, address, estimateId] = useWatch({
+  const [clientId, address] = useWatch({
     control,
-    name: ['clientId', 'address', 'estimateId'],
+    name: ['clientId', 'address'],
   });
   const client = useSelector(state => selectClientById(state, clientId));
   // An invoice or estimate belongs to the same client as its job.
@@ -48,7 +48,7 @@ const JobClientFields = ({ job }) => {
         control={control}
         name="clientId"
         rules={{ required: 'Choose a client.' }}
-        disabled={hasDocuments || Boolean(estimateId)}
+        disabled={hasDocuments}
         onChange={applyAddress}
       />
       {addresses.length > 1 && (

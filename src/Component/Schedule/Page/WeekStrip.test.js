@@ -13,27 +13,34 @@ startClockInEachTest();
 const getSelectedDay = () => screen.getByRole('button', { name: /selected$/ });
 
 const getPager = () =>
-  screen.container.queryAll(node => node.props.pagingEnabled)[0];
+  screen.root.find(
+    node => node.type === 'RCTScrollView' && node.props.pagingEnabled,
+  );
 
-/** The pager renders no week until it has a layout. */
+const scrollPager = weekOffset =>
+  fireEvent.scroll(getPager(), {
+    nativeEvent: {
+      contentOffset: {
+        x: (INITIAL_PAGE_INDEX + weekOffset) * PAGE_WIDTH,
+        y: 0,
+      },
+    },
+  });
+
+/** The pager renders no week until the native view reports its layout and its initial offset. */
 const renderStrip = async () => {
   await renderScreen(ROUTES.SCHEDULE, AS_OWNER);
   await fireEvent(getPager(), 'layout', {
     nativeEvent: { layout: { width: PAGE_WIDTH, height: 64 } },
   });
+  await scrollPager(0);
   await screen.findByRole('button', { name: /selected$/ });
 };
 
 /** Emits the events of a drag from the initial week to the one weekOffset away. */
 const swipeStrip = async weekOffset => {
   await fireEvent(getPager(), 'scrollBeginDrag');
-  for (const offset of [0, weekOffset]) {
-    await fireEvent.scroll(getPager(), {
-      nativeEvent: {
-        contentOffset: { x: (INITIAL_PAGE_INDEX + offset) * PAGE_WIDTH, y: 0 },
-      },
-    });
-  }
+  await scrollPager(weekOffset);
 };
 
 test.each([
