@@ -1,6 +1,9 @@
 import { startStack } from '../../dev/stack/startStack';
 import { TEST_CARDS } from '../../dev/testCards';
-import { createCardFixture } from './support/cardFixture';
+import {
+  createCardFixture,
+  expectLedgerToMatchPayments,
+} from './support/cardFixture';
 
 let stack;
 let gateway;
@@ -30,7 +33,7 @@ test.each(['create', 'reportReady', 'submitRead'])(
       }
     }
 
-    await business.expectLedgerToMatchPayments(2000);
+    await expectLedgerToMatchPayments(business, 2000);
   },
 );
 
@@ -42,7 +45,7 @@ test('a phone that loses the cancel response and repeats it charges nothing', as
   await session.cancel('cancelled');
 
   expect((await business.getInvoice()).payments).toEqual([]);
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });
 
 test("losing the gateway's prepare response declines without a charge", async () => {
@@ -53,7 +56,7 @@ test("losing the gateway's prepare response declines without a charge", async ()
     .collect(TEST_CARDS.approve);
 
   expect(declineReason).toBe('gateway_unavailable');
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });
 
 test("losing the gateway's authorise response still approves", async () => {
@@ -61,7 +64,7 @@ test("losing the gateway's authorise response still approves", async () => {
 
   await business.buildSession().collect(TEST_CARDS.approve);
 
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });
 
 test('losing every gateway response declines and reverses the charge', async () => {
@@ -75,7 +78,7 @@ test('losing every gateway response declines and reverses the charge', async () 
   await business.waitForProcessorStatus(session, 'reversed');
 
   expect(state).toBe('declined');
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });
 
 test('a server that is killed after the charge records it with no phone asking', async () => {
@@ -91,7 +94,7 @@ test('a server that is killed after the charge records it with no phone asking',
   await stack.startServer();
   await business.waitForPayment({ status: 'succeeded' });
 
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });
 
 test('a reversal survives a gateway outage and a server restart', async () => {
@@ -107,7 +110,7 @@ test('a reversal survives a gateway outage and a server restart', async () => {
   await stack.startServer();
   await business.waitForProcessorStatus(session, 'reversed');
 
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });
 
 test("a refund completes after the gateway's response is lost", async () => {
@@ -120,7 +123,7 @@ test("a refund completes after the gateway's response is lost", async () => {
   await business.waitForPayment({ status: 'refunded' });
 
   expect(status).toBe('pending');
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });
 
 test('a refund that the gateway refuses on a retry is marked on the payment', async () => {
@@ -132,5 +135,5 @@ test('a refund that the gateway refuses on a retry is marked on the payment', as
   gateway.setFault('refund', 'refused');
   await business.waitForPayment({ refundStatus: 'refused' });
 
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });

@@ -3,7 +3,11 @@ import fs from 'node:fs';
 import { buildInsertChange } from '../../dev/stack/changes';
 import { startStack } from '../../dev/stack/startStack';
 import { TEST_CARDS } from '../../dev/testCards';
-import { createCardFixture, SESSIONS_PATH } from './support/cardFixture';
+import {
+  createCardFixture,
+  expectLedgerToMatchPayments,
+  SESSIONS_PATH,
+} from './support/cardFixture';
 
 let stack;
 let gateway;
@@ -25,7 +29,7 @@ test('an approved card pays the invoice, and its data is never logged', async ()
 
   expect((await business.getInvoice()).status).toBe('paid');
   expect(fs.readFileSync(stack.logFile, 'utf8')).not.toContain('test-card');
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });
 
 test('a session needs only invoiceId and amountCents', async () => {
@@ -43,7 +47,7 @@ test('a declined card leaves a failed payment, and another card then pays', asyn
 
   const { payments } = await business.getInvoice();
   expect(payments.map(({ status }) => status)).toEqual(['failed', 'succeeded']);
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });
 
 test('card minor units: JPY 8,000 at 10% asks the gateway for 8800', async () => {
@@ -58,7 +62,7 @@ test('card minor units: JPY 8,000 at 10% asks the gateway for 8800', async () =>
   expect(await business.getLedger()).toMatchObject([
     { amountCents: 8800, currency: 'JPY' },
   ]);
-  await business.expectLedgerToMatchPayments(8800);
+  await expectLedgerToMatchPayments(business, 8800);
 });
 
 test('late approval: the session is declined and the charge is reversed', async () => {
@@ -70,7 +74,7 @@ test('late approval: the session is declined and the charge is reversed', async 
 
   expect((await session.waitForOutcome()).declineReason).toBe('timeout');
   expect(await business.getLedgerTypes()).toEqual(['charge', 'reversal']);
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });
 
 test('a card that times out is declined and can never be charged', async () => {
@@ -79,7 +83,7 @@ test('a card that times out is declined and can never be charged', async () => {
 
   expect((await session.waitForOutcome()).declineReason).toBe('timeout');
   await business.waitForProcessorStatus(session, 'reversed');
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });
 
 test('a double tap of the card charges it once', async () => {
@@ -88,7 +92,7 @@ test('a double tap of the card charges it once', async () => {
 
   await Promise.all([1, 2].map(() => session.submitRead(TEST_CARDS.approve)));
 
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });
 
 test.each([
@@ -105,7 +109,7 @@ test.each([
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([201, 409]);
-  await business.expectLedgerToMatchPayments(2000);
+  await expectLedgerToMatchPayments(business, 2000);
 });
 
 test('cash recorded during a live session is kept unapplied', async () => {
@@ -126,7 +130,7 @@ test('cash recorded during a live session is kept unapplied', async () => {
 
   expect(results).toMatchObject([{ status: 'applied', unapplied: true }]);
   expect((await business.getInvoice()).paidCents).toBe(6000);
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });
 
 test('cash for the rest of the balance applies during a live session', async () => {
@@ -140,7 +144,7 @@ test('cash for the rest of the balance applies during a live session', async () 
   await session.submitRead(TEST_CARDS.approve);
 
   expect((await business.getInvoice()).status).toBe('paid');
-  await business.expectLedgerToMatchPayments(4000);
+  await expectLedgerToMatchPayments(business, 4000);
 });
 
 test('an invoice cannot be voided during a live session', async () => {
@@ -166,7 +170,7 @@ test("a hand-off takes its outcome from the gateway, not from the phone's return
   await session.waitForOutcome();
 
   expect(state).toBe('processing');
-  await business.expectLedgerToMatchPayments(6000);
+  await expectLedgerToMatchPayments(business, 6000);
 });
 
 test('a repeated refund returns the money once', async () => {
@@ -179,5 +183,5 @@ test('a repeated refund returns the money once', async () => {
   ]);
 
   expect(await business.getLedgerTypes()).toEqual(['charge', 'refund']);
-  await business.expectLedgerToMatchPayments(0);
+  await expectLedgerToMatchPayments(business, 0);
 });

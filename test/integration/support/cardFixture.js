@@ -6,7 +6,7 @@ import { sumCents } from '../../../src/Core/money';
 
 export const SESSIONS_PATH = '/payments/card-sessions';
 
-/** Extends createCardBusiness with the requests and assertions of the card tests. */
+/** Extends createCardBusiness with the requests and waits of the card tests. */
 export const createCardFixture = async (stack, options) => {
   const business = await createCardBusiness(stack, options);
   const gateway = stack.services.cardGateway;
@@ -60,20 +60,6 @@ export const createCardFixture = async (stack, options) => {
       reason: 'Wrong invoice',
     });
 
-  /** The ledger and the succeeded card payments must both total expectedCents. */
-  const expectLedgerToMatchPayments = async expectedCents => {
-    const { payments } = await business.getInvoice();
-    const succeededPayments = payments.filter(
-      ({ method, status }) =>
-        method === 'card_present' && status === 'succeeded',
-    );
-    const getAmount = each => each.amountCents;
-    expect({
-      ledgerCents: sumCents(await business.getLedger(), getAmount),
-      paymentCents: sumCents(succeededPayments, getAmount),
-    }).toEqual({ ledgerCents: expectedCents, paymentCents: expectedCents });
-  };
-
   return {
     ...business,
     buildSession,
@@ -81,6 +67,18 @@ export const createCardFixture = async (stack, options) => {
     waitForPayment,
     getLedgerTypes,
     requestRefund,
-    expectLedgerToMatchPayments,
   };
+};
+
+/** The ledger and the succeeded card payments must both total expectedCents. */
+export const expectLedgerToMatchPayments = async (business, expectedCents) => {
+  const { payments } = await business.getInvoice();
+  const succeededPayments = payments.filter(
+    ({ method, status }) => method === 'card_present' && status === 'succeeded',
+  );
+  const getAmount = each => each.amountCents;
+  expect({
+    ledgerCents: sumCents(await business.getLedger(), getAmount),
+    paymentCents: sumCents(succeededPayments, getAmount),
+  }).toEqual({ ledgerCents: expectedCents, paymentCents: expectedCents });
 };
