@@ -96,7 +96,7 @@ export default [
     'Lena Fischer',
     async (device, page) => {
       await device.tap('Edit invoice');
-      await page.getByLabel('Discount').fill('20');
+      await page.getByRole('textbox', { name: 'Discount' }).fill('20');
       await page.getByLabel('Message to client').fill('Thank you!');
       await device.tap('Use the usual terms');
       await device.restart();

@@ -56,6 +56,7 @@ const InvoicesScreen = ({ navigation, route }) => {
   );
   const filter = route.params?.filter ?? 'all';
   const invoices = groups[filter];
+  const hasFab = isManager && deferredQuery === '';
   const setFilter = value => navigation.setParams({ filter: value });
   const createInvoice = () => navigation.navigate(ROUTES.INVOICE_FORM);
   const olderButton = (filter === 'all' || isHistoryFilter(filter)) && (
@@ -69,7 +70,7 @@ const InvoicesScreen = ({ navigation, route }) => {
           scrollResetKey={filter}
           data={invoices}
           renderItem={renderInvoice}
-          hasFab={isManager}
+          hasFab={hasFab}
           contentContainerStyle={styles.list}
           ListHeaderComponent={
             filter === 'all' ? null : (
@@ -105,7 +106,7 @@ const InvoicesScreen = ({ navigation, route }) => {
           onFilterChange={setFilter}
         />
       }
-      fab={isManager && <Fab label="New invoice" onPress={createInvoice} />}
+      fab={hasFab && <Fab label="New invoice" onPress={createInvoice} />}
     >
       {allGroups.all.length > 0 && (
         <FilterChips
