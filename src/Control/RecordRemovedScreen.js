@@ -13,7 +13,7 @@ const RecordRemovedScreen = ({ title, recordName }) => {
         icon="file-hidden"
         tone="neutral"
         title={`This ${recordName} is no longer available.`}
-        message="It was removed, or you no longer have access to it."
+        message="It was removed, or your access changed."
         actionLabel="Go back"
         onAction={() => navigation.goBack()}
       />

@@ -10,8 +10,9 @@ import {
 import { useIsLargeText } from '../../../Hooks';
 import { ROUTES } from '../../../routeNames';
 import { SPACING } from '../../../Themes';
-import { callPhone, sendEmail, sendText } from '../../../Utils/links';
+import { sendEmail } from '../../../Utils/links';
 import SyncMark from '../../Sync/SyncMark';
+import { buildPhoneActions } from '../phoneActions';
 
 const ClientSummaryCard = ({ client }) => {
   const navigation = useNavigation();
@@ -19,18 +20,7 @@ const ClientSummaryCard = ({ client }) => {
   const { phone, email, tags } = client;
 
   const actions = [
-    {
-      icon: 'phone-outline',
-      label: 'Call',
-      disabled: !phone,
-      onPress: () => callPhone(phone),
-    },
-    {
-      icon: 'message-text-outline',
-      label: 'Text',
-      disabled: !phone,
-      onPress: () => sendText(phone),
-    },
+    ...buildPhoneActions(phone),
     {
       icon: 'email-outline',
       label: 'Email',
