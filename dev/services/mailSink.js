@@ -14,6 +14,7 @@ const describeMessage = (parsed, messageIndex) => ({
   replyTo: parsed.replyTo?.text ?? null,
   subject: parsed.subject,
   text: parsed.text,
+  html: parsed.html || null,
   attachments: parsed.attachments.map((attachment, attachmentIndex) => ({
     fileName: attachment.filename,
     path: `/messages/${messageIndex}/attachments/${attachmentIndex}`,

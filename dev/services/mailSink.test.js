@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import readline from 'node:readline';
 import { startMailSink } from './mailSink';
+import { renderMailPage } from './mailSinkPage';
 
 const MESSAGE = [
   'From: Northside Heating <mail@tallyvan.test>',
@@ -51,4 +52,10 @@ test('the page escapes the subject and links addresses', async () => {
 
   expect(page).not.toContain('<b>');
   expect(page).toContain('<a href="http://localhost/documents/abc">');
+});
+
+test('the page shows an HTML part inside a sandboxed frame', () => {
+  const page = renderMailPage([{ ...sink.listMessages()[0], html: '<h1>Hi' }]);
+
+  expect(page).toMatch(/<iframe [^>]*sandbox=[^>]*srcdoc="&#60;h1&#62;Hi/);
 });

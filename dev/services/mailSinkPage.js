@@ -4,6 +4,7 @@ const STYLES = `
   article { margin: 0.75rem 0; padding: 1rem; border-radius: 1rem; background: light-dark(#fff, #1a212b); }
   h2 { margin: 0; font-size: 1.1rem; }
   small { color: light-dark(#56606e, #a3aebd); }
+  iframe { width: 100%; height: 36rem; margin-top: 0.75rem; border: 0; border-radius: 0.5rem; }
   p { margin-bottom: 0; white-space: pre-wrap; overflow-wrap: anywhere; }
 `;
 
@@ -16,6 +17,10 @@ const renderText = text =>
 const renderAttachment = ({ fileName, path }) =>
   `<p>Attachment: <a href="${path}">${escapeHtml(fileName)}</a></p>`;
 
+const renderHtml = html =>
+  `<iframe title="HTML part" sandbox="allow-popups allow-popups-to-escape-sandbox"
+    srcdoc="${escapeHtml(`${html}<base target="_blank">`)}"></iframe>`;
+
 const renderMessage = message => `
   <article>
     <h2>${escapeHtml(message.subject)}</h2>
@@ -23,6 +28,7 @@ const renderMessage = message => `
       From ${escapeHtml(message.from)} to ${escapeHtml(message.to)},
       ${message.date.toLocaleString()}
     </small>
+    ${message.html ? renderHtml(message.html) : ''}
     <p>${renderText(message.text)}</p>
     ${message.attachments.map(renderAttachment).join('')}
   </article>`;
