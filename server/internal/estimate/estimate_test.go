@@ -45,6 +45,15 @@ func TestSentEstimateIsValidFor30Days(t *testing.T) {
 	assert.Len(t, estimate["publicToken"], 26)
 }
 
+func TestSendRenewsAnExpiryDateThatHasPassed(t *testing.T) {
+	f := billingtest.Start(t)
+	id := f.CreateEstimate(object{"expiryDate": "2027-05-31"})
+
+	estimate := f.Owner.Patch("/estimates/"+id, object{"status": "sent"}).Expect(http.StatusOK)
+
+	assert.Equal(t, "2027-07-01", estimate["expiryDate"])
+}
+
 func TestLineChangeRecalculatesASentEstimate(t *testing.T) {
 	f := billingtest.Start(t)
 	id := f.CreateEstimate()

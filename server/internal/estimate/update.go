@@ -129,7 +129,8 @@ func changeStatus(ctx context.Context, tx *database.Tx, estimate *queries.Estima
 	estimate.Status = status
 	if status == StatusSent {
 		estimate.DecidedAt = nil
-		if estimate.ExpiryDate == nil {
+		// A stored date that has passed would make the estimate expire on arrival.
+		if estimate.ExpiryDate == nil || (!update.ExpiryDate.IsSpecified() && estimate.ExpiryDate.Before(*estimate.IssueDate)) {
 			estimate.ExpiryDate = new(estimate.IssueDate.AddDate(0, 0, defaultValidityDayCount))
 		}
 		return nil
