@@ -51,13 +51,6 @@ export const sortJobsByStart = jobs =>
     .sort((a, b) => a.startMs - b.startMs || (a.job.id < b.job.id ? -1 : 1))
     .map(entry => entry.job);
 
-/** A copy with today's and later jobs first, soonest first, then earlier jobs, latest first. */
-export const sortJobsFromToday = (jobs, todayStartMs) => {
-  const sortedJobs = sortJobsByStart(jobs);
-  const pastJobs = sortedJobs.filter(job => getJobStartMs(job) < todayStartMs);
-  return sortedJobs.slice(pastJobs.length).concat(pastJobs.reverse());
-};
-
 /**
  * The job that offers its next action on Today, from jobs in start order: the
  * member's job in progress, otherwise their next scheduled one.

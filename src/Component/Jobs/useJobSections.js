@@ -2,8 +2,9 @@ import { useDeferredValue, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { filterByAssignee, JOB_FILTERS } from '../../Core/jobList';
-import { searchJobs } from '../../Core/recordSearch';
+import { indexJobs, searchJobs } from '../../Core/recordSearch';
 import { buildJobSections } from '../../Core/sortedJobs';
+import { useSearchIndexing } from '../../Hooks/useSearchIndexing';
 import { useToday } from '../../Hooks/useToday';
 import {
   selectDayBounds,
@@ -20,10 +21,17 @@ export const useJobSections = ({ filter, assigneeFilter, query }) => {
   const sortedJobs = useDeferredValue(useSelector(selectSortedJobs));
   const deferredQuery = useDeferredValue(query.trim());
 
+  // The search index is cached for each array, so this one must not change with the query.
+  const filteredJobs = useMemo(
+    () =>
+      filterByAssignee(sortedJobs, assigneeFilter).filter(job =>
+        JOB_FILTERS[filter].matches(job, todayBounds.startMs),
+      ),
+    [assigneeFilter, filter, sortedJobs, todayBounds],
+  );
+  useSearchIndexing(indexJobs, filteredJobs, clients);
+
   return useMemo(() => {
-    const filteredJobs = filterByAssignee(sortedJobs, assigneeFilter).filter(
-      job => JOB_FILTERS[filter].matches(job, todayBounds.startMs),
-    );
     const jobs = deferredQuery
       ? searchJobs(filteredJobs, clients, deferredQuery)
       : filteredJobs;
@@ -31,5 +39,5 @@ export const useJobSections = ({ filter, assigneeFilter, query }) => {
       jobCount: jobs.length,
       sections: buildJobSections(jobs, todayBounds),
     };
-  }, [assigneeFilter, clients, deferredQuery, filter, sortedJobs, todayBounds]);
+  }, [clients, deferredQuery, filteredJobs, todayBounds]);
 };
