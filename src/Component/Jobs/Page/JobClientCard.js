@@ -7,7 +7,8 @@ import { hasCoordinates } from '../../../Core/distance';
 import { selectClientById } from '../../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../../routeNames';
 import { SPACING } from '../../../Themes';
-import { callPhone, openDirections, sendText } from '../../../Utils/links';
+import { openDirections } from '../../../Utils/links';
+import { buildPhoneActions } from '../../Clients/phoneActions';
 import OnMyWayButton from './OnMyWayButton';
 import SaveLocationButton from './SaveLocationButton';
 
@@ -22,18 +23,7 @@ const JobClientCard = ({ job }) => {
       disabled: !job.address && !hasCoordinates(job),
       onPress: () => openDirections(job),
     },
-    {
-      icon: 'phone-outline',
-      label: 'Call',
-      disabled: !phone,
-      onPress: () => callPhone(phone),
-    },
-    {
-      icon: 'message-text-outline',
-      label: 'Text',
-      disabled: !phone,
-      onPress: () => sendText(phone),
-    },
+    ...buildPhoneActions(phone),
     {
       icon: 'creation-outline',
       label: 'Assistant',
