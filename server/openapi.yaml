@@ -1,3 +1,4 @@
+# Code generated from the parts in server/api by `npm run generate`. DO NOT EDIT.
 openapi: 3.0.3
 info:
   title: Tallyvan API

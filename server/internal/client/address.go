@@ -36,7 +36,8 @@ func AddAddress(ctx context.Context, tx *database.Tx, input openapi.ClientAddres
 	if addressCount >= maxAddressCount {
 		return apperror.NewValidation("address", "A client can have at most 200 additional addresses.")
 	}
-	return insertAddress(ctx, tx, clientID, input)
+	_, err = insertAddress(ctx, tx, clientID, input)
+	return err
 }
 
 // UpdateAddress changes the fields that update holds.
@@ -75,21 +76,22 @@ func DeleteAddress(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
 	})
 }
 
-func insertAddress(ctx context.Context, tx *database.Tx, clientID uuid.UUID, input openapi.ClientAddressInput) error {
+// insertAddress returns false when the id exists.
+func insertAddress(ctx context.Context, tx *database.Tx, clientID uuid.UUID, input openapi.ClientAddressInput) (bool, error) {
 	row := queries.ClientAddress{ID: fields.GetOrNewID(input.ID)}
 	err := applyAddressUpdate(&row, openapi.ClientAddressUpdate{
 		Label: input.Label, Address: &input.Address, AccessNotes: input.AccessNotes, Lat: input.Lat, Lng: input.Lng,
 	})
 	if err != nil {
-		return err
+		return false, err
 	}
-	err = tx.InsertClientAddress(ctx, queries.InsertClientAddressParams{
+	insertedCount, err := tx.InsertClientAddress(ctx, queries.InsertClientAddressParams{
 		ID: row.ID, ClientID: clientID, Label: row.Label, Address: row.Address, AccessNotes: row.AccessNotes, Lat: row.Lat, Lng: row.Lng,
 	})
 	if err != nil {
-		return fmt.Errorf("insert address for client %s: %w", clientID, err)
+		return false, fmt.Errorf("insert address for client %s: %w", clientID, err)
 	}
-	return nil
+	return insertedCount > 0, nil
 }
 
 func applyAddressUpdate(row *queries.ClientAddress, update openapi.ClientAddressUpdate) error {

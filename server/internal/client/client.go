@@ -50,8 +50,12 @@ func Create(ctx context.Context, tx *database.Tx, input openapi.ClientInput) (uu
 		return row.ID, nil
 	}
 	for _, address := range fields.GetOrZero(input.AdditionalAddresses) {
-		if err := insertAddress(ctx, tx, row.ID, address); err != nil {
+		isInserted, err := insertAddress(ctx, tx, row.ID, address)
+		if err != nil {
 			return uuid.Nil, err
+		}
+		if !isInserted {
+			return uuid.Nil, apperror.NewValidation("additionalAddresses", "Each address needs an id of its own.")
 		}
 	}
 	return row.ID, nil

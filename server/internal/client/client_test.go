@@ -45,6 +45,14 @@ func TestCreatingAnExistingClientIDChangesNothing(t *testing.T) {
 	require.Equal(t, original, repeated)
 }
 
+func TestAddressesWithOneIDAreRefused(t *testing.T) {
+	t.Parallel()
+	id := uuid.New()
+	addresses := []object{{"id": id, "address": "Cabin"}, {"id": id, "address": "Office"}}
+
+	apitest.Start(t).Owner.Post("/clients", object{"name": "Dana Reyes", "additionalAddresses": addresses}).ExpectInvalid("additionalAddresses")
+}
+
 func TestBlankNameIsRefused(t *testing.T) {
 	t.Parallel()
 	require.Equal(t, "Name is required.", apitest.Start(t).Owner.Post("/clients", object{"name": " "}).ExpectInvalid("name"))

@@ -41,7 +41,7 @@ func validateTime(layout, value string) error {
 	if err != nil {
 		return err
 	}
-	if parsed.Year() < minYear || parsed.Year() > maxYear {
+	if parsed = parsed.UTC(); parsed.Year() < minYear || parsed.Year() > maxYear {
 		return fmt.Errorf("year %d is outside %d to %d", parsed.Year(), minYear, maxYear)
 	}
 	return nil

@@ -77,7 +77,24 @@ func describeSchemaError(err error, path []string) error {
 			schema = property.Value
 		}
 	}
+	if len(path) > 0 && strings.HasSuffix(path[len(path)-1], "Cents") {
+		return newFieldError(path, schema, describeAmountProblem(schemaError))
+	}
 	return newFieldError(path, schema, describeProblem(schemaError))
+}
+
+// describeAmountProblem names no bound, because a user would read minor units as whole ones.
+func describeAmountProblem(schemaError *openapi3.SchemaError) string {
+	switch {
+	case schemaError.SchemaField == "maximum":
+		return "is too large"
+	case schemaError.SchemaField != "minimum":
+		return describeProblem(schemaError)
+	case *schemaError.Schema.Min > 0:
+		return "must be more than zero"
+	default:
+		return "can't be negative"
+	}
 }
 
 func describeProblem(schemaError *openapi3.SchemaError) string {
@@ -99,6 +116,10 @@ func describeProblem(schemaError *openapi3.SchemaError) string {
 		return printer.Sprintf("must be at least %v", number.Decimal(*schema.Min))
 	case "maximum":
 		return printer.Sprintf("must be at most %v", number.Decimal(*schema.Max))
+	case "type":
+		if schema.Type.Is(openapi3.TypeInteger) {
+			return "must be a whole number"
+		}
 	case "format":
 		if problem, exists := problemByFormat[schema.Format]; exists {
 			return problem

@@ -49,6 +49,9 @@ func (s *Server) UpdateJob(ctx context.Context, request openapi.UpdateJobRequest
 
 // CreateJobNote implements POST /jobs/{id}/notes.
 func (s *Server) CreateJobNote(ctx context.Context, request openapi.CreateJobNoteRequestObject) (openapi.CreateJobNoteResponseObject, error) {
+	if err := requireSameParent("jobId", request.Body.JobID, request.ID); err != nil {
+		return nil, err
+	}
 	document, err := s.writeDocument(ctx, job.NoteRecord, func(tx *database.Tx) (uuid.UUID, error) {
 		if _, err := job.Get(ctx, tx, request.ID); err != nil {
 			return uuid.Nil, err

@@ -57,6 +57,7 @@ func TestBadBodyGetsAFieldAndAMessage(t *testing.T) {
 		{"/clients", `{"name": "A", "createdAt": "0000-01-01T00:00:00Z"}`, "createdAt", "Created at must be a valid date and time."},
 		{"/clients", `{"name": "A", "notes": "` + strings.Repeat("x", 10001) + `"}`, "notes", "Notes can have at most 10,000 characters."},
 		{"/jobs", `{}`, "clientId", "Client is required."},
+		{"/invoices", invoice + `"quantity": 1, "unitPriceCents": -1}]}`, "lineItems.0.unitPriceCents", "Unit price can't be negative."},
 		{"/invoices", invoice + `"quantity": 0, "unitPriceCents": 1}]}`, "lineItems.0.quantity", "Quantity must be at least 0.001."},
 		{"/invoices", invoice + `"quantity": 1.2345, "unitPriceCents": 1}]}`, "lineItems.quantity", "Quantity can have at most 3 decimal places."},
 		{"/invoices", invoice + `"quantity": 1, "unitPriceCents": 1e2}]}`, "lineItems.unitPriceCents", "Unit price isn't valid."},

@@ -4,9 +4,6 @@ SELECT * FROM estimates WHERE org_id = (SELECT get_org_id()) AND id = @id;
 -- name: HasEstimate :one
 SELECT EXISTS (SELECT FROM estimates WHERE org_id = (SELECT get_org_id()) AND id = @id);
 
--- name: GetEstimateOfJob :one
-SELECT * FROM estimates WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id AND is_converted;
-
 -- name: InsertEstimate :one
 WITH counter AS (
   UPDATE organisation_counters SET last_estimate_number = last_estimate_number + 1
