@@ -100,9 +100,10 @@ test("a refund that the processor refused shows on the payment's row", async () 
 
   expect(
     screen.getByRole('button', {
-      name: /\$50\.00, Refund failed, The card processor refused/,
+      name: /\$50\.00, Refund failed$/,
     }),
   ).toBeOnTheScreen();
+  expect(screen.getByText(/processor refused the refund/)).toBeOnTheScreen();
 });
 
 test('Change due date queues that field alone', async () => {

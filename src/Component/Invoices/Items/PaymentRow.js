@@ -29,9 +29,6 @@ const REFUND_CHIPS = {
   refused: { label: 'Refund failed', icon: 'alert-circle', tone: 'danger' },
 };
 
-const REFUND_REFUSED_MESSAGE =
-  'The card processor refused the refund. Contact your payment provider.';
-
 const getStatusChip = ({ status, method, refundStatus }) =>
   status === 'refunded' && method === 'card_present'
     ? { ...STATUS_CHIPS.refunded, label: 'Refunded' }
@@ -52,10 +49,6 @@ const PaymentRow = ({ payment, onPress }) => {
     formatRelativeDay(getDay(payment.receivedAt, timeZone), today),
     member?.name,
   );
-  const note =
-    payment.refundStatus === 'refused'
-      ? REFUND_REFUSED_MESSAGE
-      : payment.reversalReason;
   const isCancelled = ['failed', 'refunded'].includes(payment.status);
 
   return (
@@ -69,9 +62,17 @@ const PaymentRow = ({ payment, onPress }) => {
       title={title}
       titleVariant="body"
       subtitle={subtitle}
-      label={[title, subtitle, syncLabel, amount, statusChip?.label, note]
+      label={[
+        title,
+        subtitle,
+        payment.reversalReason,
+        syncLabel,
+        amount,
+        statusChip?.label,
+      ]
         .filter(Boolean)
         .join(', ')}
+      stacksWhenNarrow={Boolean(payment.refundStatus)}
       hasChevron={Boolean(onPress)}
       trailing={
         <>
@@ -87,9 +88,9 @@ const PaymentRow = ({ payment, onPress }) => {
       }
       onPress={onPress}
     >
-      {Boolean(note) && (
+      {Boolean(payment.reversalReason) && (
         <AppText variant="caption" color="textMuted">
-          {note}
+          {payment.reversalReason}
         </AppText>
       )}
       <SyncMark recordId={payment.id} />

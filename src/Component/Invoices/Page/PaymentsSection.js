@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ListCard, MenuSheet, SectionHeading } from '../../../Control';
+import { ListCard, MenuSheet, Notice, SectionHeading } from '../../../Control';
 import { isPaymentSucceeded } from '../../../Core/invoiceRules';
 import {
   canReversePayment,
@@ -84,6 +84,12 @@ const PaymentsSection = ({ invoice }) => {
           />
         ))}
       </ListCard>
+      {invoice.payments.some(payment => payment.refundStatus === 'refused') && (
+        <Notice
+          tone="danger"
+          message="The card processor refused the refund. Contact your payment provider."
+        />
+      )}
       {menuPayment && (
         <MenuSheet
           title={formatPayment(menuPayment)}
