@@ -22,15 +22,6 @@ import (
 
 const invitationLifetime = 7 * 24 * time.Hour
 
-const invitationText = `Hi %s,
-
-%s has invited you to join %s on Tallyvan. Choose your password here:
-
-%s
-
-The link works once, for 7 days.
-`
-
 // InvitationInput describes the member that an invitation creates.
 type InvitationInput struct {
 	Name  string
@@ -57,11 +48,23 @@ func CreateInvitation(ctx context.Context, tx *database.Tx, publicURL string, in
 	if isMember {
 		return "", apperror.NewValidation("email", "They're already on your team. Open their name to reactivate them or reset their password.")
 	}
+	if err := deleteEarlierInvitation(ctx, tx, input.Email); err != nil {
+		return "", err
+	}
 	token := rand.Text()
-	return publicURL + "/invitations/" + token, tx.UpsertInvitation(ctx, queries.UpsertInvitationParams{
+	return publicURL + "/invitations/" + token, tx.InsertInvitation(ctx, queries.InsertInvitationParams{
 		ID: uuid.New(), TokenHash: auth.HashToken(token), Name: input.Name, Email: input.Email, Role: input.Role,
 		ExpiresAt: tx.Now.Add(invitationLifetime),
 	})
+}
+
+// deleteEarlierInvitation requires the same authority as CancelInvitation.
+func deleteEarlierInvitation(ctx context.Context, tx *database.Tx, email string) error {
+	role, err := tx.DeleteInvitationOfEmail(ctx, email)
+	if err != nil {
+		return replaceNoRows(err, nil)
+	}
+	return organisation.RequireAuthorityOver(tx, role)
 }
 
 // SendInvitation queues the mail that carries link, in the name of the inviter.
@@ -69,7 +72,12 @@ func SendInvitation(ctx context.Context, tx *database.Tx, inviter Session, input
 	businessName := inviter.Organisation.Name
 	return mail.Enqueue(ctx, tx, mail.Message{
 		To: fields.NormaliseEmail(input.Email), ToName: input.Name, Subject: "Join " + businessName + " on Tallyvan",
-		Text: fmt.Sprintf(invitationText, input.Name, inviter.Member.Name, businessName, link),
+		Content: &mail.Content{
+			Heading: "Tallyvan", RecipientName: input.Name,
+			Introduction: inviter.Member.Name + " has invited you to join " + businessName + " on Tallyvan.",
+			Link:         &mail.Link{Label: "Choose your password", URL: link},
+			Closing:      "The link works once, for 7 days.",
+		},
 	})
 }
 

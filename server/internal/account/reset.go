@@ -24,15 +24,6 @@ const (
 	maxMailedResetCount = 3
 )
 
-const resetText = `Hi %s,
-
-Choose a new Tallyvan password here:
-
-%s
-
-The link works once, for one hour. If you didn't ask for it, ignore this email: your password stays as it is.
-`
-
 var errInvalidEmail = apperror.NewValidation("email", "Enter an email address, such as sam@example.com.")
 
 // SendResetLink mails a link when email belongs to an active member. Its result does not show whether it does.
@@ -55,7 +46,12 @@ func SendResetLink(ctx context.Context, db *database.DB, publicURL, email string
 		}
 		return mail.Enqueue(ctx, tx, mail.Message{
 			To: member.Email, ToName: member.Name, Subject: "Reset your Tallyvan password",
-			Text: fmt.Sprintf(resetText, member.Name, link),
+			Content: &mail.Content{
+				Heading: "Tallyvan", RecipientName: member.Name,
+				Introduction: "We received a request to reset your Tallyvan password.",
+				Link:         &mail.Link{Label: "Choose a new password", URL: link},
+				Closing:      "The link works once, for one hour. If you didn't ask for it, ignore this email: your password stays as it is.",
+			},
 		})
 	})
 }

@@ -58,11 +58,9 @@ DELETE FROM sign_in_attempts WHERE email = @email;
 -- name: DeletePasswordResetTokens :exec
 DELETE FROM password_reset_tokens WHERE member_id = @member_id;
 
--- name: UpsertInvitation :exec
+-- name: InsertInvitation :exec
 INSERT INTO invitations (id, token_hash, name, email, role, issuer_member_id, expires_at)
-VALUES (@id, @token_hash, @name, @email, @role, get_member_id(), @expires_at)
-ON CONFLICT (org_id, email) DO UPDATE SET token_hash = excluded.token_hash, name = excluded.name, role = excluded.role,
-  issuer_member_id = excluded.issuer_member_id, expires_at = excluded.expires_at;
+VALUES (@id, @token_hash, @name, @email, @role, get_member_id(), @expires_at);
 
 -- name: ListInvitations :many
 SELECT id, name, email, role, (expires_at <= @now::timestamptz)::boolean AS is_expired FROM invitations
@@ -79,6 +77,9 @@ WHERE invitations.token_hash = @token_hash AND invitations.expires_at > @now::ti
 
 -- name: DeleteInvitation :one
 DELETE FROM invitations WHERE org_id = (SELECT get_org_id()) AND id = @id RETURNING role;
+
+-- name: DeleteInvitationOfEmail :one
+DELETE FROM invitations WHERE org_id = (SELECT get_org_id()) AND email = @email RETURNING role;
 
 -- name: IsMemberEmail :one
 SELECT EXISTS (SELECT FROM members WHERE org_id = (SELECT get_org_id()) AND email = @email);

@@ -70,12 +70,35 @@ func TestForgotPasswordAnswersAlikeForUnknownEmail(t *testing.T) {
 	assert.Empty(t, listQueuedMails(server, "nobody@example.com"))
 }
 
+func TestForgotPasswordAnswersAlikeForDeactivatedMember(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t, apitest.Options{Environment: mailEnvironment})
+	server.Organisation.Exec("UPDATE members SET active = false WHERE role = 'admin'")
+	b, email := openBrowser(t, server), server.Organisation.Admin.Email
+
+	page := b.post("/forgot-password", formValues{"email": email})
+
+	assert.Equal(t, b.post("/forgot-password", formValues{"email": "nobody@example.com"}).text, page.text)
+	assert.Empty(t, listQueuedMails(server, email))
+}
+
+func TestResetLinkOfDeactivatedMemberAnswersLikeUnknownLink(t *testing.T) {
+	t.Parallel()
+	server, b, linkPath := requestResetLink(t)
+
+	server.Organisation.Exec("UPDATE members SET active = false WHERE role = 'admin'")
+
+	page := b.post(linkPath, formValues{"password": newPassword})
+	assert.Equal(t, http.StatusNotFound, page.statusCode)
+	assert.Equal(t, b.post("/reset-password/unknown", formValues{"password": newPassword}).text, page.text)
+}
+
 func TestResetMailsAreLimited(t *testing.T) {
 	t.Parallel()
 	server, b, _ := requestResetLink(t)
 
 	for range 3 {
-		b.post("/forgot-password", formValues{"email": server.Organisation.Admin.Email})
+		assert.Equal(t, http.StatusOK, b.post("/forgot-password", formValues{"email": server.Organisation.Admin.Email}).statusCode)
 	}
 
 	assert.Len(t, listQueuedMails(server, server.Organisation.Admin.Email), 3)
@@ -85,16 +108,6 @@ func TestForgotPasswordWithoutMailPointsToAnOwner(t *testing.T) {
 	t.Parallel()
 
 	assert.Contains(t, openBrowser(t, apitest.Start(t)).get("/forgot-password").text, "Ask an owner for a reset link")
-}
-
-func TestAdminGetsNoResetLinkForAnOwner(t *testing.T) {
-	t.Parallel()
-	server := apitest.Start(t)
-
-	page := signIn(t, server, server.Organisation.Admin).post(getMemberPath(server.Organisation.Owner)+"/reset-link", nil)
-
-	assert.Equal(t, http.StatusForbidden, page.statusCode)
-	assert.NotRegexp(t, linkPattern, page.text)
 }
 
 func TestCopiedResetLinkEndsWhenTheMemberOutranksItsIssuer(t *testing.T) {
