@@ -23,7 +23,8 @@ type Address struct {
 
 func (reader *rowReader) readAddresses(clientName string) []Address {
 	var addresses []Address
-	for addressNumber := 1; addressNumber <= reader.file.Mapping.countAddresses(); addressNumber++ {
+	addressCount := reader.file.Mapping.countAddresses()
+	for addressNumber := 1; addressNumber <= addressCount; addressNumber++ {
 		address := reader.readAddress(addressNumber, clientName)
 		switch {
 		case !reader.isVerbatim():

@@ -60,9 +60,17 @@ func buildPlan(file *File, existingClients []Client, country string) (Plan, erro
 		return Plan{}, apperror.NewValidation("mapping", "No column is set as the client's name. "+
 			"Choose one, or give that column the heading Name.")
 	}
+	parsedRows, err := parseRows(file, country)
+	if err != nil {
+		return Plan{}, err
+	}
 	builder := planBuilder{file: file, country: country, index: newClientIndex(country), positionsBySourceID: map[string]int{}}
 	for index, row := range file.Rows {
-		if reason := builder.addRow(row, index >= len(file.Rows)-2); reason != "" {
+		reason := builder.checkShape(row, index >= len(file.Rows)-2)
+		if reason == "" {
+			reason = builder.addRow(parsedRows[index])
+		}
+		if reason != "" {
 			builder.addRemark(row.Line, RemarkSkipped, reason)
 		}
 	}
@@ -79,16 +87,14 @@ func (builder *planBuilder) addRemark(line int, kind RemarkKind, message string)
 }
 
 // addRow returns why row is skipped, or "".
-func (builder *planBuilder) addRow(row spreadsheet.Row, canBeFooter bool) string {
-	if reason := builder.checkShape(row, canBeFooter); reason != "" {
-		return reason
-	}
-	client, warnings := readClient(builder.file, row, builder.country)
+func (builder *planBuilder) addRow(row parsedRow) string {
+	client, reason := row.client, row.invalidReason
 	position, isKnown := builder.findEarlierClient(client)
 	if isKnown {
 		client = mergeClients(builder.Clients[position], client, builder.country)
+		reason = getInvalidReason(addContactNotes(client))
 	}
-	if reason := getInvalidReason(addContactNotes(client)); reason != "" {
+	if reason != "" {
 		return reason
 	}
 
@@ -103,8 +109,8 @@ func (builder *planBuilder) addRow(row spreadsheet.Row, canBeFooter bool) string
 	} else {
 		builder.index.addClient(client, position)
 	}
-	for _, warning := range warnings {
-		builder.addRemark(row.Line, RemarkWarning, warning)
+	for _, warning := range row.warnings {
+		builder.addRemark(row.client.Line, RemarkWarning, warning)
 	}
 	return ""
 }

@@ -92,7 +92,7 @@ type Target string
 const targetIgnored = Target(fieldIgnored)
 
 func newAddressTarget(addressField field, addressNumber int) Target {
-	return Target(fmt.Sprintf("%s.%d", addressField, addressNumber))
+	return Target(string(addressField) + "." + strconv.Itoa(addressNumber))
 }
 
 // getAddressNumber returns the 1-based address number, or 0 when target is not an address field.
