@@ -18,12 +18,15 @@ import { HOUR_MS } from '../../src/Core/dates';
 import { addJobNote } from '../../src/Redux/Jobs/jobThunks';
 import { queuePhotos } from '../../src/Redux/Photos/photoThunks';
 import { selectClients } from '../../src/Redux/Records/recordSelectors';
+import { selectSessionStatus } from '../../src/Redux/Session/sessionSelectors';
+import { signIn } from '../../src/Redux/Session/sessionThunks';
 import { selectUnsentCount } from '../../src/Redux/Sync/syncSelectors';
 
 const LINE_ITEMS = [{ description: 'Labor', quantity: 1, unitPriceCents: 900 }];
 
 const cleanups = [];
-let directory, owner, device, job, source, backupContents, restoredContents;
+let directory, owner, job, source, backupContents, restoredContents;
+let validDevice, expiredDevice;
 
 /** Runs the first shell block under `heading` in docs/operations.md. */
 const runDocumentedCommands = (heading, environment) => {
@@ -106,8 +109,20 @@ const readContents = async environment => ({
 const createDocument = (resourcePath, clientId) =>
   owner.api.post(resourcePath, { clientId, lineItems: LINE_ITEMS });
 
-const waitForEmptyQueue = () =>
+const waitForEmptyQueue = device =>
   device.waitForState(state => selectUnsentCount(state) === 0);
+
+const connectOwnerDevice = async () => {
+  const device = await connectDevice(source, owner);
+  cleanups.push(device.kill);
+  return device;
+};
+
+/** The server answers an invalid access token as it does an expired one: 401 unauthorized. */
+const invalidateAccessToken =
+  () =>
+  (dispatch, getState, { api }) =>
+    api.setCredentials({ ...api.getCredentials(), accessToken: 'expired' });
 
 const recordWorkBeforeBackup = async () => {
   ({ owner } = await createBusiness(source));
@@ -123,24 +138,28 @@ const recordWorkBeforeBackup = async () => {
     amountCents: 500,
     method: 'cash',
   });
-  device = await connectDevice(source, owner);
-  cleanups.push(device.kill);
-  await device.dispatch(queuePhotos(job.id, [PICKED_PHOTO]));
-  await waitForEmptyQueue();
+  validDevice = await connectOwnerDevice();
+  expiredDevice = await connectOwnerDevice();
+  await validDevice.dispatch(queuePhotos(job.id, [PICKED_PHOTO]));
+  await waitForEmptyQueue(validDevice);
 };
 
 const recordWorkAfterBackup = async () => {
   const client = await owner.api.post('/clients', { name: 'Lost client' });
   await createDocument('/invoices', client.id);
   await createDocument('/estimates', client.id);
-  await device.sync();
-  device.setIsOnline(false);
-  await device.dispatch(
-    addJobNote(job.id, 'Written while the server was down'),
-  );
+  for (const device of [validDevice, expiredDevice]) {
+    await device.sync();
+    device.setIsOnline(false);
+  }
+  await validDevice.dispatch(addJobNote(job.id, 'Sent without signing in'));
+  await expiredDevice.dispatch(addJobNote(job.id, 'Sent after signing in'));
 };
 
-const listCachedClientNames = () =>
+const listNoteBodies = async () =>
+  (await owner.api.get(`/jobs/${job.id}`)).notes.map(note => note.body);
+
+const listCachedClientNames = device =>
   [...device.select(selectClients).values()].map(client => client.name).sort();
 
 beforeAll(async () => {
@@ -193,16 +212,31 @@ test('no invoice or estimate number is reissued', async () => {
 });
 
 test('a phone reloads from the restored server and still sends its queue', async () => {
-  expect(listCachedClientNames()).toEqual(['Ana Núñez', 'Lost client']);
+  expect(listCachedClientNames(validDevice)).toContain('Lost client');
 
-  device.setIsOnline(true);
-  await device.sync();
-  await waitForEmptyQueue();
+  validDevice.setIsOnline(true);
+  await validDevice.sync();
+  await waitForEmptyQueue(validDevice);
 
-  expect(listCachedClientNames()).toEqual(['Ana Núñez']);
-  expect((await owner.api.get(`/jobs/${job.id}`)).notes).toMatchObject([
-    { body: 'Written while the server was down' },
-  ]);
+  expect(listCachedClientNames(validDevice)).toEqual(['Ana Núñez']);
+  expect(await listNoteBodies()).toContain('Sent without signing in');
+});
+
+test('a phone whose access token has expired signs in again, reloads and sends its queue', async () => {
+  expect(listCachedClientNames(expiredDevice)).toContain('Lost client');
+  expiredDevice.dispatch(invalidateAccessToken());
+  expiredDevice.setIsOnline(true);
+  await expiredDevice.waitForState(
+    state => selectSessionStatus(state) === 'signedOut',
+  );
+  expect(await listNoteBodies()).not.toContain('Sent after signing in');
+
+  await expiredDevice.dispatch(signIn(owner));
+  await expiredDevice.sync();
+  await waitForEmptyQueue(expiredDevice);
+
+  expect(listCachedClientNames(expiredDevice)).toEqual(['Ana Núñez']);
+  expect(await listNoteBodies()).toContain('Sent after signing in');
 });
 
 test('a refresh token from before the restore is refused', async () => {
