@@ -16,7 +16,7 @@ func (s *Server) ListEstimates(ctx context.Context, request openapi.ListEstimate
 	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
 		return estimate.List(ctx, tx, request.Params.ClientID, pageRequest)
 	})
-	return openapi.ListEstimates200JSONResponse(page), err
+	return newPageResponse(page), err
 }
 
 // CreateEstimate implements POST /estimates.

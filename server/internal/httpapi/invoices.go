@@ -17,7 +17,7 @@ func (s *Server) ListInvoices(ctx context.Context, request openapi.ListInvoicesR
 	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
 		return billing.ListInvoices(ctx, tx, request.Params.ClientID, pageRequest)
 	})
-	return openapi.ListInvoices200JSONResponse(page), err
+	return newPageResponse(page), err
 }
 
 // CreateInvoice implements POST /invoices.
