@@ -16,7 +16,7 @@ import (
 
 const (
 	username = "office@tallyvan.test"
-	password = "pässword of the test server"
+	password = "pässword of the test server" //nolint:gosec // Accepted only by this test server.
 )
 
 // Security is what a server demands before it accepts a message.
