@@ -12,6 +12,8 @@ import (
 
 	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
+
+	"tallyvan/internal/fields"
 )
 
 const smtpTimeout = 20 * time.Second
@@ -39,9 +41,8 @@ type Message struct {
 	FromName string
 	ReplyTo  string
 	Subject  string
-	// Content is sent as plain text and as HTML. Without it, Text is sent alone.
+	// Content is sent as plain text and as HTML.
 	Content *Content
-	Text    string
 }
 
 // Attachment is a PDF file.
@@ -133,24 +134,16 @@ func (sender *Sender) encodeMessage(id uuid.UUID, message Message, attachments [
 	}
 	encoded.SetMessageIDWithValue(id.String() + from.Address[strings.LastIndex(from.Address, "@"):])
 	encoded.Subject(collapseWhitespace(message.Subject))
-	if err := setBody(encoded, message); err != nil {
+	text, html, err := fields.GetOrZero(message.Content).render()
+	if err != nil {
 		return nil, err
 	}
+	encoded.SetBodyString(gomail.TypeTextPlain, text)
+	encoded.AddAlternativeString(gomail.TypeTextHTML, html)
 	for _, attachment := range attachments {
 		encoded.AttachReadSeeker(attachment.FileName, bytes.NewReader(attachment.Content), gomail.WithFileContentType("application/pdf"))
 	}
 	return encoded, nil
-}
-
-func setBody(encoded *gomail.Msg, message Message) error {
-	if message.Content == nil {
-		encoded.SetBodyString(gomail.TypeTextPlain, message.Text)
-		return nil
-	}
-	text, html, err := message.Content.render()
-	encoded.SetBodyString(gomail.TypeTextPlain, text)
-	encoded.AddAlternativeString(gomail.TypeTextHTML, html)
-	return err
 }
 
 // collapseWhitespace keeps a header value on one line.

@@ -21,8 +21,9 @@ func sendMessage(t *testing.T, config mail.Config, message mail.Message) error {
 
 func TestSendDeliversTextWithAStableMessageID(t *testing.T) {
 	server := mailtest.NewServer(t)
+	message := mail.Message{To: recipient, Subject: "Hóa đơn", Content: &mail.Content{Introduction: "Chào Hường"}}
 
-	require.NoError(t, sendMessage(t, server.GetConfig(), mail.Message{To: recipient, Subject: "Hóa đơn", Text: "Chào Hường"}))
+	require.NoError(t, sendMessage(t, server.GetConfig(), message))
 
 	received := server.WaitForMessage(t, recipient)
 	assert.Equal(t, "Hóa đơn", received.Subject)
