@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
@@ -25,6 +26,9 @@ const (
 
 const draftLifetime = 24 * time.Hour
 
+// parseSlots bounds how many files this process parses at once, because a parsed file takes many times its size.
+var parseSlots = semaphore.NewWeighted(2)
+
 // Settings are the user's choices for reading a file. Mapping has one Target per column; nil selects the suggested ones.
 type Settings struct {
 	Encoding string
@@ -42,6 +46,10 @@ type Preview struct {
 // CreateDraft stores an uploaded file and returns the import's id. The caller must have checked that the user is a
 // manager. A file in another encoding is stored too, because the user can still choose that encoding.
 func CreateDraft(ctx context.Context, db *database.DB, orgID uuid.UUID, fileName string, content []byte) (uuid.UUID, error) {
+	if err := parseSlots.Acquire(ctx, 1); err != nil {
+		return uuid.Nil, fmt.Errorf("wait for a parse slot: %w", err)
+	}
+	defer parseSlots.Release(1)
 	_, err := ParseFile(content, spreadsheet.DefaultEncoding)
 	if appError, ok := apperror.As(err); err != nil && (!ok || appError.Field != "encoding") {
 		return uuid.Nil, err
@@ -67,6 +75,10 @@ func CreateDraft(ctx context.Context, db *database.DB, orgID uuid.UUID, fileName
 // BuildPreview plans a draft or running import under its stored settings.
 // With a validation error it also returns what it could read, so that the user can correct the settings.
 func BuildPreview(ctx context.Context, db *database.DB, orgID, importID uuid.UUID) (preview Preview, err error) {
+	if err := parseSlots.Acquire(ctx, 1); err != nil {
+		return preview, fmt.Errorf("wait for a parse slot: %w", err)
+	}
+	defer parseSlots.Release(1)
 	err = db.ReadAsSystem(ctx, orgID, func(tx *database.Tx) (err error) {
 		preview.Import, err = tx.GetImport(ctx, importID)
 		return database.WrapLookupError(err, "import")

@@ -1,6 +1,7 @@
 package website
 
 import (
+	"bytes"
 	"errors"
 	"fmt"
 	"io"
@@ -12,7 +13,11 @@ import (
 	"tallyvan/internal/apperror"
 )
 
-const maxFormSize = 1 << 20
+const (
+	maxFormSize = 1 << 20
+	// The boundaries and part headers of an upload.
+	maxMultipartOverhead = 16 << 10
+)
 
 var errUnreadableForm = apperror.NewValidation("", "That form is too long, or has a character that can't be saved.")
 
@@ -76,15 +81,22 @@ func (r *request) readUpload(fieldName string, maxSize int64) (fileName string, 
 	if err != nil || part.FormName() != fieldName || part.FileName() == "" {
 		return "", nil, errNoFile
 	}
-	content, err = io.ReadAll(http.MaxBytesReader(r.writer, part, maxSize))
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+	var buffer bytes.Buffer
+	var destination io.Writer = &buffer
+	// A file that must be too large is still read up to the limit, because a browser shows no response before it has sent it.
+	isTooLarge := r.ContentLength > maxSize+maxMultipartOverhead
+	if isTooLarge {
+		destination = io.Discard
+	}
+	_, err = io.Copy(destination, http.MaxBytesReader(r.writer, part, maxSize))
+	if _, isOverLimit := errors.AsType[*http.MaxBytesError](err); isOverLimit || isTooLarge {
 		message := fmt.Sprintf("That file is over the limit of %d MB.", maxSize>>20)
 		return "", nil, &apperror.Error{Code: apperror.CodeTooLarge, Field: fieldName, Message: message}
 	}
 	if err != nil {
 		return "", nil, apperror.NewValidation(fieldName, "The upload was interrupted. Try again.")
 	}
-	return part.FileName(), content, nil
+	return part.FileName(), buffer.Bytes(), nil
 }
 
 // streamDownload sends what write produces as an attachment.
