@@ -54,6 +54,15 @@ func TestPaymentIssuesADraft(t *testing.T) {
 	billingtest.AssertFields(t, object{"status": "paid", "issueDate": "2027-06-01"}, f.GetInvoice(id))
 }
 
+func TestPaymentOnADraftReplacesAPassedDueDate(t *testing.T) {
+	f := billingtest.Start(t)
+	id := f.CreateDraft(object{"dueDate": "2027-05-20"})
+
+	f.PayCash(id, 5000)
+
+	assert.Equal(t, "2027-06-15", f.GetInvoice(id)["dueDate"])
+}
+
 func TestRefusedPaymentLeavesADraft(t *testing.T) {
 	f := billingtest.Start(t)
 	id := f.CreateDraft()

@@ -128,9 +128,21 @@ func getIssuedInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (queri
 	case invoice.Status == StatusVoid:
 		err = errInvoiceVoid
 	case invoice.Status == StatusDraft:
-		err = issueInvoice(ctx, tx, &invoice, nil)
+		err = issueWithoutSend(ctx, tx, &invoice)
 	}
 	return invoice, err
+}
+
+// issueWithoutSend issues a draft today. A due date that has passed gives way to the payment terms, as in the app's Send.
+func issueWithoutSend(ctx context.Context, tx *database.Tx, draft *queries.Invoice) error {
+	settings, err := GetSettings(ctx, tx)
+	if err != nil {
+		return err
+	}
+	if draft.DueDate != nil && draft.DueDate.Before(settings.EditDate) {
+		draft.DueDate = nil
+	}
+	return issueInvoice(ctx, tx, draft, nil)
 }
 
 func voidInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice) error {

@@ -1,4 +1,5 @@
-import { addDays, getDay } from '../dates';
+import { getDay } from '../dates';
+import { buildIssueFields } from '../invoiceRules';
 import {
   buildAddress,
   buildClient,
@@ -117,8 +118,7 @@ const addPayment = (workspace, payment, { organisation }) =>
     }
     const issueDate =
       invoice.issueDate ?? getDay(payment.receivedAt, organisation.timezone);
-    const dueDate =
-      invoice.dueDate ?? addDays(issueDate, organisation.paymentTermsDays);
+    const { dueDate } = buildIssueFields(invoice, organisation, issueDate);
     return { payments, issueDate, dueDate };
   });
 
