@@ -2,10 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { getQueuedChanges } from '../../../test/createTestStore';
-import {
-  buildInvoice,
-  buildLineItem,
-} from '../../../test/factories';
+import { buildInvoice, buildLineItem } from '../../../test/factories';
 import { buildLocation } from '../../../test/fakes/location';
 import { pressButton, renderScreen } from '../../../test/renderScreen';
 import {
