@@ -44,7 +44,7 @@ test('a client added offline, with two addresses and a location, reaches the ser
   });
   await tap('Done');
   await tap('Save client');
-  await expectVisible(page.getByText('Not sent yet'));
+  await expectVisible(page.getByText('Not synced yet'));
   await setOffline(false);
 
   expect(

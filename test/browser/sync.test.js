@@ -25,13 +25,15 @@ test('acceptance check 9: Offline edit syncs', async () => {
   await first.tap('Edit job');
   await first.page.getByRole('textbox', { name: 'Title' }).fill('Boiler leak');
   await first.tap('Save job');
-  await expectVisible(first.page.getByText('Offline · 1 change not sent yet'));
+  await expectVisible(
+    first.page.getByText('Offline · 1 change not synced yet'),
+  );
   await first.setOffline(false);
 
   await expectVisible(second.page.getByText('Boiler leak'), {
     timeout: 10_000,
   });
-  await expectHidden(first.page.getByText(/not sent yet/i));
+  await expectHidden(first.page.getByText(/not synced yet/i));
 });
 
 test('an offline edit survives a restart and is sent afterwards', async () => {
@@ -39,13 +41,13 @@ test('an offline edit survives a restart and is sent afterwards', async () => {
   const device = await describeJobOffline(fixture);
 
   await device.restart();
-  await expectVisible(device.page.getByText('Not sent yet', { exact: true }));
+  await expectVisible(device.page.getByText('Not synced yet', { exact: true }));
   await device.setOffline(false);
 
   await waitUntil(
     async () => (await fixture.getJob()).description === 'Cracked flue',
   );
-  await expectHidden(device.page.getByText(/not sent yet/i));
+  await expectHidden(device.page.getByText(/not synced yet/i));
 });
 
 test('a conflict shows the value that lost', async () => {

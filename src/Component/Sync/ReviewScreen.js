@@ -33,7 +33,7 @@ const ReviewScreen = () => {
     () => [
       { title: 'Needs review', itemType: 'flagged', data: flaggedChanges },
       { title: 'Notices', itemType: 'notice', data: notices },
-      { title: 'Not sent yet', itemType: 'waiting', data: waitingChanges },
+      { title: 'Not synced yet', itemType: 'waiting', data: waitingChanges },
     ],
     [flaggedChanges, notices, waitingChanges],
   );

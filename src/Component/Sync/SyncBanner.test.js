@@ -17,12 +17,12 @@ const renderBanner = async (status, changes = []) => {
 test.each([
   ['Offline', { isOnline: false }, []],
   [
-    'Offline · 2 changes not sent yet',
+    'Offline · 2 changes not synced yet',
     { isOnline: false },
     [buildChange(), buildChange(), buildChange({ status: 'applied' })],
   ],
   [
-    "Can't reach the server · 1 change not sent yet",
+    "Can't reach the server · 1 change not synced yet",
     { isServerFailing: true },
     [buildChange()],
   ],

@@ -4,7 +4,7 @@ import { StatusChip } from '../../Control';
 import { selectRecordSyncState } from '../../Redux/Sync/syncSelectors';
 
 const MARKS = {
-  unsent: { label: 'Not sent yet', icon: 'cloud-upload-outline' },
+  unsent: { label: 'Not synced yet', icon: 'cloud-upload-outline' },
   review: { label: 'Needs review', icon: 'alert-circle', tone: 'danger' },
 };
 

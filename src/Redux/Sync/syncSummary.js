@@ -29,7 +29,7 @@ export const selectSyncSummary = state => {
     problem &&
     joinParts(
       problem,
-      waitingCount > 0 && `${formatChangeCount(waitingCount)} not sent yet`,
+      waitingCount > 0 && `${formatChangeCount(waitingCount)} not synced yet`,
     );
   const progress = selectSyncProgress(state);
   const noticeCount = selectNotices(state).length;
