@@ -1,54 +1,36 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, Touchable } from '../../../Control';
-import { createStyles, RADIUS, TOUCH_TARGET } from '../../../Themes';
-import { useCalendarDay } from '../useCalendarDay';
+import { AppText } from '../../../Control';
+import { TOUCH_TARGET } from '../../../Themes';
+import CalendarDay from './CalendarDay';
 
-const MonthDay = props => {
-  const styles = useStyles();
-  const { isToday, isSelected, hasJobs, touchableProps } =
-    useCalendarDay(props);
-  return (
-    <Touchable
-      {...touchableProps}
-      style={[
-        styles.day,
-        isToday && styles.today,
-        isSelected && styles.selected,
-      ]}
-    >
-      <AppText
-        variant={isToday || isSelected ? 'bodyStrong' : 'body'}
-        color={isSelected ? 'onPrimary' : 'text'}
-        maxScale={1.4}
-      >
-        {props.date.day}
-      </AppText>
-      <View
-        style={[
-          styles.dot,
-          hasJobs && (isSelected ? styles.selectedDot : styles.visibleDot),
-        ]}
-      />
-    </Touchable>
-  );
+const COLOR_KEYS = {
+  accent: 'primary',
+  onAccent: 'onPrimary',
+  today: 'infoSurface',
 };
 
-const useStyles = createStyles(colors => ({
-  day: {
-    alignSelf: 'stretch',
-    minHeight: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    marginHorizontal: 1,
-    borderRadius: RADIUS.button,
-  },
-  today: { backgroundColor: colors.infoSurface },
-  selected: { backgroundColor: colors.primary },
-  dot: { width: 5, height: 5, borderRadius: RADIUS.pill },
-  visibleDot: { backgroundColor: colors.primary },
-  selectedDot: { backgroundColor: colors.onPrimary },
-}));
+/** The `dayComponent` of the date picker. */
+const MonthDay = ({ date, marking, onPress }) => (
+  <CalendarDay
+    day={date.dateString}
+    marking={marking}
+    colorKeys={COLOR_KEYS}
+    onPress={() => onPress(date)}
+    style={styles.day}
+  >
+    <AppText
+      variant={marking?.selected ? 'bodyStrong' : 'body'}
+      color={marking?.selected ? 'onPrimary' : 'text'}
+      maxScale={1.4}
+    >
+      {date.day}
+    </AppText>
+  </CalendarDay>
+);
+
+const styles = StyleSheet.create({
+  day: { minHeight: TOUCH_TARGET },
+});
 
 export default MonthDay;

@@ -1,28 +1,30 @@
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText, Touchable } from '../../../Control';
+import { AppText } from '../../../Control';
 import { getWeekday } from '../../../Core/dates';
 import { WEEKDAY_NAMES } from '../../../Core/recurrence';
-import { createStyles, RADIUS } from '../../../Themes';
-import { useCalendarDay } from '../useCalendarDay';
+import CalendarDay from './CalendarDay';
 
 // WeekCalendar needs a fixed page height, which bounds the text scale.
 export const STRIP_DAY_HEIGHT = 64;
 const MAX_TEXT_SCALE = 1.3;
 
-const StripDay = props => {
-  const styles = useStyles();
-  const { isToday, isSelected, hasJobs, touchableProps } =
-    useCalendarDay(props);
-  const color = isSelected ? 'header' : 'onHeader';
+const COLOR_KEYS = {
+  accent: 'onHeader',
+  onAccent: 'header',
+  today: 'headerSurface',
+};
+
+/** The `dayComponent` of the week strip. */
+const StripDay = ({ date, marking, onPress }) => {
+  const color = marking?.selected ? 'header' : 'onHeader';
   return (
-    <Touchable
-      {...touchableProps}
-      style={[
-        styles.day,
-        isToday && styles.today,
-        isSelected && styles.selected,
-      ]}
+    <CalendarDay
+      day={date.dateString}
+      marking={marking}
+      colorKeys={COLOR_KEYS}
+      onPress={() => onPress(date)}
+      style={styles.day}
     >
       <AppText
         variant="chip"
@@ -30,37 +32,18 @@ const StripDay = props => {
         maxScale={MAX_TEXT_SCALE}
         style={styles.weekday}
       >
-        {WEEKDAY_NAMES[getWeekday(props.date.dateString)].slice(0, 3)}
+        {WEEKDAY_NAMES[getWeekday(date.dateString)].slice(0, 3)}
       </AppText>
       <AppText variant="headline" color={color} maxScale={MAX_TEXT_SCALE}>
-        {props.date.day}
+        {date.day}
       </AppText>
-      <View
-        style={[
-          styles.dot,
-          hasJobs && (isSelected ? styles.selectedDot : styles.visibleDot),
-        ]}
-      />
-    </Touchable>
+    </CalendarDay>
   );
 };
 
-const useStyles = createStyles(colors => ({
-  day: {
-    alignSelf: 'stretch',
-    height: STRIP_DAY_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    marginHorizontal: 1,
-    borderRadius: RADIUS.button,
-  },
-  today: { backgroundColor: colors.headerSurface },
-  selected: { backgroundColor: colors.onHeader },
+const styles = StyleSheet.create({
+  day: { height: STRIP_DAY_HEIGHT },
   weekday: { fontWeight: '400' },
-  dot: { width: 5, height: 5, borderRadius: RADIUS.pill },
-  visibleDot: { backgroundColor: colors.onHeader },
-  selectedDot: { backgroundColor: colors.header },
-}));
+});
 
 export default StripDay;
