@@ -5,7 +5,7 @@ const restrictImports = zones => ['error', { basePath: __dirname, zones }];
 
 module.exports = {
   root: true,
-  extends: ['@react-native', 'plugin:react-native-a11y/basic'],
+  extends: ['@react-native', 'plugin:react-native-a11y/all'],
   plugins: ['import'],
   env: { es2022: true },
   ignorePatterns: ['android/', 'ios/', 'build/', '*.d.ts'],
