@@ -80,7 +80,7 @@ describe('an edit to a job that was reassigned meanwhile', () => {
 
     await device.tap('Add to the job as a note');
 
-    await expectVisible(device.page.getByText('Everything is sent'));
+    await expectVisible(device.page.getByText('Everything is synced'));
     expect((await getJob()).notes[0].body).toContain('Cracked flue');
   });
 
@@ -90,9 +90,9 @@ describe('an edit to a job that was reassigned meanwhile', () => {
 
     await device.tap(/^Edit$/);
     await device.page.getByRole('textbox').fill('Cracked flue pipe');
-    await device.tap('Save and send');
+    await device.tap('Save and sync');
 
-    await expectVisible(device.page.getByText('Everything is sent'));
+    await expectVisible(device.page.getByText('Everything is synced'));
     expect((await getJob()).description).toBe('Cracked flue pipe');
   });
 
@@ -102,7 +102,7 @@ describe('an edit to a job that was reassigned meanwhile', () => {
     await device.tap('Discard');
     await device.tap('Discard change');
 
-    await expectVisible(device.page.getByText('Everything is sent'));
+    await expectVisible(device.page.getByText('Everything is synced'));
     expect((await getJob()).description).toBe('');
   });
 });

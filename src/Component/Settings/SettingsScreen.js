@@ -10,6 +10,7 @@ import {
   SectionHeading,
   SegmentedControl,
 } from '../../Control';
+import { formatChangeCount } from '../../Core/changeDescription';
 import {
   savePreference,
   selectAppearance,
@@ -31,12 +32,9 @@ const APPEARANCE_OPTIONS = [
 
 const confirmSignOut = unsentCount =>
   confirmAction({
-    title:
-      unsentCount === 1
-        ? "1 change hasn't been sent"
-        : `${unsentCount} changes haven't been sent`,
+    title: `${formatChangeCount(unsentCount)} not synced yet`,
     message:
-      "Your team won't see unsent work until you sign in on this phone again.",
+      "Your team won't see this work until you sign in on this phone again.",
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     destructive: true,

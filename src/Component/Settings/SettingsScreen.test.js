@@ -70,7 +70,7 @@ describe('Settings', () => {
 
     await pressButton('Sign out');
 
-    expect(screen.getByText("1 change hasn't been sent")).toBeOnTheScreen();
+    expect(screen.getByText('1 change not synced yet')).toBeOnTheScreen();
   });
 });
 

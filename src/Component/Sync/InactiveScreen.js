@@ -20,7 +20,7 @@ import { SPACING } from '../../Themes';
 import ChangeSummary from './Items/ChangeSummary';
 import { useAction } from '../../Hooks/useAction';
 
-const SHARE_TITLE = 'Unsent Tallyvan changes';
+const SHARE_TITLE = 'Tallyvan changes that were not synced';
 
 /** Lists the changes of a member who was made inactive before they were sent, to be shared with the office. */
 const InactiveScreen = () => {
@@ -46,7 +46,7 @@ const InactiveScreen = () => {
     const isConfirmed = await confirmAction({
       title: 'Close this list?',
       message:
-        'The changes stay on this phone, but they are sent only if your account is made active again.',
+        'The changes stay on this phone, but they sync only if your account is made active again.',
       confirmLabel: 'Close list',
     });
     if (isConfirmed) {

@@ -29,7 +29,7 @@ const renderReview = (queue, options) =>
 test('with an empty queue it shows the time of the last sync', async () => {
   await renderReview({});
 
-  expect(screen.getByText('Everything is sent')).toBeTruthy();
+  expect(screen.getByText('Everything is synced')).toBeTruthy();
   expect(screen.getByText(/^Last sync: /)).toBeTruthy();
 });
 
@@ -60,7 +60,7 @@ describe('Edit', () => {
   const retypeTitle = async ({ user }) => {
     await pressButton('Edit');
     await user.paste(await screen.findByLabelText('Title'), 'Leak');
-    await pressButton('Save and send');
+    await pressButton('Save and sync');
   };
 
   test('queues the retyped value', async () => {

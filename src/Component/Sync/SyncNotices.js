@@ -68,7 +68,7 @@ const SyncNotices = () => {
           }
         : {
             tone: 'danger',
-            message: "A change wasn't sent.",
+            message: "A change couldn't be synced.",
             ...reviewAction,
           },
     );

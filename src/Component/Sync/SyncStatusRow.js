@@ -13,9 +13,9 @@ const getWorkingStatus = unsentCount =>
   unsentCount > 0
     ? {
         icon: 'cloud-upload-outline',
-        message: `Sending ${formatChangeCount(unsentCount)}`,
+        message: `Syncing ${formatChangeCount(unsentCount)}`,
       }
-    : { icon: 'cloud-check-outline', message: 'Everything is sent' };
+    : { icon: 'cloud-check-outline', message: 'Everything is synced' };
 
 /** A ListRow with the state of syncing and the time of the last sync. */
 const SyncStatusRow = ({ onPress }) => {

@@ -16,7 +16,7 @@ import { createCardSessionFlow } from './cardSessionFlow';
 
 const UNSENT_CHANGES_MESSAGES = {
   unsent:
-    "This invoice has changes that haven't been sent yet. Check your connection and try again.",
+    "This invoice has changes that aren't synced yet. Check your connection and try again.",
   review:
     'This invoice has a change that needs review. Resolve it before you take a card.',
 };

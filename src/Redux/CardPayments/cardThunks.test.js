@@ -244,7 +244,7 @@ test('an invoice with an unsent change starts no session', async () => {
 
   await expect(
     store.dispatch(startCardPayment(invoice.id, 6000)),
-  ).rejects.toThrow("haven't been sent yet");
+  ).rejects.toThrow("aren't synced yet");
   expect(server.steps).toEqual([]);
 });
 

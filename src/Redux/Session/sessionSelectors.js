@@ -5,11 +5,11 @@ import {
 } from '../Records/recordSelectors';
 
 const EXPIRED_MESSAGE =
-  'Your session has expired. Sign in again. Unsent changes are kept on this phone.';
+  'Your session has expired. Sign in again. Changes not synced yet are kept on this phone.';
 const END_MESSAGES = {
   inactive: 'Your account is no longer active. Ask your administrator.',
   session_revoked:
-    'This phone was signed out by the office. Unsent changes are kept until you sign in again.',
+    'This phone was signed out by the office. Changes not synced yet are kept until you sign in again.',
   storage:
     "Couldn't read this phone's saved data. Close the app and open it again.",
 };

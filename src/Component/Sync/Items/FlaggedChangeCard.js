@@ -43,8 +43,8 @@ const FlaggedChangeCard = ({ change, onEdit }) => {
       title: 'Discard this change?',
       message:
         heldCount > 0
-          ? `It will never be sent, and neither will ${formatChangeCount(heldCount)} waiting for it.`
-          : 'It will be removed from this phone and never sent.',
+          ? `It will never sync, and neither will ${formatChangeCount(heldCount)} waiting for it.`
+          : 'It will be removed from this phone and never synced.',
       confirmLabel: 'Discard change',
       destructive: true,
     });

@@ -57,7 +57,7 @@ const EditChangeSheet = ({ change, onClose }) => {
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={
-        <Button label="Save and send" onPress={handleSubmit(saveChange)} />
+        <Button label="Save and sync" onPress={handleSubmit(saveChange)} />
       }
     >
       <Notice

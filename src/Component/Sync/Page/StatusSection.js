@@ -21,7 +21,7 @@ const StatusSection = () => {
         <SyncStatusRow />
       </ListCard>
       {!isOnline && (
-        <Notice message="Keep working. Changes are saved on this phone and sent when you're back online." />
+        <Notice message="Keep working. Changes are saved on this phone and sync when you're back online." />
       )}
       {isStorageFailing && (
         <Notice
@@ -32,7 +32,7 @@ const StatusSection = () => {
       {unreadableCount > 0 && (
         <Notice
           tone="warning"
-          message={`This version of Tallyvan can't read ${formatChangeCount(unreadableCount)} kept on this phone. Update the app to send everything.`}
+          message={`This version of Tallyvan can't read ${formatChangeCount(unreadableCount)} kept on this phone. Update the app to sync everything.`}
         />
       )}
     </View>
