@@ -27,16 +27,19 @@ const selectInvoicesByUtcPaymentDay = createIndexSelector(
     invoice.payments.map(({ receivedAt }) => getUtcDayNumber(receivedAt)),
 );
 
+/** Returns selector(state, day) for the invoices with a payment on the UTC day of getTimeMs(dayBounds). */
+const buildPaidInvoicesSelector = getTimeMs => (state, day) =>
+  selectInvoicesByUtcPaymentDay(
+    state,
+    getUtcDayNumber(getTimeMs(selectDayBounds(state, day))),
+  );
+
 const selectCollectedCents = createSelector(
   [
     selectDayBounds,
-    ...['startMs', 'endMs'].map(
-      boundName => (state, day) =>
-        selectInvoicesByUtcPaymentDay(
-          state,
-          getUtcDayNumber(selectDayBounds(state, day)[boundName]),
-        ),
-    ),
+    buildPaidInvoicesSelector(({ startMs }) => startMs),
+    // endMs is exclusive, and is two UTC days after the start on London's 25-hour day.
+    buildPaidInvoicesSelector(({ endMs }) => endMs - 1),
   ],
   ({ startMs, endMs }, ...invoiceGroups) =>
     sumCents(
