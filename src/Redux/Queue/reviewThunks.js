@@ -3,6 +3,7 @@ import {
   formatDescriptions,
 } from '../../Core/changeDescription';
 import { buildInsert, createId } from '../../Core/changes';
+import { hasCoordinates } from '../../Core/distance';
 import { MAX_TEXT_LENGTH } from '../../Core/limits';
 import {
   selectChangesHeldBy,
@@ -48,6 +49,15 @@ export const retryChange =
     await syncEngine.sendQueue();
   };
 
+/** Coordinates belong to one address, so a retyped address has none. */
+const mergeEditedValues = (previousValues, values) => ({
+  ...previousValues,
+  ...values,
+  ...(hasCoordinates(previousValues) &&
+    values.address !== undefined &&
+    values.address !== previousValues.address && { lat: null, lng: null }),
+});
+
 /** Replaces a rejected change, at its position in the queue, with one that has a new id and the given values. */
 export const editChange = (changeId, values) => async (dispatch, getState) => {
   const change = requireRejected(getState(), changeId);
@@ -56,9 +66,12 @@ export const editChange = (changeId, values) => async (dispatch, getState) => {
       ? {
           ...change.payload,
           updatedAt: new Date().toISOString(),
-          changedFields: { ...change.payload.changedFields, ...values },
+          changedFields: mergeEditedValues(
+            change.payload.changedFields,
+            values,
+          ),
         }
-      : { ...change.payload, ...values };
+      : mergeEditedValues(change.payload, values);
   await dispatch(
     saveQueueItems({
       changes: [{ ...resetChange(change), id: createId(), payload }],

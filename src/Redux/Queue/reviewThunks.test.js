@@ -84,6 +84,26 @@ test('Edit replaces a change under a new id, at its position', async () => {
   expect(changes[0].id).not.toBe(client.id);
 });
 
+test.each([
+  ['drops the coordinates of a retyped address', '9 Oak Road', null],
+  ['keeps the coordinates of an unchanged address', '12 Elm Street', 39.9],
+])('Edit %s', async (_title, address, expectedLat) => {
+  const change = buildUpdate('jobs', job, {
+    address: '12 Elm Street',
+    lat: 39.9,
+    lng: -83.8,
+  });
+  const { device } = await startWithRejections(change);
+  device.setIsOnline(false);
+
+  await device.dispatch(editChange(change.id, { address }));
+
+  expect(device.select(selectJobById, job.id)).toMatchObject({
+    address,
+    lat: expectedLat,
+  });
+});
+
 test('Discard removes a change and those it held', async () => {
   const changes = buildClientWithJob();
   const { device } = await startWithRejections(...changes);
