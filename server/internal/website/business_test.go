@@ -55,6 +55,7 @@ func TestInvalidSettingIsShownBesideItsFieldAndKeepsTheForm(t *testing.T) {
 	for _, invalid := range [][2]string{
 		{"defaultTaxRate", "31"}, {"defaultTaxRate", "ten"}, {"paymentTermsDays", "-1"}, {"timezone", "Mars/Base"},
 		{"currency", "EUR"}, {"email", "office"}, {"address", strings.Repeat("a", 501)},
+		{"address", "1 Main\xff St"}, {"paymentInstructions", "By\x00 transfer"},
 		{"nextInvoiceNumber", "0"}, {"nextInvoiceNumber", "01"}, {"nextInvoiceNumber", "-9999999999"}, {"nextInvoiceNumber", "9999999999"},
 	} {
 		page := owner.post("/business", buildBusinessForm(formValues{invalid[0]: invalid[1], "licenceNumber": "typed value"}))

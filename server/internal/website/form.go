@@ -5,10 +5,11 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"maps"
 	"mime"
 	"net/http"
+	"slices"
 	"strings"
-	"unicode/utf8"
 
 	"tallyvan/internal/apperror"
 )
@@ -19,7 +20,7 @@ const (
 	maxMultipartOverhead = 16 << 10
 )
 
-var errUnreadableForm = apperror.NewValidation("", "That form is too long, or has a character that can't be saved.")
+var errUnreadableForm = apperror.NewValidation("", "That form is too long or couldn't be read.")
 
 // submitForm parses the form and calls action. When action is refused, show renders the page with what was typed.
 func submitForm(action, show handler) handler {
@@ -60,14 +61,21 @@ func (r *request) parseForm() error {
 	if r.ParseForm() != nil {
 		return errUnreadableForm
 	}
-	for name := range r.Form {
+	var refusal error
+	for _, name := range slices.Sorted(maps.Keys(r.Form)) {
 		value := r.Form.Get(name)
-		if !utf8.ValidString(value) || strings.ContainsRune(value, 0) {
-			return errUnreadableForm
+		storableValue := replaceUnstorableBytes(value)
+		if storableValue != value && refusal == nil {
+			refusal = apperror.NewValidation(name, "This has a character that can't be saved, shown as \uFFFD. Remove it and try again.")
 		}
-		r.form.Set(name, strings.ReplaceAll(value, "\r\n", "\n"))
+		r.form.Set(name, strings.ReplaceAll(storableValue, "\r\n", "\n"))
 	}
-	return nil
+	return refusal
+}
+
+// replaceUnstorableBytes substitutes U+FFFD for invalid UTF-8 and for NUL, which PostgreSQL refuses.
+func replaceUnstorableBytes(text string) string {
+	return strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", "\uFFFD")
 }
 
 // readUpload returns the file of a form whose only field is fieldName.
