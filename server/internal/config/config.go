@@ -61,10 +61,18 @@ func Load(environment map[string]string) (Config, error) {
 		return Config{}, err
 	}
 	if settings.PublicURL == "" {
-		settings.PublicURL = "http://" + settings.ListenAddress
+		settings.PublicURL = buildDefaultPublicURL(settings.ListenAddress)
 	}
 	settings.PublicURL = strings.TrimRight(settings.PublicURL, "/")
 	return settings, settings.validate()
+}
+
+// buildDefaultPublicURL names a host for a listenAddress such as ":8080", because a URL without one opens nothing.
+func buildDefaultPublicURL(listenAddress string) string {
+	if strings.HasPrefix(listenAddress, ":") {
+		return "http://localhost" + listenAddress
+	}
+	return "http://" + listenAddress
 }
 
 func (d Database) validate() error {

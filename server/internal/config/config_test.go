@@ -27,13 +27,30 @@ func TestDefaultsListenOnLoopbackWithEveryServiceOff(t *testing.T) {
 	require.False(t, settings.SMTP.IsConfigured() || settings.Assistant.IsConfigured() || settings.CardGateway.IsConfigured())
 }
 
-func TestListsAndURLsAreParsed(t *testing.T) {
+func TestListenAddressWithoutHostGivesLinksToLocalhost(t *testing.T) {
 	t.Parallel()
 
-	settings, err := load(map[string]string{"TRUSTED_PROXIES": "10.0.0.0/8,::1/128", "PUBLIC_URL": "https://example.com/"})
+	settings, err := load(map[string]string{"LISTEN_ADDRESS": ":9000"})
+
+	require.NoError(t, err)
+	require.Equal(t, "http://localhost:9000", settings.PublicURL)
+}
+
+func TestTrustedProxiesAreCommaSeparated(t *testing.T) {
+	t.Parallel()
+
+	settings, err := load(map[string]string{"TRUSTED_PROXIES": "10.0.0.0/8,::1/128"})
 
 	require.NoError(t, err)
 	require.Len(t, settings.TrustedProxies, 2)
+}
+
+func TestPublicURLLosesItsTrailingSlash(t *testing.T) {
+	t.Parallel()
+
+	settings, err := load(map[string]string{"PUBLIC_URL": "https://example.com/"})
+
+	require.NoError(t, err)
 	require.Equal(t, "https://example.com", settings.PublicURL)
 }
 
