@@ -5,6 +5,7 @@ import (
 	"strings"
 	"time"
 
+	"tallyvan/internal/billing"
 	"tallyvan/internal/fields"
 	"tallyvan/internal/money"
 	"tallyvan/internal/queries"
@@ -46,16 +47,15 @@ func (f recordFormatter) describeInvoice(invoice queries.Invoice, number, client
 		"status": formatStatus(invoice.Status),
 		"total":  f.FormatCents(invoice.TotalCents),
 	}
-	if invoice.Status == "void" {
+	if invoice.Status == billing.StatusVoid {
 		return values
 	}
 	values["balance"] = f.FormatCents(invoice.TotalCents - invoice.PaidCents)
 	if invoice.DueDate != nil {
 		values["due"] = invoice.DueDate.Format(dateLayout)
 		today := time.Date(f.now.Year(), f.now.Month(), f.now.Day(), 0, 0, 0, 0, time.UTC)
-		overdueDayCount := int(today.Sub(*invoice.DueDate) / (24 * time.Hour))
-		if overdueDayCount > 0 && (invoice.Status == "sent" || invoice.Status == "partially_paid") {
-			values["daysOverdue"] = strconv.Itoa(overdueDayCount)
+		if billing.IsOverdue(invoice, today) {
+			values["daysOverdue"] = strconv.Itoa(int(today.Sub(*invoice.DueDate) / (24 * time.Hour)))
 		}
 	}
 	return values

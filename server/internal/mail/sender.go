@@ -13,6 +13,7 @@ import (
 	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
 
+	"tallyvan/internal/config"
 	"tallyvan/internal/fields"
 )
 
@@ -21,23 +22,11 @@ const smtpTimeout = 20 * time.Second
 // ErrRejected means that sending the message again would fail again.
 var ErrRejected = errors.New("message rejected permanently")
 
-// Config locates the business's mail server. Mail is off when Host is empty.
-type Config struct {
-	Host     string
-	Port     int
-	Username string
-	Password string
-	// From is an address, with or without a display name.
-	From string
-	// TLS is "starttls", "implicit" or "none".
-	TLS string
-}
-
 // Message is one mail to one recipient.
 type Message struct {
 	To     string
 	ToName string
-	// FromName replaces the display name of Config.From.
+	// FromName replaces the display name of SMTP_FROM.
 	FromName string
 	ReplyTo  string
 	Subject  string
@@ -57,14 +46,14 @@ type Sender struct {
 	from   mail.Address
 }
 
-// NewSender validates config. It does not connect.
-func NewSender(config Config) (*Sender, error) {
-	from, err := mail.ParseAddress(config.From)
+// NewSender validates settings. It does not connect.
+func NewSender(settings config.SMTP) (*Sender, error) {
+	from, err := mail.ParseAddress(settings.From)
 	if err != nil {
-		return nil, fmt.Errorf("parse SMTP_FROM %q: %w", config.From, err)
+		return nil, fmt.Errorf("parse SMTP_FROM %q: %w", settings.From, err)
 	}
-	options := []gomail.Option{gomail.WithPort(config.Port), gomail.WithTimeout(smtpTimeout)}
-	switch config.TLS {
+	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(smtpTimeout)}
+	switch settings.TLS {
 	case "starttls":
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
 	case "implicit":
@@ -72,17 +61,17 @@ func NewSender(config Config) (*Sender, error) {
 	case "none":
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
 	default:
-		return nil, fmt.Errorf("SMTP_TLS must be starttls, implicit or none, got %q", config.TLS)
+		return nil, fmt.Errorf("SMTP_TLS must be starttls, implicit or none, got %q", settings.TLS)
 	}
-	if config.Username != "" {
+	if settings.Username != "" {
 		options = append(options,
 			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
-			gomail.WithUsername(config.Username),
-			gomail.WithPassword(config.Password))
+			gomail.WithUsername(settings.Username),
+			gomail.WithPassword(settings.Password))
 	}
-	client, err := gomail.NewClient(config.Host, options...)
+	client, err := gomail.NewClient(settings.Host, options...)
 	if err != nil {
-		return nil, fmt.Errorf("configure SMTP client for host %q and port %d: %w", config.Host, config.Port, err)
+		return nil, fmt.Errorf("configure SMTP client for host %q and port %d: %w", settings.Host, settings.Port, err)
 	}
 	return &Sender{client: client, from: *from}, nil
 }

@@ -7,14 +7,15 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"tallyvan/internal/config"
 	"tallyvan/internal/mail"
 	"tallyvan/internal/mail/mailtest"
 )
 
 const recipient = "dana@example.com"
 
-func sendMessage(t *testing.T, config mail.Config, message mail.Message) error {
-	sender, err := mail.NewSender(config)
+func sendMessage(t *testing.T, settings config.SMTP, message mail.Message) error {
+	sender, err := mail.NewSender(settings)
 	require.NoError(t, err)
 	return sender.Send(t.Context(), uuid.Max, message)
 }
@@ -73,19 +74,19 @@ func TestUnreachableServerIsNotPermanent(t *testing.T) {
 
 func TestStartTLSNeverFallsBackToPlainText(t *testing.T) {
 	server := mailtest.NewServer(t)
-	config := server.GetConfig()
-	config.TLS = "starttls"
+	settings := server.GetConfig()
+	settings.TLS = "starttls"
 
-	assert.ErrorContains(t, sendMessage(t, config, mail.Message{To: recipient}), "STARTTLS")
+	assert.ErrorContains(t, sendMessage(t, settings, mail.Message{To: recipient}), "STARTTLS")
 	assert.Empty(t, server.ListMessages(recipient))
 }
 
 func TestNewSenderNamesTheInvalidSetting(t *testing.T) {
-	for expectedName, config := range map[string]mail.Config{
+	for expectedName, settings := range map[string]config.SMTP{
 		"SMTP_FROM": {Host: "localhost", Port: 25, TLS: "none"},
 		"SMTP_TLS":  {Host: "localhost", Port: 25, From: "mail@tallyvan.test", TLS: "yes"},
 	} {
-		_, err := mail.NewSender(config)
+		_, err := mail.NewSender(settings)
 
 		assert.ErrorContains(t, err, expectedName)
 	}

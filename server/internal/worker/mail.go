@@ -23,7 +23,7 @@ func registerMail(r *registry) error {
 	if !r.Config.SMTP.IsConfigured() {
 		return nil
 	}
-	sender, err := mail.NewSender(mail.Config(r.Config.SMTP))
+	sender, err := mail.NewSender(r.Config.SMTP)
 	if err != nil {
 		return err
 	}

@@ -15,7 +15,7 @@ import (
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
-	tallyvanmail "tallyvan/internal/mail"
+	"tallyvan/internal/config"
 )
 
 // RejectedRecipient is the address that the server answers with 550.
@@ -82,19 +82,19 @@ func (s *Server) Stop() { s.listener.isStopped.Store(true) }
 func (s *Server) Start() { s.listener.isStopped.Store(false) }
 
 // GetConfig returns the settings that reach this server.
-func (s *Server) GetConfig() tallyvanmail.Config {
+func (s *Server) GetConfig() config.SMTP {
 	address := s.listener.Addr().(*net.TCPAddr)
-	config := tallyvanmail.Config{Host: address.IP.String(), Port: address.Port, From: "Tallyvan <mail@tallyvan.test>", TLS: s.security.TLS}
+	settings := config.SMTP{Host: address.IP.String(), Port: address.Port, From: "Tallyvan <mail@tallyvan.test>", TLS: s.security.TLS}
 	if s.security.Mechanism != "" {
-		config.Username, config.Password = username, password
+		settings.Username, settings.Password = username, password
 	}
-	return config
+	return settings
 }
 
 // GetEnvironment returns the settings of a server without a login as environment variables.
 func (s *Server) GetEnvironment() map[string]string {
-	config := s.GetConfig()
-	return map[string]string{"SMTP_HOST": config.Host, "SMTP_PORT": strconv.Itoa(config.Port), "SMTP_FROM": config.From, "SMTP_TLS": config.TLS}
+	settings := s.GetConfig()
+	return map[string]string{"SMTP_HOST": settings.Host, "SMTP_PORT": strconv.Itoa(settings.Port), "SMTP_FROM": settings.From, "SMTP_TLS": settings.TLS}
 }
 
 // ListMessages returns the messages received for recipient, oldest first.
