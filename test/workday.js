@@ -3,7 +3,7 @@ import { parseClockTime } from '../src/Core/dateFormat';
 import { buildClient, buildJob, buildMember } from './factories';
 
 /** A fixed Tuesday in the factories' time zone, for the screen tests of jobs. */
-export const TODAY = '2027-03-09';
+const TODAY = '2027-03-09';
 
 export const buildTime = (clockTime, day = TODAY) =>
   buildTimestamp(day, parseClockTime(clockTime), 'America/Chicago');

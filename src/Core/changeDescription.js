@@ -4,6 +4,7 @@ import {
   isEmptyValue,
   listFields,
 } from './changeFields';
+import { formatCount } from './text';
 
 // Each function takes the context {organisation, getRecord(collection, id)}.
 
@@ -28,8 +29,7 @@ const VERBS = { insert: 'New', update: 'Change to', delete: 'Removed' };
 const getNoun = change => NOUNS[change.table] ?? 'record';
 
 /** "1 change" or "3 changes". */
-export const formatChangeCount = count =>
-  `${count} ${count === 1 ? 'change' : 'changes'}`;
+export const formatChangeCount = count => formatCount(count, 'change');
 
 /** Returns {title, subject, details}: "Change to job", "No heat · Dana Reyes" and ["Status: Completed"]. */
 export const describeChange = (change, context) => ({

@@ -1,6 +1,7 @@
 import { formatDay, formatTime } from './dateFormat';
 import { getDay } from './dates';
 import { formatDecimal } from './decimal';
+import { formatLineLabel } from './documentText';
 import { formatMoney } from './money';
 import { PAYMENT_METHOD_LABELS } from './paymentRules';
 
@@ -23,10 +24,7 @@ const FORMATTERS = {
   client: (id, { getRecord }) => getRecord('clients', id)?.name ?? 'Unknown',
   lines: (lineItems, { organisation }) =>
     lineItems
-      .map(
-        ({ description, quantity, unitPriceCents }) =>
-          `${description} (${formatDecimal(quantity)} × ${formatMoney(unitPriceCents, organisation)})`,
-      )
+      .map(lineItem => formatLineLabel(lineItem, organisation))
       .join(', '),
 };
 

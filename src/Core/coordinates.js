@@ -1,3 +1,8 @@
+import { hasCoordinates } from './distance';
+
+/** An address and its coordinates, which always change together. */
+export const LOCATION_FIELDS = ['address', 'lat', 'lng'];
+
 const NUMBER = '([-+]?\\d{1,3}(?:\\.\\d+)?)';
 const DECIMAL_PAIR = `${NUMBER}\\s*,\\s*${NUMBER}`;
 const PLAIN_PAIR_PATTERN = new RegExp(
@@ -60,6 +65,6 @@ export const parseCoordinates = text => {
 
 /** Returns text that parseCoordinates reads back, or '' without coordinates. */
 export const formatCoordinates = ({ lat, lng }) =>
-  Number.isFinite(lat) && Number.isFinite(lng)
+  hasCoordinates({ lat, lng })
     ? `${roundDegrees(lat)}, ${roundDegrees(lng)}`
     : '';

@@ -16,6 +16,10 @@ const formatTitle = (label, document) =>
 export const formatLineQuantity = (lineItem, organisation) =>
   `${formatDecimal(lineItem.quantity)} × ${formatMoney(lineItem.unitPriceCents, organisation)}`;
 
+/** "Flame sensor (2 × $45.00)" */
+export const formatLineLabel = (lineItem, organisation) =>
+  `${lineItem.description} (${formatLineQuantity(lineItem, organisation)})`;
+
 /** Returns the rows between a document's lines and its total, as {label, cents}. Deductions are negative. */
 export const listSubtotalRows = document =>
   [
@@ -43,7 +47,7 @@ const formatLinesAndTotals = (document, organisation) =>
   joinParagraphs([
     formatAmountRows(
       document.lineItems.map(lineItem => ({
-        label: `${lineItem.description} (${formatLineQuantity(lineItem, organisation)})`,
+        label: formatLineLabel(lineItem, organisation),
         cents: calculateLineTotalCents(lineItem),
       })),
       organisation,

@@ -14,7 +14,7 @@ const FALLBACK_TITLE = 'Service visit';
 export const TIME_FIELD_NAMES = ['startDay', 'startTime', 'endDay', 'endTime'];
 
 /** The form's wall-clock fields (YYYY-MM-DD and HH:mm) for a job's times. */
-export const buildTimeValues = ({ startAt, endAt }, timeZone) => ({
+const buildTimeValues = ({ startAt, endAt }, timeZone) => ({
   startDay: getDay(startAt, timeZone),
   startTime: formatClockTime(startAt, timeZone),
   endDay: getDay(endAt, timeZone),

@@ -6,7 +6,7 @@ import {
   toMilliseconds,
 } from './dates';
 
-export const MAX_JOB_DURATION_MS = DAY_MS;
+const MAX_JOB_DURATION_MS = DAY_MS;
 const DEFAULT_JOB_DURATION_MS = HOUR_MS;
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 

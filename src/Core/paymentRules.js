@@ -5,6 +5,7 @@ import {
   isInvoiceIssued,
   isPaymentSucceeded,
 } from './invoiceRules';
+import { isJobOpen } from './jobStatus';
 import { validateAmount, validateUnitPrice } from './lineItemRules';
 import { formatMoney, parseMoney, sumCents } from './money';
 
@@ -82,8 +83,7 @@ const areDepositsOpen = jobInvoices =>
   );
 
 export const canRequestDeposit = (job, jobInvoices) =>
-  ['scheduled', 'in_progress'].includes(job.status) &&
-  areDepositsOpen(jobInvoices);
+  isJobOpen(job) && areDepositsOpen(jobInvoices);
 
 /** Returns true for a draft deposit that can no longer be issued. */
 export const isDepositSuperseded = (invoice, jobInvoices) =>

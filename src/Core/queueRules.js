@@ -10,7 +10,7 @@
  * }} PendingChange
  */
 
-export const MAX_ATTEMPT_COUNT = 5;
+const MAX_ATTEMPT_COUNT = 5;
 
 const REFERENCE_FIELDS = ['id', 'clientId', 'jobId', 'estimateId'];
 

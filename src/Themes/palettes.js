@@ -64,7 +64,5 @@ const dark = {
   transparent: '#00000000',
 };
 
+/** Each tone (info, warning, success, danger, neutral) has a foreground key `tone` and a background key `${tone}Surface`. */
 export const PALETTES = { light, dark };
-
-/** Each tone has a foreground key `tone` and a background key `${tone}Surface`. */
-export const TONES = ['info', 'warning', 'success', 'danger', 'neutral'];

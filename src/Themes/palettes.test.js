@@ -1,4 +1,6 @@
-import { PALETTES, TONES } from './palettes';
+import { PALETTES } from './palettes';
+
+const TONES = ['info', 'warning', 'success', 'danger', 'neutral'];
 
 const getLuminance = hexColor => {
   const [red, green, blue] = [1, 3, 5]

@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { showToast } from '../Control/toast';
+import { hasCoordinates } from '../Core/distance';
 
 /** Opens url in another app, and shows failureMessage when none handles it. */
 export const openLink = async (url, failureMessage) => {
@@ -40,9 +41,8 @@ export const sendEmail = (email, { subject, body } = {}) => {
 
 /** Opens the maps app. Coordinates are preferred, because they are exact. */
 export const openDirections = ({ address, lat, lng }) => {
-  const hasCoordinates = Number.isFinite(lat) && Number.isFinite(lng);
   const destination = encodeURIComponent(
-    hasCoordinates ? `${lat},${lng}` : address,
+    hasCoordinates({ lat, lng }) ? `${lat},${lng}` : address,
   );
   return openLink(
     Platform.OS === 'android'

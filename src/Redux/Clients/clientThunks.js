@@ -6,10 +6,9 @@ import {
   isSameValue,
 } from '../../Core/changes';
 import { buildClientFields, buildClientValues } from '../../Core/clientForm';
+import { LOCATION_FIELDS } from '../../Core/coordinates';
 import { queueChanges } from '../Queue/queueThunks';
 import { selectClientById } from '../Records/recordSelectors';
-
-const LOCATION_FIELDS = ['address', 'lat', 'lng'];
 
 /** Queues a client built from form values, and resolves with its record. */
 export const createClient = values => async (dispatch, getState) => {

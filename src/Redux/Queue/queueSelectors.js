@@ -19,6 +19,11 @@ export const selectNotices = state => state.queue.notices;
 /** Returns the number of stored changes that this version of the app cannot read. */
 export const selectUnreadableCount = state => state.queue.unreadableCount;
 
+/** Returns true when a stored change uploads the photo, or may do so because it is unreadable. */
+export const selectIsPhotoQueued = (state, photoId) =>
+  selectUnreadableCount(state) > 0 ||
+  state.queue.changes.some(change => change.payload.id === photoId);
+
 export const selectFlaggedChanges = createSelector(
   [selectUnsentChanges],
   changes => changes.filter(isChangeFlagged),

@@ -1,7 +1,10 @@
 import { postLogin, postLogout } from '../../API/auth';
 import { describeChange } from '../../Core/changeDescription';
 import { savePreference, selectServerUrl } from '../Preferences/preferences';
-import { selectDescriptionContext } from '../Queue/queueSelectors';
+import {
+  selectDescriptionContext,
+  selectIsPhotoQueued,
+} from '../Queue/queueSelectors';
 import { deleteStoredPdfs } from '../Storage/pdfStorage';
 import { requireWrite, StorageError } from '../Storage/StorageError';
 import { selectUnsentChanges } from '../Sync/syncSelectors';
@@ -107,14 +110,10 @@ export const closeSession =
     dispatch(sessionClosed(reason));
 
     if (CACHE_ERASING_REASONS.includes(reason)) {
-      const { changes, unreadableCount } = state.queue;
-      const isQueued = photoId =>
-        unreadableCount > 0 ||
-        changes.some(change => change.payload.id === photoId);
       tasks.push(
         cache.clear(),
         values.clear(),
-        photos.sweep(isQueued),
+        photos.sweep(photoId => selectIsPhotoQueued(state, photoId)),
         deleteStoredPdfs(platform.fileStore),
       );
     }

@@ -1,4 +1,5 @@
 import { formatChangeCount } from '../../Core/changeDescription';
+import { formatCount, joinDetails } from '../../Core/text';
 import { selectFlaggedChanges, selectNotices } from '../Queue/queueSelectors';
 import {
   selectIsOnline,
@@ -7,8 +8,6 @@ import {
   selectSyncProgress,
   selectUnsentCount,
 } from './syncSelectors';
-
-const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
 const selectConnectionProblem = state => {
   if (!selectIsOnline(state)) {
@@ -27,7 +26,7 @@ export const selectSyncSummary = state => {
   const waitingCount = selectUnsentCount(state) - flaggedCount;
   const connectionText =
     problem &&
-    joinParts(
+    joinDetails(
       problem,
       waitingCount > 0 && `${formatChangeCount(waitingCount)} not synced yet`,
     );
@@ -37,7 +36,7 @@ export const selectSyncSummary = state => {
   if (flaggedCount > 0) {
     const verb = flaggedCount === 1 ? 'needs' : 'need';
     const reviewText = `${formatChangeCount(flaggedCount)} ${verb} review`;
-    return { kind: 'review', message: joinParts(reviewText, connectionText) };
+    return { kind: 'review', message: joinDetails(reviewText, connectionText) };
   }
   if (problem) {
     return { kind: 'offline', message: connectionText };
@@ -54,8 +53,8 @@ export const selectSyncSummary = state => {
     return { kind: 'progress', message, fraction };
   }
   if (noticeCount > 0) {
-    const noun = noticeCount === 1 ? 'notice' : 'notices';
-    return { kind: 'notice', message: `${noticeCount} sync ${noun} to read` };
+    const message = `${formatCount(noticeCount, 'sync notice')} to read`;
+    return { kind: 'notice', message };
   }
   return null;
 };

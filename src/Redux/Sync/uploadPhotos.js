@@ -1,4 +1,5 @@
 import { isChangeUnsent, listSendableChanges } from '../../Core/queueRules';
+import { selectIsPhotoQueued } from '../Queue/queueSelectors';
 import { createIndexSelector } from '../Records/createIndexSelector';
 import { selectJobs } from '../Records/recordSelectors';
 import {
@@ -73,8 +74,7 @@ export const sweepPhotos = session =>
   session.storage.photos.sweep(photoId => {
     const state = session.getState();
     return (
-      state.queue.unreadableCount > 0 ||
-      state.queue.changes.some(change => change.payload.id === photoId) ||
+      selectIsPhotoQueued(state, photoId) ||
       selectJobsByPhoto(state, photoId).length > 0
     );
   });
