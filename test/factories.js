@@ -121,6 +121,8 @@ export const buildJob = overrides =>
     invoiceWaived: false,
     seriesId: null,
     recurrence: null,
+    occurrenceDate: null,
+    individuallyMoved: false,
     estimateId: null,
     lineItems: [],
     notes: [],

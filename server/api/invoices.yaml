@@ -59,6 +59,19 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Invoice' }
         default: { $ref: '#/components/responses/Error' }
+  /invoices/{id}/deposit-reduction:
+    post:
+      operationId: reduceDeposits
+      summary: Lowers the job's deposits by this issued invoice's depositExcessCents, and records any refund (owners and admins).
+      parameters:
+        - $ref: '#/components/parameters/RecordID'
+      responses:
+        '200':
+          description: The record.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Invoice' }
+        default: { $ref: '#/components/responses/Error' }
   /invoices/{id}/emails:
     post:
       operationId: createInvoiceEmail

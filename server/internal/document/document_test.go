@@ -129,6 +129,16 @@ func TestStoredPDFIsServedUntilTheInvoiceChanges(t *testing.T) {
 	assert.Equal(t, marker, f.Owner.Get(path+"?version=issued").Body)
 }
 
+func TestReducedDepositPDFShowsTheNewTotal(t *testing.T) {
+	f := billingtest.Start(t)
+	depositID := f.CreateSentInvoice(billingtest.BuildDeposit(15_000))
+	storeIssuedInvoice(t, f, depositID)
+
+	f.Owner.Send(http.MethodPost, "/invoices/"+f.CreateSentInvoice()+"/deposit-reduction", nil, nil).Expect(http.StatusOK)
+
+	assert.Contains(t, readPDFText(t, f, "/invoices/"+depositID+"/pdf"), "Total $110.00")
+}
+
 func TestStoredPDFOmitsAPaymentThatIssuedTheInvoice(t *testing.T) {
 	f := billingtest.Start(t)
 	id := f.CreateDraft()

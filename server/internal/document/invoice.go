@@ -32,7 +32,9 @@ var paymentMethodLabels = map[string]string{"card_present": "Card", "cash": "Cas
 
 // BuildInvoice presents invoice as it stands, with its succeeded payments.
 func BuildInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice) (*Document, error) {
-	if invoice.Status != billing.StatusSent {
+	// A deposit's discount can be added after its PDF was stored.
+	isDiscountedDeposit := invoice.InvoiceType == billing.TypeDeposit && invoice.DiscountCents > 0
+	if invoice.Status != billing.StatusSent || isDiscountedDeposit {
 		return presentInvoice(ctx, tx, invoice)
 	}
 	d, err := BuildIssuedInvoice(ctx, tx, invoice)

@@ -42,6 +42,14 @@ func (s *Server) UpdateInvoice(ctx context.Context, request openapi.UpdateInvoic
 	return openapi.UpdateInvoice200JSONResponse(document), err
 }
 
+// ReduceDeposits implements POST /invoices/{id}/deposit-reduction.
+func (s *Server) ReduceDeposits(ctx context.Context, request openapi.ReduceDepositsRequestObject) (openapi.ReduceDepositsResponseObject, error) {
+	document, err := s.writeDocument(ctx, billing.InvoiceRecord, func(tx *database.Tx) (uuid.UUID, error) {
+		return request.ID, billing.ReduceDeposits(ctx, tx, request.ID)
+	})
+	return openapi.ReduceDeposits200JSONResponse(document), err
+}
+
 // CreateInvoiceEmail implements POST /invoices/{id}/emails.
 func (s *Server) CreateInvoiceEmail(ctx context.Context, request openapi.CreateInvoiceEmailRequestObject) (openapi.CreateInvoiceEmailResponseObject, error) {
 	if !s.Config.SMTP.IsConfigured() {

@@ -47,6 +47,14 @@ func (s *Server) UpdateJob(ctx context.Context, request openapi.UpdateJobRequest
 	return openapi.UpdateJob200JSONResponse(document), err
 }
 
+// ChangeJobRecurrence implements POST /jobs/{id}/recurrence.
+func (s *Server) ChangeJobRecurrence(ctx context.Context, request openapi.ChangeJobRecurrenceRequestObject) (openapi.ChangeJobRecurrenceResponseObject, error) {
+	document, err := s.writeDocument(ctx, job.Record, func(tx *database.Tx) (uuid.UUID, error) {
+		return request.ID, job.ChangeRecurrence(ctx, tx, request.ID, fields.ToPointer(request.Body.Recurrence))
+	})
+	return openapi.ChangeJobRecurrence200JSONResponse(document), err
+}
+
 // CreateJobNote implements POST /jobs/{id}/notes.
 func (s *Server) CreateJobNote(ctx context.Context, request openapi.CreateJobNoteRequestObject) (openapi.CreateJobNoteResponseObject, error) {
 	if err := requireSameParent("jobId", request.Body.JobID, request.ID); err != nil {

@@ -60,6 +60,7 @@ var validInputs = map[string]string{
 	"PATCH /clients/$clientId":               `{` + clientFields + `}`,
 	"POST /jobs":                             seriesInput,
 	"PATCH /jobs/$jobId":                     jobUpdate,
+	"POST /jobs/$seriesId/recurrence":        `{"recurrence":{"frequency":"weekly","interval":26,"weekdays":[3],"until":"2027-07-01"}}`,
 	"POST /jobs/$jobId/notes":                noteInput,
 	"POST /invoices":                         invoiceInput,
 	"PATCH /invoices/$invoiceId":             invoiceUpdate,

@@ -21,6 +21,19 @@ const SeriesHorizonMonths = 12
 
 // createSeries inserts first as the first visit of a series that has the same id, then the later visits.
 func createSeries(ctx context.Context, tx *database.Tx, first queries.Job, lines []openapi.LineItemInput, recurrence openapi.Recurrence) error {
+	if err := insertSeries(ctx, tx, first.ID, &first, lines, recurrence); err != nil {
+		return err
+	}
+	if err := insert(ctx, tx, first, lines); err != nil {
+		return err
+	}
+	return ExtendSeries(ctx, tx, first.ID)
+}
+
+// insertSeries inserts a series that has first and lines as its template, and sets the series fields of first.
+func insertSeries(
+	ctx context.Context, tx *database.Tx, seriesID uuid.UUID, first *queries.Job, lines []openapi.LineItemInput, recurrence openapi.Recurrence,
+) error {
 	location, err := loadLocation(ctx, tx)
 	if err != nil {
 		return err
@@ -33,9 +46,9 @@ func createSeries(ctx context.Context, tx *database.Tx, first queries.Job, lines
 		return apperror.NewValidation("startAt", "A repeating job can start at most a year ago.")
 	}
 	recurrence.Interval = new(fields.GetOr(recurrence.Interval, 1))
-	first.SeriesID, first.OccurrenceDate = &first.ID, &firstDate
+	first.SeriesID, first.OccurrenceDate = &seriesID, &firstDate
 	if first.Recurrence, err = json.Marshal(recurrence); err != nil {
-		return fmt.Errorf("encode recurrence of series %s: %w", first.ID, err)
+		return fmt.Errorf("encode recurrence of series %s: %w", seriesID, err)
 	}
 	template, err := json.Marshal(openapi.JobUpdate{
 		ClientID: &first.ClientID, AssigneeID: fields.ToNullable(first.AssigneeID), Title: &first.Title,
@@ -43,19 +56,16 @@ func createSeries(ctx context.Context, tx *database.Tx, first queries.Job, lines
 		Lat: fields.ToNullable(first.Lat), Lng: fields.ToNullable(first.Lng), LineItems: omitLineIDs(&lines),
 	})
 	if err != nil {
-		return fmt.Errorf("encode template of series %s: %w", first.ID, err)
+		return fmt.Errorf("encode template of series %s: %w", seriesID, err)
 	}
 	err = tx.InsertJobSeries(ctx, queries.InsertJobSeriesParams{
-		ID: first.ID, Recurrence: first.Recurrence, FirstDate: firstDate, Template: template,
+		ID: seriesID, Recurrence: first.Recurrence, FirstDate: firstDate, Template: template,
 		StartSecond: getLocalSecond(first.StartAt, location), DurationMs: first.EndAt.Sub(first.StartAt).Milliseconds(),
 	})
 	if err != nil {
-		return fmt.Errorf("insert series %s: %w", first.ID, err)
+		return fmt.Errorf("insert series %s: %w", seriesID, err)
 	}
-	if err := insert(ctx, tx, first, lines); err != nil {
-		return err
-	}
-	return ExtendSeries(ctx, tx, first.ID)
+	return nil
 }
 
 // ExtendSeries inserts the missing visits up to SeriesHorizonMonths after today, or after a later first visit.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,7 +23,9 @@ type seriesEdit struct {
 	series   queries.JobSeries
 	location *time.Location
 	// template holds the changed fields except the times.
-	template      openapi.JobUpdate
+	template openapi.JobUpdate
+	// lines replace those of the later visits, unless nil.
+	lines         *[]openapi.LineItemInput
 	isRescheduled bool
 	isDateChanged bool
 }
@@ -108,7 +111,7 @@ func buildSeriesEdit(ctx context.Context, tx *database.Tx, from queries.Job, upd
 	if err := validateTemplate(ctx, tx, from, edited, fields.GetOrZero(update.LineItems)); err != nil {
 		return seriesEdit{}, err
 	}
-	edit := seriesEdit{template: update, isRescheduled: !haveSameTimes(edited, from)}
+	edit := seriesEdit{template: update, lines: update.LineItems, isRescheduled: !haveSameTimes(edited, from)}
 	edit.template.StartAt, edit.template.EndAt, edit.template.LineItems = nil, nil, omitLineIDs(update.LineItems)
 	if update.Address != nil || update.Lat.IsSpecified() || update.Lng.IsSpecified() {
 		edit.template.Address, edit.template.Lat, edit.template.Lng = &edited.Address, fields.ToNullable(edited.Lat), fields.ToNullable(edited.Lng)
@@ -164,7 +167,7 @@ func (e seriesEdit) applyToVisit(ctx context.Context, tx *database.Tx, stored qu
 	if err := applyFields(&visit, e.template); err != nil {
 		return err
 	}
-	if !includesLines || e.template.LineItems == nil {
+	if !includesLines || e.lines == nil {
 		return save(ctx, tx, stored, visit, nil)
 	}
 	isInvoiced, err := tx.IsJobInvoiced(ctx, visit.ID)
@@ -174,5 +177,18 @@ func (e seriesEdit) applyToVisit(ctx context.Context, tx *database.Tx, stored qu
 	if isInvoiced {
 		return save(ctx, tx, stored, visit, nil)
 	}
-	return save(ctx, tx, stored, visit, e.template.LineItems)
+	return save(ctx, tx, stored, visit, new(copyLinesToVisit(*e.lines, visit.ID)))
+}
+
+// copyLinesToVisit gives each copy the first half of visitID and the second half of its line's id. The phone derives
+// the same ids in src/Core/overlay/seriesUpdate.js, so it can queue an edit of a copy that the server has yet to make.
+func copyLinesToVisit(lines []openapi.LineItemInput, visitID uuid.UUID) []openapi.LineItemInput {
+	const halfLength = len(uuid.UUID{}) / 2
+	copies := slices.Clone(lines)
+	for index, line := range lines {
+		id := fields.GetOrNewID(line.ID)
+		copy(id[:halfLength], visitID[:halfLength])
+		copies[index].ID = &id
+	}
+	return copies
 }

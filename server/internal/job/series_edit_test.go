@@ -185,3 +185,14 @@ func TestSeriesEditFromAJobOutsideTheSeriesIsRejected(t *testing.T) {
 
 	server.Owner.ExpectRejected(buildSeriesUpdate(server, outsider, object{"title": "New"}), "validation")
 }
+
+func TestLineCopiedToALaterVisitHasADerivedID(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 2)
+	line := object{"id": "11111111-1111-4111-8222-222222222222", "description": "Filter", "quantity": 1, "unitPriceCents": 2400}
+
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, visits[0], object{"lineItems": []object{line}}))
+
+	require.Equal(t, []string{visits[1].GetID()[:19] + "8222-222222222222"}, listVisits(server)[1].Pluck("lineItems", "id"))
+}

@@ -29,6 +29,11 @@ SELECT * FROM invoices WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id
 SELECT coalesce(sum(total_cents), 0)::bigint FROM invoices
 WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id AND invoice_type = 'deposit' AND status NOT IN ('draft', 'void');
 
+-- name: ListIssuedDeposits :many
+SELECT * FROM invoices
+WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id AND invoice_type = 'deposit' AND status NOT IN ('draft', 'void')
+ORDER BY number DESC;
+
 -- name: ListInvoiceDocuments :many
 SELECT number::bigint AS position, id, document FROM invoice_documents
 WHERE org_id = (SELECT get_org_id()) AND number < sqlc.arg(before_number)::bigint

@@ -22,6 +22,17 @@ SELECT * FROM jobs
 WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id AND occurrence_date >= @from_date AND status = 'scheduled'
 ORDER BY occurrence_date;
 
+-- name: ListLaterVisits :many
+SELECT * FROM jobs
+WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id AND occurrence_date > @after_date
+ORDER BY occurrence_date;
+
+-- name: SetJobSeries :exec
+UPDATE jobs SET
+  series_id = @series_id, recurrence = @recurrence, occurrence_date = @occurrence_date,
+  individually_moved = @individually_moved, updated_at = @now
+WHERE org_id = (SELECT get_org_id()) AND id = @id;
+
 -- name: GetLastVisit :one
 SELECT * FROM jobs WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id ORDER BY occurrence_date DESC LIMIT 1;
 

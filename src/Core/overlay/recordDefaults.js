@@ -65,6 +65,8 @@ export const buildJob = (change, context) => {
     invoiceWaived: false,
     seriesId: payload.recurrence ? payload.id : null,
     recurrence: null,
+    occurrenceDate: null,
+    individuallyMoved: false,
     estimateId: null,
     notes: [],
     photos: [],

@@ -1,0 +1,154 @@
+package job
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tallyvan/internal/apperror"
+	"tallyvan/internal/database"
+	"tallyvan/internal/lineitem"
+	"tallyvan/internal/openapi"
+	"tallyvan/internal/queries"
+)
+
+// laterVisit is a visit of the series that ChangeRecurrence ends.
+type laterVisit struct {
+	queries.Job
+	// plannedDate is the visit's local date, or for an individually moved visit the date that it was moved from.
+	plannedDate time.Time
+}
+
+// ChangeRecurrence ends the job's series, if it has one, and makes the job the first visit of a new series with its
+// fields and lines. A later visit on one of the new dates joins that series as it is, and so does an individually moved
+// one. The other scheduled ones are cancelled. With a nil recurrence, every later scheduled visit is cancelled.
+func ChangeRecurrence(ctx context.Context, tx *database.Tx, id uuid.UUID, recurrence *openapi.Recurrence) error {
+	first, err := Get(ctx, tx, id)
+	if err != nil {
+		return err
+	}
+	if err := tx.RequireManager("change how a job repeats"); err != nil {
+		return err
+	}
+	if !isScheduled(first) {
+		return apperror.NewConflict("This job is no longer scheduled. Change the repeat on the next visit.")
+	}
+	visits, err := endSeriesAt(ctx, tx, first)
+	if err != nil {
+		return err
+	}
+	first.SeriesID, first.Recurrence, first.OccurrenceDate, first.IndividuallyMoved = nil, nil, nil, false
+	if recurrence == nil {
+		if err := saveSeriesFields(ctx, tx, first); err != nil {
+			return err
+		}
+		return cancelVisits(ctx, tx, visits)
+	}
+	return continueSeries(ctx, tx, first, *recurrence, visits)
+}
+
+// endSeriesAt ends the series of job and returns the visits after job. Cancelled visits at the end are left out: they
+// are the rest of a series that was stopped, and must not hold their dates in a new one.
+func endSeriesAt(ctx context.Context, tx *database.Tx, job queries.Job) ([]laterVisit, error) {
+	if job.SeriesID == nil {
+		return nil, nil
+	}
+	series, err := tx.GetJobSeries(ctx, *job.SeriesID)
+	if err != nil {
+		return nil, database.WrapLookupError(err, "series")
+	}
+	if err := tx.EndJobSeries(ctx, series.ID); err != nil {
+		return nil, fmt.Errorf("end series %s: %w", series.ID, err)
+	}
+	rows, err := tx.ListLaterVisits(ctx, queries.ListLaterVisitsParams{SeriesID: job.SeriesID, AfterDate: job.OccurrenceDate})
+	if err != nil {
+		return nil, fmt.Errorf("list visits of series %s: %w", series.ID, err)
+	}
+	for len(rows) > 0 && rows[len(rows)-1].Status == string(openapi.JobStatusCancelled) {
+		rows = rows[:len(rows)-1]
+	}
+	location, err := loadLocation(ctx, tx)
+	if err != nil {
+		return nil, err
+	}
+	visits := make([]laterVisit, len(rows))
+	for index, row := range rows {
+		visits[index] = laterVisit{Job: row, plannedDate: getLocalDate(row.StartAt, location)}
+		if row.IndividuallyMoved {
+			if visits[index].plannedDate, err = getVisitDate(series, *row.OccurrenceDate); err != nil {
+				return nil, err
+			}
+		}
+	}
+	return visits, nil
+}
+
+func continueSeries(ctx context.Context, tx *database.Tx, first queries.Job, recurrence openapi.Recurrence, visits []laterVisit) error {
+	lines, err := lineitem.ListCopies(ctx, tx, lineitem.NewJobParent(first.ID))
+	if err != nil {
+		return err
+	}
+	if err := insertSeries(ctx, tx, uuid.New(), &first, lines, recurrence); err != nil {
+		return err
+	}
+	if err := saveSeriesFields(ctx, tx, first); err != nil {
+		return err
+	}
+	lastDate := *first.OccurrenceDate
+	for _, visit := range visits {
+		lastDate = getLaterDate(lastDate, visit.plannedDate)
+	}
+	dates, _, err := listOccurrences(recurrence, *first.OccurrenceDate, lastDate)
+	if err != nil {
+		return err
+	}
+
+	takenDates := []time.Time{*first.OccurrenceDate}
+	var droppedVisits []laterVisit
+	for _, visit := range visits {
+		isKept := visit.IndividuallyMoved || slices.ContainsFunc(dates, visit.plannedDate.Equal)
+		if !isKept || slices.ContainsFunc(takenDates, visit.plannedDate.Equal) {
+			droppedVisits = append(droppedVisits, visit)
+			continue
+		}
+		takenDates = append(takenDates, visit.plannedDate)
+		visit.SeriesID, visit.Recurrence, visit.OccurrenceDate = first.SeriesID, first.Recurrence, &visit.plannedDate
+		if err := saveSeriesFields(ctx, tx, visit.Job); err != nil {
+			return err
+		}
+	}
+	if err := cancelVisits(ctx, tx, droppedVisits); err != nil {
+		return err
+	}
+	return ExtendSeries(ctx, tx, *first.SeriesID)
+}
+
+// cancelVisits skips the visits that are no longer scheduled.
+func cancelVisits(ctx context.Context, tx *database.Tx, visits []laterVisit) error {
+	edit := Edit{JobUpdate: openapi.JobUpdate{Status: new(openapi.JobStatusCancelled)}, MadeAt: tx.Now}
+	for _, visit := range visits {
+		if !isScheduled(visit.Job) {
+			continue
+		}
+		if err := Update(ctx, tx, visit.ID, edit); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func saveSeriesFields(ctx context.Context, tx *database.Tx, job queries.Job) error {
+	err := tx.SetJobSeries(ctx, queries.SetJobSeriesParams{
+		ID: job.ID, SeriesID: job.SeriesID, Recurrence: job.Recurrence, OccurrenceDate: job.OccurrenceDate,
+		IndividuallyMoved: job.IndividuallyMoved, Now: tx.Now,
+	})
+	if err != nil {
+		return fmt.Errorf("set series of job %s: %w", job.ID, err)
+	}
+	return nil
+}
+
+func isScheduled(job queries.Job) bool { return job.Status == string(openapi.JobStatusScheduled) }
