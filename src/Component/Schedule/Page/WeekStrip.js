@@ -10,11 +10,17 @@ import { useMarkedDates } from '../useMarkedDates';
 // WeekCalendar builds 50 pages either side of its first date, and cannot jump past them.
 const MAX_JUMP_DAYS = 25 * 7;
 
+// WeekCalendar reports only the first page change of a drag, so a drag that turns back leaves it on the wrong week.
+// This long after a swipe, it is scrolled to the selected week.
+const SWIPE_SETTLE_DELAY_MS = 1000;
+
 const THEME = { calendarBackground: 'transparent' };
 
 const WeekStrip = ({ day, assigneeFilter, onSelectDay }) => {
   const { width } = useWindowDimensions();
   const [anchorDay, setAnchorDay] = useState(day);
+  const [swipedDate, setSwipedDate] = useState(null);
+  const weekDays = getWeekDays(day);
   const markedDates = useMarkedDates({
     centreDay: day,
     dayRadius: 13,
@@ -32,24 +38,36 @@ const WeekStrip = ({ day, assigneeFilter, onSelectDay }) => {
     if (source === 'dayPress') {
       props.onSelectDay(date);
     } else if (source === 'weekScroll') {
+      setSwipedDate(date);
       props.onSelectDay(getWeekDays(date)[getWeekday(props.day)]);
     }
   };
+
+  useEffect(() => {
+    if (swipedDate) {
+      const timer = setTimeout(
+        () => setSwipedDate(null),
+        SWIPE_SETTLE_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [swipedDate]);
 
   if (Math.abs(countDaysBetween(anchorDay, day)) > MAX_JUMP_DAYS) {
     setAnchorDay(day);
   }
 
-  // The library reads its width and first date once, so a change remounts it. It is given the week's
-  // first day, which a swipe also reports, because any other date would interrupt the swipe.
+  // The library reads its width and first date once, so a change remounts it. It scrolls to any
+  // date that it did not report itself: a swipe reports the week's first day, and the last day then realigns it.
   return (
     <CalendarProvider
       key={`${width}:${anchorDay}`}
-      date={getWeekDays(day)[0]}
+      date={swipedDate ? weekDays[0] : weekDays.at(-1)}
       onDateChanged={handleDateChange}
       style={styles.strip}
     >
       <WeekCalendar
+        current={weekDays[0]}
         hideDayNames
         allowShadow={false}
         calendarWidth={width}

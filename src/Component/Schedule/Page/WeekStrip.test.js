@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
 
 import { pressButton, renderScreen } from '../../../../test/renderScreen';
 import { AS_OWNER, startClockInEachTest } from '../../../../test/workday';
@@ -61,6 +61,20 @@ test('a swipe keeps the weekday that was tapped last', async () => {
   await swipeStrip(1);
 
   expect(getSelectedDay()).toHaveAccessibleName(/^Fri 19 March/);
+});
+
+test('after a drag that turns back, the strip scrolls to the selected week', async () => {
+  await renderStrip();
+  await swipeStrip(1);
+  await scrollPager(0);
+
+  await waitFor(
+    () =>
+      expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+        expect.objectContaining({ x: (INITIAL_PAGE_INDEX + 1) * PAGE_WIDTH }),
+      ),
+    { timeout: 5000 },
+  );
 });
 
 test('"Go to today" returns from another week', async () => {
