@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import Clipboard from '@react-native-clipboard/clipboard/jest/clipboard-mock';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getQueuedChanges } from '../../../test/createTestStore';
 import {
@@ -23,6 +24,17 @@ const renderDetail = ({ routes, ...options } = {}) =>
     routes: { 'GET /jobs': EMPTY_PAGE, 'GET /invoices': EMPTY_PAGE, ...routes },
     ...options,
   });
+
+test('a long press copies the email address without its line break characters', async () => {
+  await renderDetail({ clients: [{ ...client, email: 'dana@mail.example' }] });
+
+  await fireEvent(
+    screen.getByText('dana\u200B@mail\u200B.example'),
+    'longPress',
+  );
+
+  expect(Clipboard.setString).toHaveBeenCalledWith('dana@mail.example');
+});
 
 test('Call dials the client', async () => {
   await renderDetail();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
 import { confirmAction, showToast } from '../../Control';
+import { addEmailBreaks } from '../../Core/text';
 import { emailInvoice } from '../../Redux/Invoices/invoiceThunks';
 import {
   selectClientById,
@@ -21,17 +22,18 @@ export const useInvoiceEmail = invoice => {
   const email = useSelector(state => selectClientById(state, clientId)?.email);
 
   const confirmEmail = async () => {
+    const recipient = addEmailBreaks(email);
     const isConfirmed = await confirmAction({
       title: 'Email this invoice?',
       message:
         invoice.status === 'draft'
-          ? `The PDF goes to ${email}, and the invoice can no longer be edited.`
-          : `The PDF goes to ${email}.`,
+          ? `The PDF goes to ${recipient}, and the invoice can no longer be edited.`
+          : `The PDF goes to ${recipient}.`,
       confirmLabel: 'Send email',
     });
     if (isConfirmed) {
       await runAction(emailInvoice(invoice), () =>
-        showToast({ message: `Email to ${email} queued.` }),
+        showToast({ message: `Email to ${recipient} queued.` }),
       );
     }
   };
@@ -44,7 +46,7 @@ export const useInvoiceEmail = invoice => {
       };
     }
     return email
-      ? { description: email, onPress: confirmEmail }
+      ? { description: addEmailBreaks(email), onPress: confirmEmail }
       : {
           description: 'Add their email address first',
           onPress: () => navigation.navigate(ROUTES.CLIENT_FORM, { clientId }),

@@ -11,6 +11,7 @@ import {
   SegmentedControl,
 } from '../../Control';
 import { formatChangeCount } from '../../Core/changeDescription';
+import { addEmailBreaks } from '../../Core/text';
 import {
   savePreference,
   selectAppearance,
@@ -58,7 +59,7 @@ const SettingsScreen = ({ navigation }) => {
         <ListRow
           leading={<Avatar name={member.name} />}
           title={member.name}
-          subtitle={member.email}
+          subtitle={addEmailBreaks(member.email)}
         />
         {Boolean(member.phone) && (
           <ListRow title="Phone" titleVariant="body" value={member.phone} />

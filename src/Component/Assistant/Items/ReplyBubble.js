@@ -1,4 +1,3 @@
-import Clipboard from '@react-native-clipboard/clipboard';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -21,6 +20,7 @@ import {
   selectOrganisation,
 } from '../../../Redux/Records/recordSelectors';
 import { SPACING } from '../../../Themes';
+import { copyText } from '../../../Utils/copyText';
 import { sendEmail, sendText } from '../../../Utils/links';
 import Bubble from './Bubble';
 import SuggestedLine from './SuggestedLine';
@@ -108,11 +108,6 @@ const ReplyBubble = ({
   const lineItemTarget = suggestion && getLineItemTarget(records);
   const text = suggestion ? suggestion.text : message.content;
 
-  const copyReply = () => {
-    Clipboard.setString(message.content);
-    showToast({ message: 'Copied.' });
-  };
-
   return (
     <Bubble style={[styles.bubble, suggestion && styles.wideBubble]}>
       <View style={styles.content}>
@@ -123,7 +118,11 @@ const ReplyBubble = ({
       </View>
       <Divider />
       <View style={styles.actions}>
-        <ReplyAction icon="content-copy" label="Copy" onPress={copyReply} />
+        <ReplyAction
+          icon="content-copy"
+          label="Copy"
+          onPress={() => copyText(message.content)}
+        />
         {lineItemTarget ? (
           <ReplyAction
             icon="playlist-plus"

@@ -7,13 +7,16 @@ import {
   Card,
   StatusChip,
 } from '../../../Control';
+import { addEmailBreaks } from '../../../Core/text';
 import { useIsLargeText } from '../../../Hooks';
 import { ROUTES } from '../../../routeNames';
 import { SPACING } from '../../../Themes';
+import { copyText } from '../../../Utils/copyText';
 import { sendEmail } from '../../../Utils/links';
 import SyncMark from '../../Sync/SyncMark';
 import { buildPhoneActions } from '../phoneActions';
 
+/** A long press copies the email address; a selection would include its invisible line break characters. */
 const ClientSummaryCard = ({ client }) => {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -46,16 +49,20 @@ const ClientSummaryCard = ({ client }) => {
           <AppText role="heading" aria-level={2} variant="subtitle">
             {client.name}
           </AppText>
-          {[phone, email].filter(Boolean).map(contact => (
+          {Boolean(phone) && (
+            <AppText selectable variant="caption" color="textMuted">
+              {phone}
+            </AppText>
+          )}
+          {Boolean(email) && (
             <AppText
-              key={contact}
-              selectable
               variant="caption"
               color="textMuted"
+              onLongPress={() => copyText(email)}
             >
-              {contact}
+              {addEmailBreaks(email)}
             </AppText>
-          ))}
+          )}
           <SyncMark recordId={client.id} />
         </View>
       </View>

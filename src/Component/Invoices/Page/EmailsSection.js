@@ -7,6 +7,7 @@ import {
   StatusChip,
 } from '../../../Control';
 import { formatDateTime } from '../../../Core/dateFormat';
+import { addEmailBreaks } from '../../../Core/text';
 import { useAnnouncement } from '../../../Hooks';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 
@@ -34,7 +35,7 @@ const EmailRow = ({ email }) => {
       aria-label={`${email.recipient}, ${subtitle}, ${statusChip.label}`}
     >
       <ListRow
-        title={email.recipient}
+        title={addEmailBreaks(email.recipient)}
         titleVariant="body"
         subtitle={subtitle}
         trailing={<StatusChip {...statusChip} />}
