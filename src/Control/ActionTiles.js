@@ -56,10 +56,10 @@ const useStyles = createStyles(colors => ({
   fittedTile: { flexBasis: 'auto', minWidth: TOUCH_TARGET },
   wideTile: {
     flexBasis: 'auto',
-    minWidth: '45%',
+    minWidth: '48%',
     paddingHorizontal: SPACING.xs,
   },
-  disabled: { backgroundColor: colors.background },
+  disabled: { backgroundColor: colors.neutralSurface },
 }));
 
 export default ActionTiles;

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
   column: { gap: SPACING.sm },
   cell: { flex: 1 },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
 });
 
 export default ButtonRow;

@@ -76,7 +76,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
   },
   actions: { justifyContent: 'flex-end' },
-  title: { maxWidth: '62%', flexShrink: 1 },
+  title: { maxWidth: '62%', flexShrink: 1, paddingVertical: SPACING.xs },
   extension: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

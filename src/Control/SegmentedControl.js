@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../Hooks';
 import { createStyles, RADIUS, SPACING } from '../Themes';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -22,6 +23,7 @@ const SegmentedControl = ({
   style,
 }) => {
   const styles = useStyles();
+  const isGrid = useIsLargeText() && options.length === 4;
   const selectedStyle = onHeader ? styles.headerSelected : styles.selected;
 
   return (
@@ -40,7 +42,11 @@ const SegmentedControl = ({
             aria-checked={isSelected}
             hitSlop={SEGMENT_HIT_SLOP}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              isGrid && styles.gridSegment,
+              isSelected && selectedStyle,
+            ]}
           >
             <AppText
               variant="labelStrong"
@@ -75,6 +81,7 @@ const useStyles = createStyles(colors => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field - 3,
   },
+  gridSegment: { minWidth: '50%' },
   selected: {
     backgroundColor: colors.card,
     boxShadow: `0 1px 3px ${colors.shadowStrong}`,

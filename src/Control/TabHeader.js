@@ -90,7 +90,12 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: 2,
   },
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  // The margin aligns a 24-point icon in its 48-point button with the gutter.
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+  },
 }));
 
 export default TabHeader;

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useReducedMotion } from '../Hooks';
+import { useIsLargeText, useReducedMotion } from '../Hooks';
 import { createStyles, RADIUS, SPACING, TOUCH_TARGET } from '../Themes';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -10,11 +10,14 @@ import Touchable from './Touchable';
 
 // Clears the tab bar and a screen's action bar, so neither is ever covered.
 const BOTTOM_OFFSET = 88;
+// Large text stacks an action bar's two buttons.
+const LARGE_TEXT_BOTTOM_OFFSET = 164;
 const SLIDE_ANIMATION = { type: 'timing', duration: 200 };
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
 
   const handleAction = () => {
     Toast.hide();
@@ -22,13 +25,13 @@ const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
   };
 
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isLargeText && styles.wrappingToast]}>
       <Icon name={TONE_ICONS[tone]} color="onToast" />
       <AppText
         variant="label"
         color="onToast"
         maxScale={2}
-        style={styles.message}
+        style={[styles.message, isLargeText && styles.fullWidthMessage]}
       >
         {message}
       </AppText>
@@ -63,7 +66,10 @@ const ToastHost = () => (
     type="notice"
     position="bottom"
     config={TOAST_CONFIG}
-    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+    bottomOffset={
+      useSafeAreaInsets().bottom +
+      (useIsLargeText() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET)
+    }
     animationConfig={useReducedMotion() ? NO_ANIMATION : SLIDE_ANIMATION}
   />
 );
@@ -81,6 +87,13 @@ const useStyles = createStyles(colors => ({
     boxShadow: `0 4px 12px ${colors.shadowStrong}`,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
+  wrappingToast: {
+    width: '92%',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+  },
+  fullWidthMessage: { flexGrow: 1, flexBasis: '80%' },
   action: {
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,

@@ -73,7 +73,7 @@ const NotConfigured = () => (
     title="The assistant isn't connected yet."
     message={
       useSelector(selectIsManager)
-        ? "Ask whoever runs your Tallyvan server to set ASSISTANT_BASE_URL and ASSISTANT_MODEL to a chat model's address and name, then restart it."
+        ? "Ask whoever runs your Tallyvan server to connect a chat model. The steps are on the Assistant page of Tallyvan's manual."
         : 'Ask your administrator to connect it.'
     }
   />

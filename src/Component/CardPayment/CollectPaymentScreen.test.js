@@ -197,7 +197,7 @@ test('refusing location blocks the payment and links to the settings', async () 
   const { server } = await renderCollectPayment({ platform: { location } });
 
   await pressButton(START_LABEL);
-  await pressButton('Open settings');
+  await pressButton('Open phone settings');
 
   expect(location.openSettingsCount).toBe(1);
   expect(server.steps).toEqual([]);

@@ -79,7 +79,11 @@ const DashboardScreen = () => {
       );
     }
     return error ? (
-      <ErrorState message={error.message} onRetry={retry} />
+      <ErrorState
+        title="Couldn't load the figures"
+        message={error.message}
+        onRetry={retry}
+      />
     ) : (
       <Skeleton rowCount={4} />
     );

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { Button, ButtonRow } from '../../Control';
 import { canTakePayment, isPaymentSucceeded } from '../../Core/invoiceRules';
 import { useAction } from '../../Hooks/useAction';
 import { sendInvoice } from '../../Redux/Invoices/invoiceThunks';
 import { shareReceipt } from '../../Redux/Invoices/paymentThunks';
+import { selectIsOnline } from '../../Redux/Sync/syncSelectors';
 import { SPACING } from '../../Themes';
 import CollectCardButton from '../CardPayment/CollectCardButton';
 
@@ -14,6 +16,7 @@ export const useInvoiceButtons = (
   { sharing, canCollectCard, onRecordPayment },
 ) => {
   const runAction = useAction();
+  const isOnline = useSelector(selectIsOnline);
   if (invoice.status === 'void') {
     return null;
   }
@@ -51,7 +54,7 @@ export const useInvoiceButtons = (
     <Button
       key="record"
       label={isDraft ? 'Take payment' : 'Record payment'}
-      variant={canCollectCard ? 'secondary' : 'primary'}
+      variant={canCollectCard && isOnline ? 'secondary' : 'primary'}
       onPress={onRecordPayment}
     />
   );

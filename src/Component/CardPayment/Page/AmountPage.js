@@ -68,7 +68,7 @@ const AmountPage = ({ invoice, initialAmountCents, errorMessage, onStart }) => {
           tone="warning"
           title="Card payments need your location"
           message="Card networks require it to help prevent fraud. Allow location for Tallyvan in your phone's settings, then come back."
-          actionLabel="Open settings"
+          actionLabel="Open phone settings"
           onAction={() => location.openSettings()}
         />
       </Screen>

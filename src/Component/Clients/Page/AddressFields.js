@@ -77,7 +77,7 @@ const AddressFields = ({ form, isRequired = false }) => {
           control={control}
           name="coordinates"
           label="Map location"
-          placeholder="Coordinates or a maps link"
+          placeholder="Coordinates or a link"
           rules={CLIENT_RULES.coordinates}
           autoCapitalize="none"
           autoCorrect={false}

@@ -25,7 +25,7 @@ const AddressSheet = ({ values, onSave, onRemove, onClose }) => {
         control={form.control}
         name="label"
         label="Label"
-        placeholder="Rental, shop, second home"
+        placeholder="Rental, shop, cabin"
         rules={CLIENT_RULES.label}
       />
       <AddressFields form={form} isRequired />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Card, StatusChip } from '../../../Control';
+import { AppText, Button, Card } from '../../../Control';
 import {
   calculateChangePercent,
   findBestDay,
@@ -9,6 +9,7 @@ import {
 import { formatDayAs } from '../../../Core/dateFormat';
 import { useMoney } from '../../../Hooks/useMoney';
 import { SPACING } from '../../../Themes';
+import HeadlineAmount from '../../Documents/Items/HeadlineAmount';
 import { getChangeAppearance } from '../changeAppearance';
 import RevenueChart from './RevenueChart';
 import RevenueListSheet from './RevenueListSheet';
@@ -34,19 +35,17 @@ const RevenueCard = ({ dashboard }) => {
           .filter(Boolean)
           .join(', ')}
       >
-        <View style={styles.row}>
-          <AppText variant="caption" color="textMuted">
-            Revenue collected
-          </AppText>
-          {change && (
-            <StatusChip
-              label={change.text}
-              icon={change.icon}
-              tone={change.tone}
-            />
-          )}
-        </View>
-        <AppText variant="display">{amount}</AppText>
+        <HeadlineAmount
+          label="Revenue collected"
+          amount={amount}
+          chip={
+            change && {
+              label: change.text,
+              icon: change.icon,
+              tone: change.tone,
+            }
+          }
+        />
       </View>
       <RevenueChart
         points={revenueByDay}
@@ -54,7 +53,7 @@ const RevenueCard = ({ dashboard }) => {
         onSelectDay={setSelectedDay}
       />
       {revenueCents > 0 && (
-        <View style={[styles.row, styles.readout]}>
+        <View style={styles.readout}>
           <AppText variant="caption" color="textMuted">
             {selectedPoint ? `${shownDay} · ` : `Best: ${shownDay} · `}
             <AppText variant="labelStrong">
@@ -81,14 +80,15 @@ const RevenueCard = ({ dashboard }) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
+  readout: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
   },
-  readout: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
 });
 
 export default RevenueCard;

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, SplitRow, StatusChip } from '../../../Control';
+import { AppText, Card, SplitRow } from '../../../Control';
 import { useAnnouncement } from '../../../Hooks';
 import { useMoney } from '../../../Hooks/useMoney';
 import { SPACING } from '../../../Themes';
 import SyncMark from '../../Sync/SyncMark';
+import HeadlineAmount from '../Items/HeadlineAmount';
 
 /** The amount and status at the top of a document. children go between the amount and the two captions. */
 const DocumentSummaryCard = ({
@@ -32,25 +33,23 @@ const DocumentSummaryCard = ({
           .join(', ')}
         style={styles.content}
       >
-        <View>
-          <SplitRow>
-            <AppText variant="caption" color="textMuted">
-              {label}
-            </AppText>
-            <StatusChip {...statusChip} />
-          </SplitRow>
-          <AppText variant="display">{amount}</AppText>
-        </View>
+        <HeadlineAmount label={label} amount={amount} chip={statusChip} />
         {Boolean(title) && <AppText variant="headline">{title}</AppText>}
         {children}
-        <View style={styles.captions}>
-          <AppText variant="caption" color="textMuted">
+        <SplitRow>
+          <AppText
+            variant="caption"
+            color="textMuted"
+            style={styles.leftCaption}
+          >
             {leftCaption}
           </AppText>
-          <AppText variant="caption" color={rightColor}>
-            {rightCaption}
-          </AppText>
-        </View>
+          {Boolean(rightCaption) && (
+            <AppText variant="caption" color={rightColor}>
+              {rightCaption}
+            </AppText>
+          )}
+        </SplitRow>
       </View>
       <SyncMark recordId={recordId} />
     </Card>
@@ -59,12 +58,7 @@ const DocumentSummaryCard = ({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm },
-  captions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
+  leftCaption: { flexShrink: 1 },
 });
 
 export default DocumentSummaryCard;

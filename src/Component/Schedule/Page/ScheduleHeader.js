@@ -52,6 +52,7 @@ const ScheduleHeader = ({
             value={view}
             onChange={onChangeView}
             onHeader
+            style={styles.viewControl}
           />
         </>
       }
@@ -69,6 +70,7 @@ const ScheduleHeader = ({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.sm, gap: SPACING.xs },
+  viewControl: { marginRight: SPACING.md },
 });
 
 export default ScheduleHeader;
