@@ -1,3 +1,5 @@
+import { fetchSyncPage } from '../stack/changes';
+
 const RECORD_KEYS = [
   'clients',
   'jobs',
@@ -12,10 +14,7 @@ export const readFullSync = async api => {
   const snapshot = Object.fromEntries(RECORD_KEYS.map(key => [key, new Map()]));
   let page = { hasMore: true };
   while (page.hasMore) {
-    const query = page.cursor
-      ? `?since=${encodeURIComponent(page.cursor)}`
-      : '';
-    page = await api.get(`/sync${query}`);
+    page = await fetchSyncPage(api, page.cursor);
     for (const key of RECORD_KEYS) {
       for (const record of page[key]) {
         snapshot[key].set(record.id, record);

@@ -27,14 +27,21 @@ export const buildUpdateChange = (
     previousValues,
   });
 
+/** Reads the sync page after `cursor`, or without one the first page of a full sync. */
+export const fetchSyncPage = (api, cursor) =>
+  api.get(cursor ? `/sync?since=${encodeURIComponent(cursor)}` : '/sync');
+
+/** Sends one batch and returns its results. */
+export const postChangeBatch = async (api, changes) => {
+  const sentAt = new Date().toISOString();
+  return (await api.post('/changes', { sentAt, changes })).results;
+};
+
 /** Sends `changes` through POST /changes and throws when the server rejects one. */
 export const sendChanges = async (api, changes) => {
   for (let offset = 0; offset < changes.length; offset += MAX_BATCH_SIZE) {
     const batch = changes.slice(offset, offset + MAX_BATCH_SIZE);
-    const { results } = await api.post('/changes', {
-      sentAt: new Date().toISOString(),
-      changes: batch,
-    });
+    const results = await postChangeBatch(api, batch);
     const index = results.findIndex(result => result.status !== 'applied');
     if (index >= 0) {
       throw new Error(
