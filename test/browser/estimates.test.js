@@ -1,7 +1,7 @@
+import { addLineItem } from '../../dev/browser/jobActions';
 import { drawSignature } from '../../dev/browser/signature';
 import { expectVisible, openDevice } from './support';
 import {
-  addLineItem,
   createBillingBusiness,
   expectFigures,
   LINE_ITEMS,
@@ -23,11 +23,15 @@ test('Deposit: an estimate is signed offline, booked, paid in two parts and coun
   await tap(/^Estimates/);
   await device.setOffline(true);
 
-  await tap('Create an estimate');
+  await tap('New estimate');
   await tap(/^Client/);
   await tap(/^Dana Reyes/);
   await page.getByLabel('Title').fill('Replace furnace');
-  await addLineItem(device, 'Furnace', '1', '1,000.00');
+  await addLineItem(device, {
+    description: 'Furnace',
+    quantity: '1',
+    unitPrice: '1,000.00',
+  });
   await tap('Save estimate');
   await tap('Get signature');
   await drawSignature(page);

@@ -1,7 +1,7 @@
+import { addLineItem } from '../../dev/browser/jobActions';
 import { waitUntil } from '../../dev/stack/network';
 import { expectHidden, expectVisible, openDevice } from './support';
 import {
-  addLineItem,
   createBillingBusiness,
   expectFigures,
   LINE_ITEMS,
@@ -45,8 +45,8 @@ const createInvoiceOnPhone = async (device, lines, taxRate) => {
   await device.tap('New invoice');
   await device.tap(/^Client/);
   await device.tap(/^Dana Reyes/);
-  for (const line of lines) {
-    await addLineItem(device, ...line);
+  for (const [description, quantity, unitPrice] of lines) {
+    await addLineItem(device, { description, quantity, unitPrice });
   }
   await device.page.getByLabel('Tax rate (%)').fill(taxRate);
   await device.tap('Save invoice');

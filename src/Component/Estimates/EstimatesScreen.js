@@ -64,7 +64,7 @@ const EstimatesScreen = ({ navigation, route }) => {
                 ? 'Price the work, have the client sign on your phone, then turn it into a job.'
                 : 'Open a job and choose Create estimate in its menu.'
             }
-            actionLabel="Create an estimate"
+            actionLabel="New estimate"
             actionIcon="plus"
             onAction={isManager ? createEstimate : undefined}
           />

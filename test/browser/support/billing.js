@@ -19,21 +19,6 @@ export const createBillingBusiness = async options => {
   return { ...business, api, client };
 };
 
-/** Fills and saves the line item sheet of the open editor. */
-export const addLineItem = async (
-  { page, tap },
-  description,
-  quantity,
-  price,
-) => {
-  await tap('Add line item');
-  const sheet = page.getByRole('dialog', { name: 'New line item' });
-  await sheet.getByLabel('Description').fill(description);
-  await sheet.getByLabel('Quantity').fill(quantity);
-  await sheet.getByLabel('Unit price').fill(price);
-  await sheet.getByRole('button', { name: 'Add line', exact: true }).click();
-};
-
 /** Waits for each label and amount, as a screen reader reads them: "Total $110.00". */
 export const expectFigures = async (page, ...names) => {
   for (const name of names) {
