@@ -1,6 +1,5 @@
 import { createBusiness } from '../stack/accounts';
-
-const JOB_DURATION_MS = 3_600_000;
+import { createCurrentJob } from '../stack/currentJob';
 
 /** Creates a business whose technician, `member`, has one job now. updateJob(fields) edits it as the owner. */
 export const createAssignedJob = async stack => {
@@ -10,13 +9,7 @@ export const createAssignedJob = async stack => {
     name: 'Dana Reyes',
     address: '418 Juniper Lane',
   });
-  const job = await owner.api.post('/jobs', {
-    clientId: client.id,
-    assigneeId: member.id,
-    title: 'No heat upstairs',
-    startAt: new Date().toISOString(),
-    endAt: new Date(Date.now() + JOB_DURATION_MS).toISOString(),
-  });
+  const job = await createCurrentJob(owner.api, client, member);
   return {
     owner,
     member,

@@ -1,7 +1,7 @@
 import http from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { Server } from 'socket.io';
-import { listenOnLoopback } from '../stack/network';
+import { listenOnLoopback, sendJson } from '../stack/network';
 import { createAccounts } from './accounts';
 import { Refusal } from './errors';
 import { MEMBER_ROUTES, PUBLIC_ROUTES } from './routes';
@@ -63,8 +63,7 @@ export const startMemoryApi = async ({ port = 0 } = {}) => {
     const { status, body } = await handleRequest(accounts, request).catch(
       toErrorResponse,
     );
-    response.writeHead(status, { 'Content-Type': 'application/json' });
-    response.end(JSON.stringify(body));
+    sendJson(response, status, body);
   });
 
   const sockets = new Server(server, { transports: ['websocket'] });

@@ -1,8 +1,7 @@
 /** A chat completions server that fills canned text from the records in the prompt. It runs no model. */
-import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-import { listenOnLoopback } from '../stack/network';
+import { closeHttpServer, listenOnLoopback, sendJson } from '../stack/network';
 import { buildCannedReply } from './assistantReplies';
 
 // A message that contains this text gets a server error, to try the app's error state.
@@ -32,16 +31,14 @@ const answerCompletion = async request => {
 };
 
 /** Returns `{url, environment, stop}`. */
-export const startAssistantModel = async ({ port = 0 } = {}) => {
+export const startAssistantModel = async () => {
   const server = http.createServer(async (request, response) => {
     const [status, body] = await answerCompletion(request).catch(
       ({ message }) => [400, { error: { message } }],
     );
-    response
-      .writeHead(status, { 'Content-Type': 'application/json' })
-      .end(JSON.stringify(body));
+    sendJson(response, status, body);
   });
-  const url = await listenOnLoopback(server, port);
+  const url = await listenOnLoopback(server);
 
   return {
     url,
@@ -49,9 +46,6 @@ export const startAssistantModel = async ({ port = 0 } = {}) => {
       ASSISTANT_BASE_URL: `${url}/v1`,
       ASSISTANT_MODEL: 'canned-text',
     },
-    stop: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    stop: () => closeHttpServer(server),
   };
 };

@@ -24,31 +24,36 @@ const formatList = (heading, lines, emptyText) =>
       ].join('\n')
     : emptyText;
 
-const buildClientMessage = (list, body) =>
-  `Hi ${getFirstName(list('client')[0], 'there')}, ${body} ${getFirstName(list('worker')[0], 'Your technician')}, ${list('business')[0]?.name ?? 'Tallyvan'}`;
+const buildClientMessage = (listRecords, body) =>
+  `Hi ${getFirstName(listRecords('client')[0], 'there')}, ${body} ${getFirstName(listRecords('worker')[0], 'Your technician')}, ${listRecords('business')[0]?.name ?? 'Tallyvan'}`;
 
-const draftFollowUp = list => {
-  const [job] = list('job');
+const draftFollowUp = listRecords => {
+  const [job] = listRecords('job');
   const subject = job ? ` for "${job.title}"` : '';
   return buildClientMessage(
-    list,
+    listRecords,
     `thanks for having us out${subject}. If anything doesn't seem right, call us and we'll come straight back.`,
   );
 };
 
-const draftReminder = list => {
-  const [invoice] = [...list('invoice'), ...list('unpaidInvoice')];
+const draftReminder = listRecords => {
+  const [invoice] = [
+    ...listRecords('invoice'),
+    ...listRecords('unpaidInvoice'),
+  ];
   return invoice?.balance
     ? buildClientMessage(
-        list,
+        listRecords,
         `a friendly reminder that ${invoice.balance} is still open on invoice ${invoice.number}. Please let us know if you have any questions.`,
       )
     : 'Nothing is unpaid, so no reminder is needed.';
 };
 
-const suggestLineItems = list => {
-  const usedDescriptions = list('lineItem').map(line => line.description);
-  const prices = list('price').filter(
+const suggestLineItems = listRecords => {
+  const usedDescriptions = listRecords('lineItem').map(
+    line => line.description,
+  );
+  const prices = listRecords('price').filter(
     price => !usedDescriptions.includes(price.description),
   );
   return (prices.length > 0 ? prices : DEFAULT_PRICES)
@@ -57,35 +62,35 @@ const suggestLineItems = list => {
     .join('\n');
 };
 
-const summariseNotes = list =>
+const summariseNotes = listRecords =>
   formatList(
     'From the notes:',
-    list('note').map(note => note.text),
+    listRecords('note').map(note => note.text),
     'There are no notes yet.',
   );
 
-const summariseHistory = list =>
+const summariseHistory = listRecords =>
   formatList(
     'Recent and upcoming visits:',
-    list('job').map(
+    listRecords('job').map(
       job => `${job.title}, ${job.time.split(/ \d{4} /)[0]} (${job.status})`,
     ),
     'This client has no jobs yet.',
   );
 
-const summariseDay = list =>
+const summariseDay = listRecords =>
   formatList(
     "Today's jobs:",
-    list('todayJob').map(
+    listRecords('todayJob').map(
       job => `${job.time.split(/ \d{4} /)[1]}: ${job.title}, ${job.client}`,
     ),
     'Nothing is booked today.',
   );
 
-const listUnpaid = list =>
+const listUnpaid = listRecords =>
   formatList(
-    `${list('unpaidTotal')[0]?.balance ?? list('client')[0]?.unpaidBalance} is unpaid. The oldest:`,
-    list('unpaidInvoice').map(
+    `${listRecords('unpaidTotal')[0]?.balance ?? listRecords('client')[0]?.unpaidBalance} is unpaid. The oldest:`,
+    listRecords('unpaidInvoice').map(
       invoice => `${invoice.client}, ${invoice.balance} (${invoice.number})`,
     ),
     'Nothing is unpaid.',

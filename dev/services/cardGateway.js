@@ -1,26 +1,20 @@
 /** A card gateway on loopback that implements the contract in docs/card-payments.md. */
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
-import { listenOnLoopback } from '../stack/network';
+import { closeHttpServer, listenOnLoopback, sendJson } from '../stack/network';
 import { createCardProcessor, NO_RESPONSE } from './cardProcessor';
 
 const ROUTE = /^\/payments\/([\w-]+)(?:\/(prepare|authorise|reverse|refund))?$/;
 
 const STATUS_CODES_BY_FAULT = { refused: 422, unavailable: 503 };
 
-const sendJson = (response, status, body) => {
-  response.writeHead(status, { 'Content-Type': 'application/json' });
-  response.end(JSON.stringify(body));
-};
-
 /**
  * GET /ledger lists every movement of money. For tests, `setFault(operation, fault)`
  * makes an operation 'refused', 'unavailable', 'lost' (performed, then the
  * connection drops) or 'delayed' (performed, never answered) until it is set to null.
  */
-export const startCardGateway = async ({ port = 0 } = {}) => {
+export const startCardGateway = async () => {
   const apiKey = randomBytes(16).toString('hex');
   const processor = createCardProcessor();
   const faults = new Map();
@@ -54,7 +48,7 @@ export const startCardGateway = async ({ port = 0 } = {}) => {
       );
     }
   });
-  const url = await listenOnLoopback(server, port);
+  const url = await listenOnLoopback(server);
 
   return {
     url,
@@ -66,9 +60,6 @@ export const startCardGateway = async ({ port = 0 } = {}) => {
     processor,
     setFault: (operation, fault) => faults.set(operation, fault),
     clearFaults: () => faults.clear(),
-    stop: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    stop: () => closeHttpServer(server),
   };
 };

@@ -1,9 +1,12 @@
 /** An SMTP server that delivers nothing. It shows what it received at `/`, and as JSON at `/messages`. */
-import { once } from 'node:events';
 import http from 'node:http';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { listenOnLoopback, LOOPBACK_ADDRESS } from '../stack/network';
+import {
+  closeHttpServer,
+  listenOnLoopback,
+  LOOPBACK_ADDRESS,
+} from '../stack/network';
 import { renderMailPage } from './mailSinkPage';
 
 const describeMessage = (parsed, messageIndex) => ({
@@ -22,7 +25,7 @@ const describeMessage = (parsed, messageIndex) => ({
 });
 
 /** Returns `{url, environment, listMessages, stop}`. `listMessages()` is newest first. */
-export const startMailSink = async ({ port = 0 } = {}) => {
+export const startMailSink = async () => {
   const messages = [];
   const attachmentsByPath = new Map();
   const listMessages = () => [...messages].reverse();
@@ -64,7 +67,7 @@ export const startMailSink = async ({ port = 0 } = {}) => {
   });
 
   return {
-    url: await listenOnLoopback(pageServer, port),
+    url: await listenOnLoopback(pageServer),
     environment: {
       SMTP_HOST: LOOPBACK_ADDRESS,
       SMTP_PORT: String(smtpServer.server.address().port),
@@ -73,9 +76,8 @@ export const startMailSink = async ({ port = 0 } = {}) => {
     },
     listMessages,
     stop: async () => {
-      pageServer.close().closeAllConnections();
       await Promise.all([
-        once(pageServer, 'close'),
+        closeHttpServer(pageServer),
         new Promise(resolve => smtpServer.close(resolve)),
       ]);
     },

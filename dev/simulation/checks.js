@@ -4,7 +4,7 @@ import { findHeldChanges } from '../../src/Core/queueRules';
 import { selectCollection } from '../../src/Redux/Records/recordSelectors';
 import { getAppliedResult } from './ledger';
 
-// Each check returns one sentence per violation. `truth` is the owner's full sync.
+// Each check returns one sentence per violation. `ownerSnapshot` is the owner's full sync.
 
 const EMBEDDED_FIELDS = [
   'additionalAddresses',
@@ -20,9 +20,9 @@ const TRACED_FIELDS = { jobs: 'description', clients: 'address' };
 const formatEntry = ({ id, change }) =>
   `${change.table} ${change.op} ${id} of record ${change.payload.id}`;
 
-const countStoredIds = truth => {
+const countStoredIds = ownerSnapshot => {
   const counts = new Map();
-  Object.values(truth)
+  Object.values(ownerSnapshot)
     .flatMap(records => [...records.values()])
     .flatMap(record => [
       record,
@@ -54,7 +54,7 @@ const findRemovableIds = appliedEntries => {
 };
 
 /** A written value must be current, or a later editor saw it, or a conflict reported it. */
-const findOverwrittenValues = (appliedEntries, truth, removableIds) =>
+const findOverwrittenValues = (appliedEntries, ownerSnapshot, removableIds) =>
   Object.entries(TRACED_FIELDS).flatMap(([table, field]) => {
     const updates = appliedEntries.filter(
       ({ change }) =>
@@ -63,7 +63,7 @@ const findOverwrittenValues = (appliedEntries, truth, removableIds) =>
         !removableIds.has(change.payload.id),
     );
     const accountedValues = new Set([
-      ...[...truth[table].values()].map(record => record[field]),
+      ...[...ownerSnapshot[table].values()].map(record => record[field]),
       ...updates.flatMap(entry => [
         entry.change.payload.previousValues[field],
         ...(getAppliedResult(entry).conflicts ?? []).map(
@@ -79,7 +79,7 @@ const findOverwrittenValues = (appliedEntries, truth, removableIds) =>
       .map(entry => `${formatEntry(entry)} was overwritten without a notice`);
   });
 
-export const findLostChanges = (entries, truth, queues) => {
+export const findLostChanges = (entries, ownerSnapshot, queues) => {
   const reviewIds = new Set(
     queues.flatMap(changes => [
       ...changes
@@ -88,7 +88,7 @@ export const findLostChanges = (entries, truth, queues) => {
       ...findHeldChanges(changes).keys(),
     ]),
   );
-  const storedCounts = countStoredIds(truth);
+  const storedCounts = countStoredIds(ownerSnapshot);
   const appliedEntries = entries.filter(getAppliedResult);
   const removableIds = findRemovableIds(appliedEntries);
   // A photo has its own route, so the stored photo is its only answer.
@@ -110,12 +110,12 @@ export const findLostChanges = (entries, truth, queues) => {
           !removableIds.has(payload.id),
       )
       .map(entry => `${formatEntry(entry)} was applied but is not stored`),
-    ...findOverwrittenValues(appliedEntries, truth, removableIds),
+    ...findOverwrittenValues(appliedEntries, ownerSnapshot, removableIds),
   ];
 };
 
 /** A change that the server evaluates a second time meets a different state, so its answer differs. */
-export const findDuplicatedChanges = (entries, truth) => [
+export const findDuplicatedChanges = (entries, ownerSnapshot) => [
   ...entries.filter(getAppliedResult).flatMap(entry => {
     const appliedResult = getAppliedResult(entry);
     return entry.results
@@ -127,7 +127,7 @@ export const findDuplicatedChanges = (entries, truth) => [
           `${formatEntry(entry)} was applied, then answered ${JSON.stringify(result)}`,
       );
   }),
-  ...[...countStoredIds(truth)]
+  ...[...countStoredIds(ownerSnapshot)]
     .filter(([, count]) => count > 1)
     .map(([id, count]) => `record ${id} is stored ${count} times`),
 ];
@@ -148,19 +148,22 @@ export const findDifferences = ({ name, device }, snapshot) =>
   });
 
 /** Derives what a technician may see from the owner's records, not from the server's access rules. */
-export const findForbiddenRecords = ({ name, member, role, device }, truth) => {
+export const findForbiddenRecords = (
+  { name, member, role, device },
+  ownerSnapshot,
+) => {
   if (role !== 'technician') {
     return [];
   }
-  const jobs = [...truth.jobs.values()].filter(
+  const jobs = [...ownerSnapshot.jobs.values()].filter(
     job => job.assigneeId === member.id,
   );
   const jobIds = new Set(jobs.map(job => job.id));
   const accessRules = {
     jobs: id => jobIds.has(id),
     clients: id => jobs.some(job => job.clientId === id),
-    invoices: id => jobIds.has(truth.invoices.get(id)?.jobId),
-    estimates: id => jobIds.has(truth.estimates.get(id)?.jobId),
+    invoices: id => jobIds.has(ownerSnapshot.invoices.get(id)?.jobId),
+    estimates: id => jobIds.has(ownerSnapshot.estimates.get(id)?.jobId),
     unappliedPayments: () => false,
   };
   return Object.entries(accessRules).flatMap(([collection, isVisible]) =>
@@ -172,8 +175,8 @@ export const findForbiddenRecords = ({ name, member, role, device }, truth) => {
   );
 };
 
-export const findInconsistentInvoices = truth => {
-  const invoices = [...truth.invoices.values()];
+export const findInconsistentInvoices = ownerSnapshot => {
+  const invoices = [...ownerSnapshot.invoices.values()];
   const numbers = invoices
     .map(invoice => Number(invoice.number.slice('INV-'.length)))
     .sort((a, b) => a - b);

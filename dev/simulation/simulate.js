@@ -78,7 +78,7 @@ const findViolations = async (participants, { stack, ledger }) => {
       readFullSync(await openApiSession(stack.url, member)),
     ),
   );
-  const [truth] = snapshots;
+  const [ownerSnapshot] = snapshots;
   const listDifferences = () =>
     participants.flatMap((participant, index) =>
       findDifferences(participant, snapshots[index]),
@@ -95,13 +95,13 @@ const findViolations = async (participants, { stack, ledger }) => {
     device.select(state => state.queue.changes),
   );
   return {
-    lost: findLostChanges(ledger.listEntries(), truth, queues),
-    duplicated: findDuplicatedChanges(ledger.listEntries(), truth),
+    lost: findLostChanges(ledger.listEntries(), ownerSnapshot, queues),
+    duplicated: findDuplicatedChanges(ledger.listEntries(), ownerSnapshot),
     diverged: [...new Set([...differences, ...listDifferences()])],
     forbidden: participants.flatMap(participant =>
-      findForbiddenRecords(participant, truth),
+      findForbiddenRecords(participant, ownerSnapshot),
     ),
-    inconsistent: findInconsistentInvoices(truth),
+    inconsistent: findInconsistentInvoices(ownerSnapshot),
   };
 };
 

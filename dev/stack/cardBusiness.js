@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createBusiness } from './accounts';
-
-const HOUR_MS = 3_600_000;
+import { createCurrentJob } from './currentJob';
 
 /**
  * Creates a business that accepts cards, with an eligible owner and technician, and a sent invoice
@@ -23,13 +22,7 @@ export const createCardBusiness = async (
   }
 
   const client = await owner.api.post('/clients', { name: 'Dana Reyes' });
-  const job = await owner.api.post('/jobs', {
-    clientId: client.id,
-    assigneeId: technician.id,
-    title: 'No heat upstairs',
-    startAt: new Date().toISOString(),
-    endAt: new Date(Date.now() + HOUR_MS).toISOString(),
-  });
+  const job = await createCurrentJob(owner.api, client, technician);
   const draft = await owner.api.post('/invoices', {
     clientId: client.id,
     jobId: job.id,

@@ -11,6 +11,17 @@ export const listenOnLoopback = async (server, port = 0) => {
   return `http://${LOOPBACK_ADDRESS}:${server.address().port}`;
 };
 
+/** Closes an HTTP server together with its open connections. */
+export const closeHttpServer = async server => {
+  server.close().closeAllConnections();
+  await once(server, 'close');
+};
+
+export const sendJson = (response, status, body) =>
+  response
+    .writeHead(status, { 'Content-Type': 'application/json' })
+    .end(JSON.stringify(body));
+
 /** Returns `preferredPort` when it is free; 0 returns any free port. Rejects with EADDRINUSE otherwise. */
 export const findFreePort = async (preferredPort = 0) => {
   const server = net.createServer();

@@ -15,7 +15,7 @@ const SERVICES = {
 export const startStandInServices = async () => {
   const services = {};
   for (const [name, startService] of Object.entries(SERVICES)) {
-    services[name] = await startService({});
+    services[name] = await startService();
   }
   const started = Object.values(services);
   return {
