@@ -5,15 +5,23 @@ import {
 } from './estimateRules';
 import { appendSignaturePoint, isSignatureDrawn } from './signature';
 
-test('Number order: INV-10000 is newer than INV-9999, and an unnumbered invoice is newest', () => {
-  const documents = ['INV-9999', 'INV-0041', null, 'INV-10000'].map(number => ({
-    number,
-  }));
+const sortNumbers = numbers =>
+  sortDocuments(numbers.map(number => ({ number }))).map(
+    ({ number }) => number,
+  );
 
-  expect(sortDocuments(documents).map(({ number }) => number)).toEqual([
-    null,
+test('Number order: INV-10000 is newer than INV-9999', () => {
+  expect(sortNumbers(['INV-9999', 'INV-0041', 'INV-10000'])).toEqual([
     'INV-10000',
     'INV-9999',
+    'INV-0041',
+  ]);
+});
+
+test('an unnumbered invoice is the newest', () => {
+  expect(sortNumbers(['INV-0041', null, 'INV-10000'])).toEqual([
+    null,
+    'INV-10000',
     'INV-0041',
   ]);
 });

@@ -58,19 +58,28 @@ func (f fixture) waitUntil(query string) {
 	require.Eventually(f.t, func() bool { return dbtest.QueryValue[bool](f.Organisation, query) }, time.Minute, 20*time.Millisecond, query)
 }
 
-func TestInvoiceMailHasThePDFTheLinkAndTheBusinessAsSender(t *testing.T) {
-	f := startFixture(t)
+// deliverInvoiceMail emails a new draft of a business that has an email and payment instructions.
+func deliverInvoiceMail(t *testing.T) (f fixture, invoiceID string, message mailtest.Message) {
+	f = startFixture(t)
 	f.Organisation.Exec("UPDATE organisations SET email = 'office@example.com', payment_instructions = 'Mail a check.'")
-	id := f.CreateDraft()
-	emailID := f.queueEmail(id)
-	require.Equal(t, []string{"queued"}, f.listEmailStatuses(id))
-
+	invoiceID = f.CreateDraft()
+	emailID := f.queueEmail(invoiceID)
+	require.Equal(t, []string{"queued"}, f.listEmailStatuses(invoiceID))
 	require.NoError(t, f.mailer.SendInvoiceEmail(t.Context(), f.Organisation.ID, emailID, false))
+	return f, invoiceID, f.smtp.WaitForMessage(t, recipient)
+}
 
-	message := f.smtp.WaitForMessage(t, recipient)
+func TestInvoiceMailComesFromTheBusiness(t *testing.T) {
+	_, _, message := deliverInvoiceMail(t)
+
 	assert.Equal(t, "Invoice INV-0001 from Lakeside Heating", message.Subject)
 	assert.Equal(t, `"Lakeside Heating" <mail@tallyvan.test>`, message.Header.Get("From"))
 	assert.Equal(t, "<office@example.com>", message.Header.Get("Reply-To"))
+}
+
+func TestInvoiceMailStatesTheBalanceAndLinksToThePage(t *testing.T) {
+	f, id, message := deliverInvoiceMail(t)
+
 	assert.Equal(t, `Hello Dana Reyes,
 
 Thank you for your business. Your invoice INV-0001 for “Furnace repair” is attached.
@@ -87,7 +96,17 @@ Mail a check.
 Lakeside Heating
 office@example.com
 `, message.Text)
+}
+
+func TestInvoiceMailHasThePDFAttached(t *testing.T) {
+	_, _, message := deliverInvoiceMail(t)
+
 	assert.Contains(t, pdftest.ExtractText(t, message.Attachments["INV-0001.pdf"]), "Total $110.00")
+}
+
+func TestDeliveredInvoiceMailIsMarkedSent(t *testing.T) {
+	f, id, _ := deliverInvoiceMail(t)
+
 	assert.Equal(t, []string{"sent"}, f.listEmailStatuses(id))
 }
 

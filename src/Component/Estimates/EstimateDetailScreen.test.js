@@ -84,7 +84,21 @@ test('Mark declined asks first', async () => {
   expect(await screen.findByLabelText(/^Declined, /)).toBeOnTheScreen();
 });
 
-test('a technician adds an approved estimate to its job, but cannot create a job', async () => {
+test('a technician is not offered Create job', async () => {
+  const job = buildJob({ clientId: client.id });
+
+  await renderEstimate(
+    { ...APPROVED, jobId: job.id },
+    { jobs: [job], member: buildMember({ role: 'technician' }) },
+  );
+
+  expect(
+    screen.getByRole('button', { name: 'Add to this job' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Create job' })).toBeNull();
+});
+
+test('a technician adds an approved estimate to its job', async () => {
   const job = buildJob({
     clientId: client.id,
     lineItems: [buildLineItem({ description: 'Call-out', unitPriceCents: 1 })],
@@ -93,7 +107,6 @@ test('a technician adds an approved estimate to its job, but cannot create a job
     { ...APPROVED, jobId: job.id },
     { jobs: [job], member: buildMember({ role: 'technician' }) },
   );
-  expect(screen.queryByRole('button', { name: 'Create job' })).toBeNull();
 
   await pressButton('Add to this job');
   await pressButton('Replace line items');

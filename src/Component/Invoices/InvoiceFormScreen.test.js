@@ -43,11 +43,18 @@ test('choosing a tax-exempt client sets the rate to 0', async () => {
   expect(screen.getByLabelText('Tax rate (%)')).toHaveDisplayValue('0');
 });
 
+test('the total follows the discount as it is typed', async () => {
+  const { user } = await renderInvoice({ status: 'draft' });
+
+  await user.paste(screen.getByLabelText('Discount'), '25');
+
+  expect(screen.getByLabelText('Total $82.50')).toBeOnTheScreen();
+});
+
 test('an edit queues only what changed', async () => {
   const { store, user } = await renderInvoice({ status: 'draft' });
 
   await user.paste(screen.getByLabelText('Discount'), '25');
-  expect(screen.getByLabelText('Total $82.50')).toBeOnTheScreen();
   await pressButton('Save invoice');
 
   await waitFor(() => expect(getQueuedChanges(store)).toHaveLength(1));
