@@ -5,8 +5,24 @@ import { EMPTY_COLLECTIONS, updateCollections } from './collections';
 const NOW_MS = Date.parse('2027-09-01T12:00:00Z');
 const RECENT_TIME = '2027-06-04T12:00:00Z';
 
-const findIds = records =>
-  findEvictableIds(updateCollections(EMPTY_COLLECTIONS, { records }), NOW_MS);
+const LATEST_JOB = buildJob({ updatedAt: '2027-09-01T11:00:00Z' });
+
+const findIds = ({ jobs, invoices = [] }, nowMs = NOW_MS) =>
+  findEvictableIds(
+    updateCollections(EMPTY_COLLECTIONS, {
+      records: { jobs: [LATEST_JOB, ...jobs], invoices },
+    }),
+    nowMs,
+  );
+
+test('a phone clock that is years ahead evicts nothing recent', () => {
+  const jobs = [buildJob({ status: 'cancelled', endAt: RECENT_TIME })];
+  const invoices = [buildInvoice({ status: 'paid', issueDate: '2027-08-20' })];
+
+  const ids = findIds({ jobs, invoices }, Date.parse('2031-01-01T00:00:00Z'));
+
+  expect(ids).toEqual({ jobs: [], invoices: [] });
+});
 
 test.each([
   ['cancelled', { status: 'cancelled' }, true],
