@@ -14,3 +14,6 @@ export const downloadDocumentPdf = async (
     missingGlyphCount: Number(response.headers[MISSING_GLYPH_HEADER] ?? 0),
   };
 };
+
+export const postDepositReduction = (api, id) =>
+  api.POST('/invoices/{id}/deposit-reduction', { params: { path: { id } } });

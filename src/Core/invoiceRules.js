@@ -113,3 +113,25 @@ export const getDepositExcessCents = (invoice, jobInvoices) => {
     calculateDepositCents(jobInvoices) - invoice.depositCreditCents;
   return excessCents > 0 ? excessCents : (invoice.depositExcessCents ?? 0);
 };
+
+/** Returns the part of the excess that the client has paid. Every unpaid deposit is cached. */
+export const getDepositRefundCents = (invoice, jobInvoices) =>
+  Math.max(
+    0,
+    getDepositExcessCents(invoice, jobInvoices) -
+      sumCents(
+        jobInvoices.filter(isDepositInvoice).filter(isInvoiceUnpaid),
+        getBalanceCents,
+      ),
+  );
+
+/** Returns true when the deposits' card payments alone exceed the credit. A card payment is refunded only in full. */
+export const isDepositExcessOnCard = (invoice, jobInvoices) =>
+  sumCents(
+    jobInvoices
+      .filter(isDepositInvoice)
+      .flatMap(deposit => deposit.payments)
+      .filter(isPaymentSucceeded)
+      .filter(payment => payment.method === 'card_present'),
+    payment => payment.amountCents,
+  ) > invoice.depositCreditCents;

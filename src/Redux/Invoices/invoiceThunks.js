@@ -1,3 +1,4 @@
+import { postDepositReduction } from '../../API/documents';
 import { buildInsert, buildUpdate } from '../../Core/changes';
 import { getToday } from '../../Core/dates';
 import { buildIssueFields } from '../../Core/invoiceRules';
@@ -10,6 +11,7 @@ import {
   selectJobById,
   selectOrganisation,
 } from '../Records/recordSelectors';
+import { editOnServer } from '../Sync/syncThunks';
 import { buildDraftFields } from './invoiceSelectors';
 
 const HISTORY_PAGE_SIZE = 200;
@@ -52,6 +54,10 @@ export const createDeposit = (job, amountCents) =>
       },
     ],
   });
+
+/** Lowers the deposits that invoice credits by their excess, and records any refund. Needs a connection. */
+export const reduceDeposits = invoice =>
+  editOnServer(api => postDepositReduction(api, invoice.id));
 
 export const sendInvoice = invoice => (dispatch, getState) =>
   dispatch(queueChanges([buildIssueChange(getState(), invoice)]));

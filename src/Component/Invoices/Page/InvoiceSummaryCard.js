@@ -20,7 +20,10 @@ const InvoiceSummaryCard = ({ invoice }) => {
   const status = getInvoiceDisplayStatus(invoice, today);
   const timing = formatInvoiceTiming(invoice, today, timeZone);
   const dueCaption = dueDate ? `Due ${formatDay(dueDate, today)}` : '';
-  const paidCaption = `${formatMoney(paidCents)} of ${formatMoney(totalCents)} paid`;
+  const paidCaption =
+    totalCents === 0 && invoice.depositCreditCents > 0
+      ? 'Covered by the deposit'
+      : `${formatMoney(paidCents)} of ${formatMoney(totalCents)} paid`;
   const [leftCaption, rightCaption] = {
     draft: [
       `Created ${formatInlineDay(getDay(invoice.createdAt, timeZone), today)}`,
