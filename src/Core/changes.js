@@ -1,5 +1,6 @@
 import uuid from 'react-native-uuid';
 import { COLLECTION_BY_TABLE } from './collections';
+import { LOCATION_FIELDS } from './coordinates';
 
 /**
  * @typedef {object} Change
@@ -12,7 +13,6 @@ import { COLLECTION_BY_TABLE } from './collections';
  */
 
 // The server resolves a conflict on each group as one field, so a change carries the whole group.
-const LOCATION_FIELDS = ['address', 'lat', 'lng'];
 const TIME_FIELDS = ['startAt', 'endAt'];
 const FIELD_GROUPS = {
   clients: [LOCATION_FIELDS],

@@ -1,5 +1,11 @@
 import { formatDay, formatDayAs } from './dateFormat';
-import { addMonths, getWeekday } from './dates';
+import {
+  addDays,
+  addMonths,
+  countDaysBetween,
+  getWeekday,
+  listDays,
+} from './dates';
 import { formatCount } from './text';
 
 export const MAX_RECURRENCE_INTERVAL = 52;
@@ -14,24 +20,59 @@ export const WEEKDAY_NAMES = [
   'Friday',
   'Saturday',
 ];
-export const FREQUENCY_UNITS = {
+const FREQUENCY_UNITS = {
   weekly: 'week',
   monthly: 'month',
   yearly: 'year',
 };
 const WEEK_ORDINALS = ['first', 'second', 'third', 'fourth', 'last'];
 
+/** 0 for the first such weekday of its month. */
+const getWeekIndex = day => Math.floor((Number(day.slice(8)) - 1) / 7);
+
+const getMonthNumber = day =>
+  Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+
+/**
+ * Returns the day of the visit for occurrenceDay, given that the visit for move.occurrenceDay went to move.newDay. A
+ * monthly or yearly visit takes the moved visit's position in its own month, such as the third Thursday.
+ */
+export const followMove = (recurrence, move, occurrenceDay) => {
+  if (recurrence.frequency === 'weekly') {
+    return addDays(
+      occurrenceDay,
+      countDaysBetween(move.occurrenceDay, move.newDay),
+    );
+  }
+  const day = addMonths(
+    move.newDay,
+    getMonthNumber(occurrenceDay) - getMonthNumber(move.occurrenceDay),
+  );
+  if (
+    recurrence.frequency === 'yearly' ||
+    recurrence.monthlyMode !== 'weekday'
+  ) {
+    return day;
+  }
+  const month = day.slice(0, 7);
+  const candidates = listDays(`${month}-01`, 31).filter(
+    candidate =>
+      candidate.startsWith(month) &&
+      getWeekday(candidate) === getWeekday(move.newDay),
+  );
+  return candidates[getWeekIndex(move.newDay)] ?? candidates.at(-1);
+};
+
 /** "the 9th" or "the second Tuesday". A fifth weekday repeats as the month's last. */
 export const describeMonthlyMode = (monthlyMode, firstDay) => {
   if (monthlyMode !== 'weekday') {
     return `the ${formatDayAs(firstDay, 'Do')}`;
   }
-  const weekIndex = Math.floor((Number(firstDay.slice(8)) - 1) / 7);
-  return `the ${WEEK_ORDINALS[weekIndex]} ${WEEKDAY_NAMES[getWeekday(firstDay)]}`;
+  return `the ${WEEK_ORDINALS[getWeekIndex(firstDay)]} ${WEEKDAY_NAMES[getWeekday(firstDay)]}`;
 };
 
 /** The first visit's weekday and the chosen ones, in order. */
-export const getRecurrenceWeekdays = (recurrence, firstDay) =>
+const getRecurrenceWeekdays = (recurrence, firstDay) =>
   [...new Set([getWeekday(firstDay), ...(recurrence.weekdays ?? [])])].sort();
 
 /**

@@ -90,3 +90,26 @@ test('cancelling this and later jobs leaves the earlier visit', async () => {
     'cancelled',
   ]);
 });
+
+test('a weekly series is changed to every 2 weeks', async () => {
+  const { owner, bookJob } = await createCrew();
+  await bookJob('Filter change', '14:00', '15:00', {
+    recurrence: { frequency: 'weekly', interval: 1, count: 3 },
+  });
+  const device = await openDevice({ member: owner });
+  await device.tap('Filter change');
+
+  await device.tap('More actions');
+  await device.tap('Change repeat');
+  await device.page.getByLabel('How often').selectOption('Every 2 weeks');
+  await device.tap('Set repeat');
+
+  await expectVisible(device.page.getByText('Every 2 weeks', { exact: true }));
+  await expectVisible(device.page.getByText('Repeat saved.'));
+  expect((await listJobs(owner)).map(job => job.status)).toEqual([
+    'scheduled',
+    'cancelled',
+    'scheduled',
+    'scheduled',
+  ]);
+});

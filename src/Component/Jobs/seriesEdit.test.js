@@ -14,21 +14,26 @@ import { ROUTES } from '../../routeNames';
 
 startClockInEachTest();
 
-const visits = ['2027-03-09', '2027-03-16', '2027-03-23'].map(day =>
-  buildVisit('10:00', '11:00', { day, seriesId: 'series', lineItems: [] }),
+const visits = ['2027-03-09', '2027-03-16', '2027-03-23'].map((day, index) =>
+  buildVisit('10:00', '11:00', {
+    day,
+    seriesId: 'first',
+    recurrence: { frequency: 'weekly', interval: 1 },
+    occurrenceDate: day,
+    ...(index === 0 && { id: 'first' }),
+  }),
 );
-const [, editedVisit, laterVisit] = visits;
+const editedVisit = visits[1];
 const NEW_TIMES = {
   startAt: buildTime('14:00', '2027-03-16'),
   endAt: buildTime('15:00', '2027-03-16'),
 };
 
-/** Renders route, then queues fields for editedVisit and the later visits. */
-const renderAfterEdit = async (route, fields, params) => {
-  const { store } = await renderScreen(route, {
+/** Renders Jobs, then queues fields for editedVisit and the later visits. */
+const renderAfterEdit = async fields => {
+  const { store } = await renderScreen(ROUTES.JOBS, {
     ...AS_OWNER,
     jobs: visits,
-    params,
   });
   await act(() =>
     store.dispatch(
@@ -37,31 +42,31 @@ const renderAfterEdit = async (route, fields, params) => {
   );
   return store;
 };
-const queryMarkedRows = () =>
-  screen.queryAllByRole('button', { name: /Time may change/ });
 
-test('unsent new times mark only the later visit', async () => {
-  await renderAfterEdit(ROUTES.JOBS, NEW_TIMES);
+const listRowLabels = name =>
+  screen
+    .getAllByRole('button', { name })
+    .map(row => row.props.accessibilityLabel);
 
-  expect(queryMarkedRows().map(row => row.props.accessibilityLabel)).toEqual([
+test('unsent new times show on the edited visit and the later one', async () => {
+  await renderAfterEdit(NEW_TIMES);
+
+  expect(listRowLabels(/2:00 PM/)).toEqual([
+    expect.stringContaining('Mar 16'),
     expect.stringContaining('Mar 23'),
   ]);
 });
 
-test('an unsent edit with no new times marks no visit', async () => {
-  await renderAfterEdit(ROUTES.JOBS, { title: 'Full service' });
+test("an unsent edit does not mark the series' first visit", async () => {
+  await renderAfterEdit({ title: 'Full service' });
 
-  expect(queryMarkedRows()).toEqual([]);
-});
-
-test('a later visit explains that it shows its old time', async () => {
-  await renderAfterEdit(ROUTES.JOB_DETAIL, NEW_TIMES, { jobId: laterVisit.id });
-
-  expect(screen.getByText(/shows its old time/)).toBeOnTheScreen();
+  expect(listRowLabels(/Not synced yet/)).toEqual([
+    expect.stringContaining('Mar 16'),
+  ]);
 });
 
 test('an unsent new line shows once on the edited visit and the later one', async () => {
-  const store = await renderAfterEdit(ROUTES.JOBS, {
+  const store = await renderAfterEdit({
     lineItems: [buildLineItem()],
   });
 

@@ -17,6 +17,7 @@ import { ROUTES } from '../../routeNames';
 import { useAction } from '../../Hooks/useAction';
 import { useJobBilling } from '../Invoices/useJobBilling';
 import { NEXT_STATUS_ACTIONS } from './jobStatusAppearance';
+import ChangeRepeatSheet from './Page/ChangeRepeatSheet';
 import SeriesScopeSheet from './Page/SeriesScopeSheet';
 
 /** Job Detail's footer button, header button and menu for the member's role, and the sheets they open. */
@@ -27,6 +28,7 @@ export const useJobActions = job => {
   const isManager = useSelector(selectIsManager);
   const billing = useJobBilling(job);
   const [isChoosingScope, setIsChoosingScope] = useState(false);
+  const [isChangingRepeat, setIsChangingRepeat] = useState(false);
 
   const runConfirmed = async (question, thunk) =>
     (await confirmAction(question)) && runAction(thunk);
@@ -99,6 +101,12 @@ export const useJobActions = job => {
     ),
     menuItems: [
       bookAgain,
+      isManager &&
+        job.status === 'scheduled' && {
+          icon: 'repeat',
+          label: job.recurrence ? 'Change repeat' : 'Repeat job',
+          onPress: () => setIsChangingRepeat(true),
+        },
       ...billing.menuItems,
       isManager &&
         isJobAwaitingInvoice(job) && {
@@ -127,6 +135,12 @@ export const useJobActions = job => {
     sheets: (
       <>
         {billing.sheet}
+        {isChangingRepeat && (
+          <ChangeRepeatSheet
+            job={job}
+            onClose={() => setIsChangingRepeat(false)}
+          />
+        )}
         {isChoosingScope && (
           <SeriesScopeSheet
             title="Cancel which jobs?"

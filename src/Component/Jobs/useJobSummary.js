@@ -10,7 +10,7 @@ import {
   selectMemberById,
 } from '../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../routeNames';
-import { useJobSyncLabel } from './Items/JobSyncMark';
+import { useSyncLabel } from '../Sync/SyncMark';
 
 /**
  * What every card, row and block shows of a job. assigneeName is null for a
@@ -27,7 +27,7 @@ export const useJobSummary = job => {
       ? (selectMemberById(state, job.assigneeId)?.name ?? 'Unassigned')
       : null,
   );
-  const syncLabel = useJobSyncLabel(job);
+  const syncLabel = useSyncLabel(job.id);
 
   return {
     timeRange,

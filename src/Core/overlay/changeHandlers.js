@@ -10,6 +10,7 @@ import {
   buildPayment,
   buildPriceBookItem,
 } from './recordDefaults';
+import { applySeriesUpdate, isRescheduled } from './seriesUpdate';
 
 // A handler is (workspace, change, context). It must be idempotent, because a confirmed record can already contain
 // the effect of a change that is still queued.
@@ -76,38 +77,22 @@ const insertJob = (workspace, change, context) => {
 };
 
 const updateJob = (workspace, change, context) =>
-  workspace.patch('jobs', change.target.id, () =>
-    getJobFields(change, context),
-  );
+  workspace.patch('jobs', change.target.id, job => {
+    const fields = getJobFields(change, context);
+    const isMoved = job.seriesId && isRescheduled(job, fields);
+    return { ...fields, ...(isMoved && { individuallyMoved: true }) };
+  });
 
-/** Only the server knows which later visits were moved individually, so their times change at the next sync. */
 const updateSeries = (workspace, change, context) => {
-  const firstJob = workspace.get('jobs', change.payload.fromJobId);
-  if (!firstJob) {
-    return;
+  const editedVisit = workspace.get('jobs', change.payload.fromJobId);
+  if (editedVisit && context.organisation) {
+    applySeriesUpdate(
+      workspace.listSeriesJobs(change.payload.id),
+      editedVisit,
+      getJobFields(change, context),
+      context.organisation.timezone,
+    ).forEach(job => workspace.put('jobs', job));
   }
-  const fields = getJobFields(change, context);
-  const firstStartTime = Date.parse(firstJob.startAt);
-  workspace
-    .listSeriesJobs(change.payload.id)
-    .filter(
-      job =>
-        job.status === 'scheduled' && Date.parse(job.startAt) >= firstStartTime,
-    )
-    .forEach(job =>
-      workspace.put('jobs', {
-        ...job,
-        ...fields,
-        // changedFields.lineItems are for the later, uninvoiced visits. The first has line_items changes of its own.
-        ...((job.id === firstJob.id || job.invoiceId) && {
-          lineItems: job.lineItems,
-        }),
-        ...(job.id !== firstJob.id && {
-          startAt: job.startAt,
-          endAt: job.endAt,
-        }),
-      }),
-    );
 };
 
 const addPayment = (workspace, payment, { organisation }) =>

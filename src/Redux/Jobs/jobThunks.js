@@ -1,3 +1,4 @@
+import { postJobRecurrence } from '../../API/jobs';
 import {
   buildInsert,
   buildListChanges,
@@ -9,6 +10,7 @@ import { buildStatusFields } from '../../Core/jobStatus';
 import { copyLineItems } from '../../Core/lineItemRules';
 import { queueChanges } from '../Queue/queueThunks';
 import { selectClientById, selectJobById } from '../Records/recordSelectors';
+import { editOnServer } from '../Sync/syncThunks';
 
 const buildLineItemChanges = (job, lineItems) =>
   buildListChanges('line_items', job.lineItems, lineItems, {
@@ -54,6 +56,10 @@ export const changeJobStatus = (job, action) =>
 
 export const cancelJobAndLaterJobs = job =>
   saveJobEdit(job, { status: 'cancelled' }, { includesLaterJobs: true });
+
+/** Sets how job and the visits after it repeat; null stops them. Needs a connection. */
+export const changeJobRecurrence = (job, recurrence) =>
+  editOnServer(api => postJobRecurrence(api, job.id, recurrence));
 
 export const reassignJobs = (jobs, assigneeId) =>
   queueChanges(jobs.map(job => buildUpdate('jobs', job, { assigneeId })));

@@ -33,7 +33,9 @@ const selectSyncStatesById = createSelector([selectUnsentChanges], changes => {
   const syncStates = new Map();
   changes.forEach(change => {
     const needsReview = isChangeFlagged(change) || heldChanges.has(change.id);
-    [change.payload.id, change.target.id]
+    // A series has the id of its first visit, which a series edit need not touch.
+    const rowIds = change.table === 'job_series' ? [] : [change.payload.id];
+    [...rowIds, change.target.id]
       .filter(id => syncStates.get(id) !== 'review')
       .forEach(id => syncStates.set(id, needsReview ? 'review' : 'unsent'));
   });

@@ -36,7 +36,11 @@ const RepeatField = ({ firstDay }) => {
         <RepeatSheet
           recurrence={field.value}
           firstDay={firstDay}
-          onChange={setValue}
+          onSave={setValue}
+          onRemove={() => {
+            setValue(null);
+            setIsOpen(false);
+          }}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -40,8 +40,15 @@ const buildIntervalOptions = frequency =>
     label: describeInterval({ frequency, interval: index + 1 }),
   }));
 
-/** Edits recurrence (null for a single job) for a series that starts on firstDay. */
-const RepeatSheet = ({ recurrence, firstDay, onChange, onClose }) => {
+/** Edits recurrence (null for a single job) for a series that starts on firstDay. onSave is that of FormSheet. */
+const RepeatSheet = ({
+  recurrence,
+  firstDay,
+  notice,
+  onSave,
+  onRemove,
+  onClose,
+}) => {
   const timeZone = useTimeZone();
   const form = useForm({
     defaultValues: buildRepeatValues(recurrence, firstDay),
@@ -61,18 +68,14 @@ const RepeatSheet = ({ recurrence, firstDay, onChange, onClose }) => {
       submitLabel="Set repeat"
       isDirty={false}
       secondaryButton={
-        <Button
-          label="Don't repeat"
-          variant="secondary"
-          onPress={() => {
-            onChange(null);
-            onClose();
-          }}
-        />
+        onRemove && (
+          <Button label="Don't repeat" variant="secondary" onPress={onRemove} />
+        )
       }
-      onSave={validValues => onChange(parseRepeatValues(validValues))}
+      onSave={validValues => onSave(parseRepeatValues(validValues))}
       onClose={onClose}
     >
+      {notice}
       <SegmentedControl
         label="Frequency"
         options={FREQUENCY_OPTIONS}
@@ -119,6 +122,7 @@ const RepeatSheet = ({ recurrence, firstDay, onChange, onClose }) => {
           control={control}
           name="count"
           label="Number of visits"
+          hint="Counting this one."
           inputMode="numeric"
           returnKeyType="done"
           rules={{

@@ -6,7 +6,7 @@ import { formatDateTime } from '../../../Core/dateFormat';
 import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectJobById } from '../../../Redux/Records/recordSelectors';
-import JobSyncMark from './JobSyncMark';
+import SyncMark from '../../Sync/SyncMark';
 import { useJobSummary } from '../useJobSummary';
 import JobStatusChip from './JobStatusChip';
 
@@ -17,14 +17,13 @@ const JobRowContent = ({ job, showsClient, showsDay }) => {
   const time = showsDay
     ? formatDateTime(job.startAt, timeZone, today)
     : summary.timeRange;
-  const people = joinDetails(
-    showsClient && summary.clientName,
-    summary.assigneeFirstName,
-  );
   return (
     <ListRow
       title={job.title}
-      subtitle={people}
+      subtitle={
+        showsClient &&
+        joinDetails(summary.clientName, summary.assigneeFirstName)
+      }
       label={joinLabel(
         job.title,
         showsClient && summary.clientName,
@@ -37,9 +36,9 @@ const JobRowContent = ({ job, showsClient, showsDay }) => {
       onPress={summary.openJob}
     >
       <AppText variant="caption" color="textMuted">
-        {time}
+        {joinDetails(!showsClient && summary.assigneeFirstName, time)}
       </AppText>
-      <JobSyncMark job={job} />
+      <SyncMark recordId={job.id} />
     </ListRow>
   );
 };

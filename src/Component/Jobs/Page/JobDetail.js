@@ -9,7 +9,6 @@ import JobLineItems from './JobLineItems';
 import JobNotes from './JobNotes';
 import JobPhotos from './JobPhotos';
 import JobSummaryCard from './JobSummaryCard';
-import PendingMoveNotice from './PendingMoveNotice';
 
 const JobDetail = ({ job }) => {
   const { primaryAction, headerActions, menuItems, sheets } =
@@ -26,7 +25,6 @@ const JobDetail = ({ job }) => {
       }
       footer={primaryAction && <Button {...primaryAction} />}
     >
-      <PendingMoveNotice job={job} />
       <JobSummaryCard job={job} />
       <JobClientCard job={job} />
       {job.description !== '' && description}

@@ -11,7 +11,7 @@ import { SPACING } from '../../../Themes';
 import IconText from '../../Jobs/Items/IconText';
 import { JOB_STATUS_APPEARANCE } from '../../Jobs/jobStatusAppearance';
 import { useJobSummary } from '../../Jobs/useJobSummary';
-import JobSyncMark from '../../Jobs/Items/JobSyncMark';
+import SyncMark from '../../Sync/SyncMark';
 
 const TIME_COLUMN_WIDTH = 66;
 
@@ -74,7 +74,7 @@ const AgendaRow = ({ job }) => {
       {overnightRange && (
         <IconText icon="weather-night">{overnightRange}</IconText>
       )}
-      <JobSyncMark job={job} />
+      <SyncMark recordId={job.id} />
     </ListRow>
   );
 };

@@ -11,7 +11,7 @@ import { SPACING } from '../../../Themes';
 import IconText from '../../Jobs/Items/IconText';
 import JobStatusChip from '../../Jobs/Items/JobStatusChip';
 import { useJobSummary } from '../../Jobs/useJobSummary';
-import JobSyncMark from '../../Jobs/Items/JobSyncMark';
+import SyncMark from '../../Sync/SyncMark';
 import JobCardActions from './JobCardActions';
 
 const JobCard = ({ job, position, isCurrent }) => {
@@ -68,7 +68,7 @@ const JobCard = ({ job, position, isCurrent }) => {
             )}
           </SplitRow>
         )}
-        <JobSyncMark job={job} style={styles.syncMark} />
+        <SyncMark recordId={job.id} style={styles.syncMark} />
       </Touchable>
       {isCurrent && <JobCardActions key={job.id} job={job} />}
     </Card>
