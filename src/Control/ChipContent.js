@@ -14,7 +14,7 @@ const ChipContent = ({ label, icon, trailingIcon, selected = false }) => {
       <AppText
         variant="label"
         color={color}
-        maxScale={2}
+        maxScale={1.6}
         numberOfLines={1}
         style={styles.label}
       >

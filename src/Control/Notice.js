@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { announce } from '../Hooks';
+import { useLeadingIconStyle } from '../Hooks/useLeadingIconStyle';
 import { RADIUS, SPACING, TOUCH_TARGET, useColors } from '../Themes';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -19,6 +20,7 @@ const Notice = ({
   style,
 }) => {
   const backgroundColor = useColors()[`${tone}Surface`];
+  const iconStyle = useLeadingIconStyle(maxScale);
 
   useEffect(() => {
     if (tone === 'danger') {
@@ -28,7 +30,7 @@ const Notice = ({
 
   return (
     <View style={[styles.notice, { backgroundColor }, style]}>
-      <Icon name={icon} color={tone} />
+      <Icon name={icon} color={tone} style={iconStyle} />
       <View style={styles.body}>
         {Boolean(title) && (
           <AppText variant="labelStrong" color={tone} maxScale={maxScale}>

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
-import { withRepeat } from 'react-native-reanimated';
+import { withRepeat, withTiming } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
-import { renderElement } from '../../test/renderScreen';
+import { pressButton, renderElement } from '../../test/renderScreen';
 import TypingBubble from '../Component/Assistant/Items/TypingBubble';
 import ReaderEmblem from '../Component/CardPayment/Items/ReaderEmblem';
-import { Sheet, Skeleton } from '.';
+import FullPhoto from '../Component/Jobs/Items/FullPhoto';
+import { FilterChips, Sheet, Skeleton } from '.';
 
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
@@ -13,8 +15,13 @@ jest.mock('react-native-reanimated', () => {
     __esModule: true,
     ...reanimated,
     withRepeat: jest.fn(reanimated.withRepeat),
+    withTiming: jest.fn(reanimated.withTiming),
   };
 });
+
+jest.mock('../Component/Jobs/usePhotoUri', () => ({
+  usePhotoUri: () => ({ uri: 'file:///photo.jpg' }),
+}));
 
 describe.each([
   ['stand still', true],
@@ -44,6 +51,30 @@ describe.each([
     expect(getProps(Toast).animationConfig.duration === 0).toBe(
       isMotionReduced,
     );
+  });
+
+  test('the scroll to a chosen chip', async () => {
+    const options = [{ value: 'all', label: 'All' }];
+
+    await renderElement(
+      <FilterChips label="Status" options={options} value="all" />,
+      { isMotionReduced },
+    );
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+      x: 0,
+      animated: !isMotionReduced,
+    });
+  });
+
+  test("a photo's zoom", async () => {
+    await renderElement(<FullPhoto photoId="photo-1" label="Photo" />, {
+      isMotionReduced,
+    });
+
+    await pressButton('Zoom');
+
+    expect(withTiming.mock.lastCall[1].duration === 0).toBe(isMotionReduced);
   });
 
   test.each([

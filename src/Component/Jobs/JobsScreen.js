@@ -112,7 +112,7 @@ const JobsScreen = ({ route }) => {
           value={criteria.assigneeFilter}
           onChange={bindCriterion('assigneeFilter')}
         />
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxScale={1.6}>
           {formatCount(jobCount, 'job')}
         </AppText>
       </View>

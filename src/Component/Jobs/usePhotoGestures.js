@@ -7,12 +7,16 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useReducedMotion } from '../../Hooks';
+
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const ZOOM_DURATION_MS = 300;
 const SWIPE_DISTANCE = 60;
 
 /** Pinch or double-tap to zoom, drag to move a zoomed photo, and swipe to call onPrevious or onNext. */
 export const usePhotoGestures = ({ onPrevious, onNext }) => {
+  const duration = useReducedMotion() ? 0 : ZOOM_DURATION_MS;
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
   const size = useSharedValue({ width: 0, height: 0 });
@@ -23,16 +27,18 @@ export const usePhotoGestures = ({ onPrevious, onNext }) => {
     const maxY = (size.value.height * (scale.value - 1)) / 2;
     return { x: clamp(x, -maxX, maxX), y: clamp(y, -maxY, maxY) };
   };
+  const toggleZoom = () => {
+    'worklet';
+    scale.value = withTiming(scale.value > 1 ? 1 : DOUBLE_TAP_SCALE, {
+      duration,
+    });
+  };
   const handleSwipe = distance => (distance > 0 ? onPrevious : onNext)?.();
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => {
     scale.value = clamp(scale.value * scaleChange, 1, MAX_SCALE);
   });
-  const doubleTap = Gesture.Tap()
-    .numberOfTaps(2)
-    .onEnd(() => {
-      scale.value = withTiming(scale.value > 1 ? 1 : DOUBLE_TAP_SCALE);
-    });
+  const doubleTap = Gesture.Tap().numberOfTaps(2).onEnd(toggleZoom);
   const pan = Gesture.Pan()
     .onChange(({ changeX, changeY }) => {
       offset.value = limitOffset(
@@ -56,6 +62,7 @@ export const usePhotoGestures = ({ onPrevious, onNext }) => {
   return {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
     animatedStyle,
+    toggleZoom,
     handleLayout: ({ nativeEvent: { layout } }) => {
       size.value = { width: layout.width, height: layout.height };
     },

@@ -93,7 +93,7 @@ const ServiceTypesScreen = () => {
           <AppText variant="caption" color="textMuted" style={styles.note}>
             {isFull
               ? `You've reached the limit of ${MAX_SERVICE_TYPE_COUNT} service types.`
-              : 'New Job offers these types, in this order.'}
+              : 'A new job offers these types, in this order.'}
           </AppText>
         </>
       )}

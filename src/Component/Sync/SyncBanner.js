@@ -24,9 +24,9 @@ const SyncBanner = () => {
       onPress={() => navigation.navigate(ROUTES.SYNC_REVIEW)}
       style={[styles.banner, { backgroundColor: colors[`${tone}Surface`] }]}
     >
-      <Icon name={icon} color={tone} />
+      <Icon name={icon} color={tone} maxScale={1.3} />
       <View style={styles.body}>
-        <AppText variant="labelStrong" color={tone} maxScale={1.5}>
+        <AppText variant="labelStrong" color={tone} maxScale={1.3}>
           {message}
         </AppText>
         {fraction !== undefined && (

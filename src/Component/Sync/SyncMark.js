@@ -22,7 +22,7 @@ const SyncMark = ({ recordId, style }) => {
 };
 
 const styles = StyleSheet.create({
-  mark: { alignSelf: 'flex-start' },
+  mark: { alignSelf: 'flex-start', marginTop: 2 },
 });
 
 export default SyncMark;

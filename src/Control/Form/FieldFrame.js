@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../Hooks';
+import { useLeadingIconStyle } from '../../Hooks/useLeadingIconStyle';
 import { SPACING } from '../../Themes';
 import AppText from '../AppText';
 import Icon from '../Icon';
 
 /** The label above a field and the error or hint below it. */
 const FieldFrame = ({ label, hint, error, style, children }) => {
+  const iconStyle = useLeadingIconStyle();
   useAnnouncement(error && [label, error].filter(Boolean).join(': '));
 
   return (
@@ -19,7 +21,12 @@ const FieldFrame = ({ label, hint, error, style, children }) => {
       {children}
       {Boolean(error) && (
         <View style={styles.error}>
-          <Icon name="alert-circle" size={18} color="danger" />
+          <Icon
+            name="alert-circle"
+            size={18}
+            color="danger"
+            style={iconStyle}
+          />
           <AppText
             role="alert"
             variant="caption"

@@ -2,17 +2,19 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
-import { ErrorState } from '../../../Control';
-import { PALETTES } from '../../../Themes';
+import { ErrorState, IconButton } from '../../../Control';
+import { PALETTES, SPACING } from '../../../Themes';
 import { usePhotoGestures } from '../usePhotoGestures';
 import { usePhotoUri } from '../usePhotoUri';
 
 const FullPhoto = ({ photoId, label, onPrevious, onNext }) => {
   const { uri, hasFailed, retry } = usePhotoUri(photoId, 'full');
-  const { gesture, animatedStyle, handleLayout } = usePhotoGestures({
-    onPrevious,
-    onNext,
-  });
+  const { gesture, animatedStyle, toggleZoom, handleLayout } = usePhotoGestures(
+    {
+      onPrevious,
+      onNext,
+    },
+  );
 
   if (hasFailed) {
     return (
@@ -23,28 +25,37 @@ const FullPhoto = ({ photoId, label, onPrevious, onNext }) => {
     );
   }
   return (
-    <GestureDetector gesture={gesture}>
-      <View style={styles.backdrop} onLayout={handleLayout}>
-        {uri ? (
-          <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-            <Image
-              source={{ uri }}
-              accessible
-              aria-label={label}
-              accessibilityIgnoresInvertColors
-              resizeMode="contain"
-              style={StyleSheet.absoluteFill}
+    <>
+      <GestureDetector gesture={gesture}>
+        <View style={styles.backdrop} onLayout={handleLayout}>
+          {uri ? (
+            <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+              <Image
+                source={{ uri }}
+                accessible
+                aria-label={label}
+                accessibilityIgnoresInvertColors
+                resizeMode="contain"
+                style={StyleSheet.absoluteFill}
+              />
+            </Animated.View>
+          ) : (
+            <ActivityIndicator
+              aria-label="Loading photo"
+              size="large"
+              color={PALETTES.dark.primary}
             />
-          </Animated.View>
-        ) : (
-          <ActivityIndicator
-            aria-label="Loading photo"
-            size="large"
-            color={PALETTES.dark.primary}
-          />
-        )}
-      </View>
-    </GestureDetector>
+          )}
+        </View>
+      </GestureDetector>
+      <IconButton
+        icon="magnify-plus-outline"
+        label="Zoom"
+        color="onHeader"
+        onPress={() => toggleZoom()}
+        style={styles.zoom}
+      />
+    </>
   );
 };
 
@@ -55,6 +66,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     backgroundColor: PALETTES.dark.background,
+  },
+  zoom: {
+    position: 'absolute',
+    right: SPACING.md,
+    bottom: SPACING.md,
+    backgroundColor: PALETTES.dark.card,
   },
 });
 

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '../../../Control';
+import { useLeadingIconStyle } from '../../../Hooks/useLeadingIconStyle';
 import { SPACING } from '../../../Themes';
 
 /** One line of secondary text after an icon. */
 const IconText = ({ icon, color = 'textMuted', style, ...textProps }) => (
   <View style={[styles.row, style]}>
-    <Icon name={icon} size={16} color={color} style={styles.icon} />
+    <Icon name={icon} size={16} color={color} style={useLeadingIconStyle()} />
     <AppText
       variant="caption"
       color={color}
@@ -18,7 +19,6 @@ const IconText = ({ icon, color = 'textMuted', style, ...textProps }) => (
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.xs + 2, maxWidth: '100%' },
-  icon: { marginTop: 1 },
   text: { flexShrink: 1 },
 });
 

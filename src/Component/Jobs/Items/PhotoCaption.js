@@ -20,7 +20,7 @@ const PhotoCaption = ({ photo, onPrevious, onNext }) => (
       {...buildArrowProps(onPrevious)}
     />
     <View style={styles.caption}>
-      <AppText variant="label" align="center">
+      <AppText variant="label" align="center" maxScale={1.5}>
         {useAuthorLine(photo.uploadedBy, photo.createdAt)}
       </AppText>
       <SyncMark recordId={photo.id} style={styles.syncMark} />

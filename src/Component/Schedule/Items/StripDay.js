@@ -7,7 +7,7 @@ import CalendarDay from './CalendarDay';
 
 // WeekCalendar needs a fixed page height, which bounds the text scale.
 export const STRIP_DAY_HEIGHT = 64;
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.2;
 
 const COLOR_KEYS = {
   accent: 'onHeader',

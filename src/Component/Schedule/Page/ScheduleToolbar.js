@@ -17,6 +17,9 @@ import { createStyles, SPACING } from '../../../Themes';
 import AssigneeFilter from '../../Jobs/Items/AssigneeFilter';
 import ReassignSheet from './ReassignSheet';
 
+// The toolbar does not scroll, so its text must leave room for the jobs.
+const MAX_TEXT_SCALE = 1.6;
+
 /** jobs are those of the visible day or week. */
 const ScheduleToolbar = ({ jobs, assigneeFilter, onChangeAssigneeFilter }) => {
   const styles = useStyles();
@@ -38,10 +41,12 @@ const ScheduleToolbar = ({ jobs, assigneeFilter, onChangeAssigneeFilter }) => {
           onChange={onChangeAssigneeFilter}
         />
       ) : (
-        <AppText variant="labelStrong">Your jobs</AppText>
+        <AppText variant="labelStrong" maxScale={MAX_TEXT_SCALE}>
+          Your jobs
+        </AppText>
       )}
       <View style={styles.summary}>
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" maxScale={MAX_TEXT_SCALE}>
           {joinDetails(
             countText,
             !isManager &&

@@ -20,7 +20,7 @@ import TaxRateSheet from './TaxRateSheet';
 const CardAcceptanceRow = ({ isEnabled, isEligible }) => {
   const eligibility = isEligible
     ? 'You can take cards.'
-    : "You aren't set up to take cards.";
+    : 'Not turned on for you yet.';
 
   return (
     <ListRow

@@ -47,6 +47,7 @@ const NeedsAttention = () => {
             />
           )
         }
+        hasChevron={isLargeText && !isExpanded}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
