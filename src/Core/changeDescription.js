@@ -96,6 +96,6 @@ export const describeFailure = ({ error, status, attempts }) => {
   }
   // The server answers alike for a deleted record and for one that the member may no longer see.
   return error?.code === 'not_found'
-    ? 'What this change belongs to was reassigned or removed in the meantime.'
+    ? 'This was reassigned or removed before your change synced.'
     : (error?.message ?? "The server didn't accept this change.");
 };
