@@ -9,7 +9,7 @@ import {
 const LETTER_PATTERN = /^\p{L}/u;
 
 /** The document's text starts with the name, so it is also the sort key. */
-export const getClientDocument = createSearchIndex(client => ({
+const getClientDocument = createSearchIndex(client => ({
   texts: [
     client.name.trim(),
     // Sorts "Ann" before "Ann Lee", whatever follows the name.
@@ -25,14 +25,8 @@ export const getClientDocument = createSearchIndex(client => ({
   phone: client.phone,
 }));
 
-/** Returns clients in name order, ignoring case and accents. */
-export const sortClients = clients =>
-  clients
-    .map(client => ({ client, key: getClientDocument(client).text }))
-    .sort((first, second) =>
-      first.key < second.key ? -1 : Number(first.key > second.key),
-    )
-    .map(({ client }) => client);
+/** Orders clients by name, ignoring case and accents. */
+export const getClientSortKey = client => getClientDocument(client).text;
 
 /** Splits sortedClients into [{ title, data }] by initial; other initials go last, under "#". */
 export const groupClientsByInitial = sortedClients => {

@@ -1,12 +1,14 @@
 import { buildClient, buildClientAddress } from '../../test/factories';
 import {
   findDuplicateClient,
+  getClientSortKey,
   groupClientsByInitial,
   searchClients,
-  sortClients,
 } from './clientSearch';
+import { sortRecords } from './recordSort';
 
 const buildClients = (...names) => names.map(name => buildClient({ name }));
+const sortClients = clients => sortRecords(clients, getClientSortKey);
 const listNames = clients => clients.map(client => client.name);
 
 describe('searchClients', () => {

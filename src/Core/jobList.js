@@ -1,5 +1,6 @@
 import { toMilliseconds } from './dates';
 import { isJobAwaitingInvoice, isJobOpen } from './jobStatus';
+import { sortRecords } from './recordSort';
 
 const hasStatus = status => job => job.status === status;
 
@@ -44,12 +45,8 @@ export const getJobStartMs = job => {
   return startMsByJob.get(job);
 };
 
-/** A copy in start order. Ties are ordered by id, so that an edit never reorders them. */
-export const sortJobsByStart = jobs =>
-  jobs
-    .map(job => ({ job, startMs: getJobStartMs(job) }))
-    .sort((a, b) => a.startMs - b.startMs || (a.job.id < b.job.id ? -1 : 1))
-    .map(entry => entry.job);
+/** A copy in start order. */
+export const sortJobsByStart = jobs => sortRecords(jobs, getJobStartMs);
 
 /**
  * The job that offers its next action on Today, from jobs in start order: the

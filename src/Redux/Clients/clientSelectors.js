@@ -1,33 +1,32 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { groupClientsByInitial, sortClients } from '../../Core/clientSearch';
+import {
+  groupClientsByInitial,
+  getClientSortKey,
+} from '../../Core/clientSearch';
+import { createRecordSorter } from '../../Core/recordSort';
+import { createLatestSelector } from '../Records/createLatestSelector';
 import { selectClients } from '../Records/recordSelectors';
 import { selectUnsentChanges } from '../Sync/syncSelectors';
 
-// These results hold every client, so only the latest is kept.
-const LATEST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };
 const SUGGESTED_TAG_COUNT = 12;
 
 /** Every client, archived ones included, in name order. */
-export const selectSortedClients = createSelector(
+export const selectSortedClients = createLatestSelector(
   [selectClients],
-  clients => sortClients(clients.values()),
-  LATEST_ONLY,
+  createRecordSorter(getClientSortKey),
 );
 
-export const selectActiveClients = createSelector(
+export const selectActiveClients = createLatestSelector(
   [selectSortedClients],
   clients => clients.filter(client => !client.archived),
-  LATEST_ONLY,
 );
 
 /** The sections of the Clients list: one for each initial, then the archived clients. */
-export const selectClientSections = createSelector(
+export const selectClientSections = createLatestSelector(
   [selectSortedClients, selectActiveClients],
   (clients, activeClients) => [
     ...groupClientsByInitial(activeClients),
     { title: 'Archived', data: clients.filter(client => client.archived) },
   ],
-  LATEST_ONLY,
 );
 
 /** Returns true for a client that was added on this phone and has not reached the server. */
@@ -37,7 +36,7 @@ export const selectIsClientUnsent = (state, clientId) =>
   );
 
 /** The most used tags, most used first. */
-export const selectCommonTags = createSelector(
+export const selectCommonTags = createLatestSelector(
   [selectClients],
   clients => {
     const countsByTag = new Map();
@@ -49,5 +48,4 @@ export const selectCommonTags = createSelector(
       .slice(0, SUGGESTED_TAG_COUNT)
       .map(([tag]) => tag);
   },
-  LATEST_ONLY,
 );

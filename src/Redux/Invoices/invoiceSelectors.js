@@ -13,6 +13,7 @@ import { sumCents } from '../../Core/money';
 import { calculateSubtotalCents, calculateTotals } from '../../Core/totals';
 import { selectJobEstimate } from '../Estimates/estimateSelectors';
 import { createIndexSelector } from '../Records/createIndexSelector';
+import { createLatestSelector } from '../Records/createLatestSelector';
 import {
   selectClientById,
   selectInvoices,
@@ -54,12 +55,13 @@ export const selectClientOverdueCents = (state, clientId, today) =>
   );
 
 /** Every cached invoice, newest first. */
-export const selectSortedInvoices = createSelector([selectInvoices], invoices =>
-  sortDocuments(invoices.values()),
+export const selectSortedInvoices = createLatestSelector(
+  [selectInvoices],
+  invoices => sortDocuments(invoices.values()),
 );
 
 /** (state, today) => {all, draft, sent, partially_paid, overdue, paid, void}, each newest first. */
-export const selectInvoiceGroups = createSelector(
+export const selectInvoiceGroups = createLatestSelector(
   [selectSortedInvoices, (_state, today) => today],
   groupInvoicesByFilter,
 );

@@ -1,10 +1,11 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
 import { DAY_MS, getDayBounds, toMilliseconds } from '../../Core/dates';
 import { getJobStartMs, sortJobsByStart } from '../../Core/jobList';
 import { findOverlappingJobs, isJobWithin } from '../../Core/jobTimes';
-import { createJobSorter } from '../../Core/sortedJobs';
+import { createRecordSorter } from '../../Core/recordSort';
 import { createIndexSelector } from '../Records/createIndexSelector';
+import { createLatestSelector } from '../Records/createLatestSelector';
 import {
   selectJobs,
   selectMembers,
@@ -22,14 +23,10 @@ export const selectDayBounds = createSelector(
   getDayBounds,
 );
 
-/** Every cached job in start order. Only the latest result is kept, because it is large. */
-export const selectSortedJobs = createSelector(
+/** Every cached job in start order. */
+export const selectSortedJobs = createLatestSelector(
   [selectJobs],
-  createJobSorter(),
-  {
-    memoize: lruMemoize,
-    argsMemoize: lruMemoize,
-  },
+  createRecordSorter(getJobStartMs),
 );
 
 export const selectJobsByStatus = createIndexSelector(

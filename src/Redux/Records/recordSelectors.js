@@ -1,18 +1,11 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { isSameValue } from '../../Core/changes';
 import { mapCollections, updateCollections } from '../../Core/collections';
 import { computeEdits } from '../../Core/overlay/applyChanges';
 import { listEffectiveChanges } from '../../Core/queueRules';
+import { createLatestSelector } from './createLatestSelector';
 
 const MANAGER_ROLES = ['owner', 'admin'];
 const NO_SERVICES = { mail: false, cardGateway: false, assistant: false };
-
-// A selector's default cache holds a result for as long as any of its inputs lives; these results are large.
-const createLatestSelector = (inputSelectors, combine) =>
-  createSelector(inputSelectors, combine, {
-    memoize: lruMemoize,
-    argsMemoize: lruMemoize,
-  });
 
 const selectAccount = state => state.session.account;
 
