@@ -1,3 +1,7 @@
+import { idleCallbackGlobals } from './fakes/idleCallbacks';
+
+Object.assign(global, idleCallbackGlobals);
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

@@ -7,6 +7,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from '../Hooks';
 import { PALETTES, useColorMode } from '../Themes';
+import { renderScreenLayout } from './ScreenLayout';
 
 const Stack = createStackNavigator();
 
@@ -39,7 +40,10 @@ const StackNavigator = ({ routes, children, ...containerProps }) => {
       documentTitle={DOCUMENT_TITLE_OPTIONS}
       {...containerProps}
     >
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        screenLayout={renderScreenLayout}
+      >
         {routes.map(route => (
           <Stack.Screen key={route.name} {...route} />
         ))}
