@@ -56,7 +56,7 @@ const InvoicesScreen = ({ navigation, route }) => {
   );
   const filter = route.params?.filter ?? 'all';
   const invoices = groups[filter];
-  const hasFab = isManager && deferredQuery === '';
+  const hasFab = isManager && deferredQuery === '' && allGroups.all.length > 0;
   const setFilter = value => navigation.setParams({ filter: value });
   const createInvoice = () => navigation.navigate(ROUTES.INVOICE_FORM);
   const olderButton = (filter === 'all' || isHistoryFilter(filter)) && (
@@ -67,7 +67,7 @@ const InvoicesScreen = ({ navigation, route }) => {
     if (invoices.length > 0) {
       return (
         <GroupedList
-          scrollResetKey={filter}
+          scrollResetKey={`${filter}:${deferredQuery}`}
           data={invoices}
           renderItem={renderInvoice}
           hasFab={hasFab}

@@ -17,7 +17,7 @@ const NoInvoices = ({ filter, query, onCreate, onLoadOlder }) => {
         icon="receipt-text-outline"
         title="No invoices yet."
         message="Complete a job and tap Create invoice."
-        actionLabel="Create an invoice"
+        actionLabel="New invoice"
         actionIcon="plus"
         onAction={onCreate}
       />
