@@ -7,6 +7,7 @@ import {
   PlatformContext,
   ReducedMotionProvider,
   ThemeProvider,
+  WindowProvider,
 } from './Context';
 import { ConfirmHost, ToastHost } from './Control';
 
@@ -18,10 +19,12 @@ const AppProviders = ({ platform, store, initialMetrics, children }) => (
           <KeyboardProvider>
             <ThemeProvider>
               <ReducedMotionProvider>
-                <StatusBar barStyle="light-content" />
-                <ConfirmHost />
-                {children}
-                <ToastHost />
+                <WindowProvider>
+                  <StatusBar barStyle="light-content" />
+                  <ConfirmHost />
+                  {children}
+                  <ToastHost />
+                </WindowProvider>
               </ReducedMotionProvider>
             </ThemeProvider>
           </KeyboardProvider>

@@ -1,6 +1,7 @@
-import { Text } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { useScaledTextStyle } from '../Hooks';
-import { TYPOGRAPHY, useColors } from '../Themes';
+import { createStyles, TYPOGRAPHY } from '../Themes';
 
 // Headings are already large; at the full factor one word would fill a line.
 const MAX_SCALE_BY_VARIANT = { display: 1.5, title: 1.6, subtitle: 2.75 };
@@ -14,9 +15,14 @@ const AppText = ({
   style,
   ...textProps
 }) => {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   const scaledStyle = useScaledTextStyle(
-    [TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style],
+    [
+      variantStyles[variant],
+      colorStyles[color],
+      align && { textAlign: align },
+      style,
+    ],
     maxScale,
   );
 
@@ -25,4 +31,12 @@ const AppText = ({
   );
 };
 
-export default AppText;
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+
+const useColorStyles = createStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([key, color]) => [key, { color }]),
+  ),
+);
+
+export default memo(AppText);

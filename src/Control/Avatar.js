@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../Themes';
 import AppText from './AppText';
@@ -56,4 +57,4 @@ const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center' },
 });
 
-export default Avatar;
+export default memo(Avatar);

@@ -1,27 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { useBottomInset } from '../Hooks';
 import { createStyles, FAB_SIZE, RADIUS, SPACING } from '../Themes';
 import Divider from './Divider';
 import SectionHeading from './SectionHeading';
+import { useListEntries } from './useListEntries';
 
 // FlashList would otherwise keep the old first row in view when a filter changes.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
-
-const flattenSections = sections => {
-  const entries = [];
-  for (const section of sections) {
-    if (section.title && section.data.length > 0) {
-      entries.push({ section, isHeading: true });
-    }
-    section.data.forEach((item, index) => {
-      const isLast = index === section.data.length - 1;
-      entries.push({ section, item, isFirst: index === 0, isLast });
-    });
-  }
-  return entries;
-};
 
 const getEntryType = ({ section, isHeading }) =>
   isHeading ? 'heading' : (section.itemType ?? 'row');
@@ -48,10 +35,11 @@ const GroupedList = ({
   const styles = useStyles();
   const paddingBottom =
     useBottomInset() + SPACING.lg + (hasFab ? FAB_SIZE + SPACING.lg : 0);
-  const entries = useMemo(
-    () => flattenSections(sections ?? [{ key: 'items', data }]),
+  const allSections = useMemo(
+    () => sections ?? [{ key: 'items', data }],
     [data, sections],
   );
+  const entries = useListEntries(allSections, scrollResetKey);
 
   const listRef = useRef(null);
 
@@ -137,4 +125,4 @@ const useStyles = createStyles(colors => ({
   },
 }));
 
-export default GroupedList;
+export default memo(GroupedList);

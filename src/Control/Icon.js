@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import { useTextScale } from '../Hooks';
 import { useColors } from '../Themes';
 
@@ -18,4 +19,4 @@ const Icon = ({ name, size = 20, color = 'text', maxScale = 1.5, style }) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

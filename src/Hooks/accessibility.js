@@ -1,12 +1,12 @@
 import { useContext, useEffect, useRef } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
-import { ReducedMotionContext, usePlatform } from '../Context';
+import { AccessibilityInfo } from 'react-native';
+import { ReducedMotionContext, usePlatform, useWindow } from '../Context';
 
 const LARGE_TEXT_SCALE = 1.4;
 
 /** Returns the factor by which the user's text is larger than the default. */
 export const useTextScale = () =>
-  useWindowDimensions().fontScale * usePlatform().textScale;
+  useWindow().fontScale * usePlatform().textScale;
 
 /** Returns true when rows should stack their content vertically. */
 export const useIsLargeText = () => useTextScale() >= LARGE_TEXT_SCALE;

@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindow } from '../Context';
 
 const NARROW_WIDTH = 360;
 
 /** Returns true on the smallest phones. */
-export const useIsNarrow = () => useWindowDimensions().width < NARROW_WIDTH;
+export const useIsNarrow = () => useWindow().width < NARROW_WIDTH;

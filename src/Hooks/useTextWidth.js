@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindow } from '../Context';
 
 import { useTextScale } from './accessibility';
 
 /** The window's width divided by the text scale: how much text fits across, in points at the default size. */
-export const useTextWidth = () => useWindowDimensions().width / useTextScale();
+export const useTextWidth = () => useWindow().width / useTextScale();

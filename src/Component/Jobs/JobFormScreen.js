@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useSelector, useStore } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import {
   Button,
@@ -11,7 +11,6 @@ import {
   Screen,
   showToast,
   useDiscardGuard,
-  useField,
 } from '../../Control';
 import RestoredDraftNotice from '../../Control/Form/RestoredDraftNotice';
 import { useFormDraft } from '../../Control/Form/useFormDraft';
@@ -27,8 +26,8 @@ import { createJob, saveJobEdit } from '../../Redux/Jobs/jobThunks';
 import { selectJobById } from '../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../routeNames';
 import { useAction } from '../../Hooks/useAction';
-import LineItemsEditor from '../LineItems/LineItemsEditor';
 import JobClientFields from './Form/JobClientFields';
+import JobLineItemsField from './Form/JobLineItemsField';
 import JobTimeFields from './Form/JobTimeFields';
 import JobWorkFields from './Form/JobWorkFields';
 import SeriesScopeSheet from './Page/SeriesScopeSheet';
@@ -49,10 +48,13 @@ const JobFormScreen = ({ route }) => {
     selectJobFormStart(store.getState(), params),
   );
   const { job } = formStart;
-  const currentJob = useSelector(state => selectJobById(state, params.jobId));
+  // Only what the form depends on, so that its own save does not render it again.
+  const currentJob = useSelector(state => {
+    const { status, invoiceId } = selectJobById(state, params.jobId) ?? {};
+    return status && { status, invoiceId };
+  }, shallowEqual);
   const form = useForm({ defaultValues: formStart.defaultValues });
   const { isDirty } = form.formState;
-  const lineItems = useField({ control: form.control, name: 'lineItems' });
   const draft = useFormDraft(form, {
     ...formStart,
     record: job,
@@ -121,12 +123,7 @@ const JobFormScreen = ({ route }) => {
         <JobTimeFields job={job} />
         <JobWorkFields />
       </FormProvider>
-      {!currentJob?.invoiceId && (
-        <LineItemsEditor
-          lineItems={lineItems.field.value}
-          onChange={lineItems.setValue}
-        />
-      )}
+      {!currentJob?.invoiceId && <JobLineItemsField control={form.control} />}
       {isChoosingScope && (
         <SeriesScopeSheet
           title="Save changes to"

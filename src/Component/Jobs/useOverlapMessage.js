@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { formatTimeRange } from '../../Core/dateFormat';
 import { formatCount } from '../../Core/text';
@@ -19,8 +19,9 @@ export const useOverlapMessage = ({
     () => ({ id, assigneeId, status, startAt, endAt }),
     [id, assigneeId, status, startAt, endAt],
   );
-  const [firstJob, ...otherJobs] = useSelector(state =>
-    selectOverlappingJobs(state, job),
+  const [firstJob, ...otherJobs] = useSelector(
+    state => selectOverlappingJobs(state, job),
+    shallowEqual,
   );
   if (!firstJob) {
     return null;

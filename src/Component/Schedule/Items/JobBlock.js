@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '../../../Control';
@@ -27,8 +28,8 @@ const listLines = (job, summary, textWidth) => {
   return [...firstLines, [clientName], [timeRange]];
 };
 
-/** A job on the timeline, with as many lines as fit in frame. */
-const JobBlock = ({ job, frame }) => {
+/** A job on the timeline, with as many lines as fit in its frame: top, left, width and height. */
+const JobBlock = ({ job, ...frame }) => {
   const summary = useJobSummary(job);
   const { icon, tone } = JOB_STATUS_APPEARANCE[job.status];
   const colors = useColors();
@@ -98,4 +99,4 @@ const styles = StyleSheet.create({
   detail: { fontWeight: '400' },
 });
 
-export default JobBlock;
+export default memo(JobBlock);

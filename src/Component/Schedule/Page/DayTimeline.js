@@ -82,7 +82,7 @@ const DayTimeline = ({ day, jobs, onNewJob }) => {
           <View style={canvasSize}>
             {entries.map(({ job, startMinute, frame }) =>
               job ? (
-                <JobBlock key={job.id} job={job} frame={frame} />
+                <JobBlock key={job.id} job={job} {...frame} />
               ) : (
                 <FreeSlot
                   key={startMinute}
