@@ -34,11 +34,16 @@ func TestDashboardWithNoDataHasZeroPoints(t *testing.T) {
 	assert.Len(t, figures["revenueByDay"], 7)
 }
 
-func TestDashboardIsForManagersAndKnownRanges(t *testing.T) {
+func TestDashboardIsForManagers(t *testing.T) {
 	f := billingtest.Start(t)
 
 	f.Admin.Get("/dashboard").Expect(http.StatusOK)
 	f.Technician.Get("/dashboard").ExpectError(http.StatusForbidden, "forbidden")
+}
+
+func TestUnknownRangeIsRefused(t *testing.T) {
+	f := billingtest.Start(t)
+
 	f.Owner.Get("/dashboard?range=1d").ExpectInvalid("range")
 }
 

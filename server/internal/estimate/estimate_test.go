@@ -27,13 +27,21 @@ func buildJob(f *billingtest.Fixture, estimateID string) object {
 	}
 }
 
-func TestEstimatesHaveTheirOwnSequenceAndTheInvoiceArithmetic(t *testing.T) {
+func TestEstimatesAreNumberedApartFromInvoices(t *testing.T) {
 	f := billingtest.Start(t)
 	f.CreateDraft()
 
+	estimate := f.GetEstimate(f.CreateEstimate(object{}))
+
+	billingtest.AssertFields(t, object{"number": "EST-0001"}, estimate)
+}
+
+func TestNewEstimateIsADraftWithTheInvoiceArithmetic(t *testing.T) {
+	f := billingtest.Start(t)
+
 	estimate := f.GetEstimate(f.CreateEstimate(object{"discountCents": 2500}))
 
-	billingtest.AssertFields(t, object{"number": "EST-0001", "status": "draft", "taxCents": 750, "totalCents": 8250, "publicToken": nil}, estimate)
+	billingtest.AssertFields(t, object{"status": "draft", "taxCents": 750, "totalCents": 8250, "publicToken": nil}, estimate)
 }
 
 func TestSentEstimateIsValidFor30Days(t *testing.T) {

@@ -27,12 +27,19 @@ func sendSecureRequest(t *testing.T, method, fetchSite string) *httptest.Respons
 	return recorder
 }
 
-func TestInputEscapesValueAndShowsError(t *testing.T) {
-	form := Form{Values: url.Values{"name": {`"A" <B>`}}, ErrorField: "name", ErrorMessage: "Too long."}
+func renderNameInput(form Form) string {
+	return renderBody(`{{template "input" makeMap "Form" . "Name" "name" "Label" "Name"}}`, form).Body.String()
+}
 
-	body := renderBody(`{{template "input" makeMap "Form" . "Name" "name" "Label" "Name"}}`, form).Body.String()
+func TestInputEscapesItsValue(t *testing.T) {
+	body := renderNameInput(Form{Values: url.Values{"name": {`"A" <B>`}}})
 
 	assert.Contains(t, body, `value="&#34;A&#34; &lt;B&gt;"`)
+}
+
+func TestInputShowsItsError(t *testing.T) {
+	body := renderNameInput(Form{ErrorField: "name", ErrorMessage: "Too long."})
+
 	assert.Contains(t, body, `aria-invalid="true"`)
 	assert.Contains(t, body, "Too long.")
 }

@@ -85,19 +85,33 @@ func TestInvoiceCreatedWhileTheFormIsOpenDoesNotBlockSaving(t *testing.T) {
 	assert.Contains(t, page.text, "Changes saved.")
 }
 
-func TestLogoIsResizedServedAndRemoved(t *testing.T) {
-	t.Parallel()
+// uploadWideLogo returns the owner's browser after it has uploaded a logo of 1024 by 64 pixels.
+func uploadWideLogo(t *testing.T) browser {
 	server := apitest.Start(t)
 	owner := signIn(t, server, server.Organisation.Owner)
 	var content bytes.Buffer
 	require.NoError(t, png.Encode(&content, image.NewGray16(image.Rect(0, 0, 1024, 64))))
-
 	owner.upload("/business/logo", "logo", content.Bytes())
+	return owner
+}
+
+func TestLogoIsServedAtAReducedSize(t *testing.T) {
+	t.Parallel()
+
+	owner := uploadWideLogo(t)
 
 	size, err := png.DecodeConfig(strings.NewReader(owner.get("/business/logo").text))
 	require.NoError(t, err)
 	assert.Equal(t, 512, size.Width)
+}
+
+func TestRemovedLogoIsNotServed(t *testing.T) {
+	t.Parallel()
+	owner := uploadWideLogo(t)
+	require.Equal(t, http.StatusOK, owner.get("/business/logo").statusCode)
+
 	owner.post("/business/logo/remove", nil)
+
 	assert.Equal(t, http.StatusNotFound, owner.get("/business/logo").statusCode)
 }
 
