@@ -91,7 +91,7 @@ test('an estimate that a technician adds to the job keeps its discount after a l
     signerName: 'Dana Reyes',
   });
   const { page, tap } = await openDevice({ member: technician });
-  await page.getByText('No heat upstairs').click();
+  await page.getByRole('button', { name: 'No heat upstairs' }).click();
   await tap(/^EST-0001/);
 
   await tap('Add to this job');

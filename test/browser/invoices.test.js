@@ -119,7 +119,7 @@ test('a technician goes from an open job to paid in cash in 5 taps, offline', as
     lineItems: LINE_ITEMS,
   });
   const { page, tap, setOffline } = await openDevice({ member: technician });
-  await page.getByText('No heat upstairs').click();
+  await page.getByRole('button', { name: 'No heat upstairs' }).click();
   await setOffline(true);
 
   await tap('Start job');
