@@ -106,9 +106,17 @@ test('a client whose only job is outside the cache can be archived but not delet
   expect(screen.queryByRole('button', { name: 'Delete client' })).toBeNull();
 });
 
+// A request that never ends would keep its timeout, and so Jest, running.
+let failOpenRequest;
+const holdRequestOpen = () =>
+  new Promise((_resolve, reject) => {
+    failOpenRequest = reject;
+  });
+afterAll(() => failOpenRequest?.(new TypeError('Network request failed')));
+
 test.each([
   ['offline', { isOnline: false }],
-  ['loading', { routes: { 'GET /jobs': () => new Promise(() => {}) } }],
+  ['loading', { routes: { 'GET /jobs': holdRequestOpen } }],
 ])(
   'a client whose history is unknown (%s) can only be archived',
   async (_state, options) => {
