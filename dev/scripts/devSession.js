@@ -23,8 +23,8 @@ export const assertPortsAreFree = async () => {
   }
 };
 
-/** Starts Metro for the phone and the browser preview. Returns `{previewUrl, metroUrl, stop}`. */
-export const startBundlers = async apiUrl => {
+/** Starts Metro for the phone on `host`, and the browser preview on loopback. Returns `{previewUrl, metroUrl, stop}`. */
+export const startBundlers = async (apiUrl, host = LOOPBACK_ADDRESS) => {
   const metro = spawn(
     process.execPath,
     [
@@ -32,7 +32,7 @@ export const startBundlers = async apiUrl => {
       'start',
       '--no-interactive',
       '--host',
-      LOOPBACK_ADDRESS,
+      host,
       '--port',
       METRO_PORT,
     ],
@@ -49,7 +49,7 @@ export const startBundlers = async apiUrl => {
   await fetch(`${preview.url}bundle.js`).then(response => response.text());
   return {
     previewUrl: preview.url,
-    metroUrl: `http://${LOOPBACK_ADDRESS}:${METRO_PORT}`,
+    metroUrl: `http://${host}:${METRO_PORT}`,
     stop: () => {
       preview.stop();
       return bundle.stop();

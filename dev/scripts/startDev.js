@@ -1,13 +1,21 @@
-/** Starts the Go server, the stand-in services, Metro and the browser preview. Ctrl-C stops all. */
+/**
+ * Starts the Go server, the stand-in services, Metro and the browser preview. Ctrl-C stops all.
+ *
+ *   npm run dev -- [--host ADDRESS]
+ *
+ * Everything listens on loopback. --host moves the server and Metro to this machine's ADDRESS, for a phone on its network.
+ */
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 import { isDatabaseEmpty, seedDatabase } from '../seed/seedDatabase';
 import { createDatabaseIfMissing, getDatabaseUrl } from '../stack/database';
 import { buildServer, runServerCommand, startServer } from '../stack/goServer';
 import { LOOPBACK_ADDRESS } from '../stack/network';
 import { ROOT_DIRECTORY } from '../stack/paths';
-import { runScript } from '../stack/prerequisites';
+import { PrerequisiteError, runScript } from '../stack/prerequisites';
 import { startStandInServices } from '../stack/standInServices';
 import {
   API_PORT,
@@ -29,7 +37,24 @@ const loadTokenSecret = () => {
   return fs.readFileSync(file, 'utf8');
 };
 
+const parseHost = () => {
+  const { host } = parseArgs({
+    options: { host: { type: 'string', default: LOOPBACK_ADDRESS } },
+  }).values;
+  const addresses = Object.values(os.networkInterfaces())
+    .flat()
+    .filter(({ family }) => family === 'IPv4')
+    .map(({ address }) => address);
+  if (!addresses.includes(host)) {
+    throw new PrerequisiteError(
+      `--host ${host} is not an address of this machine: use one of ${addresses.join(', ')}.`,
+    );
+  }
+  return host;
+};
+
 runScript(async () => {
+  const host = parseHost();
   await assertPortsAreFree();
   const databaseUrl = getDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
@@ -41,8 +66,8 @@ runScript(async () => {
   const environment = {
     DATABASE_URL: databaseUrl,
     JWT_SECRET: loadTokenSecret(),
-    LISTEN_ADDRESS: `${LOOPBACK_ADDRESS}:${API_PORT}`,
-    PUBLIC_URL: `http://${LOOPBACK_ADDRESS}:${API_PORT}`,
+    LISTEN_ADDRESS: `${host}:${API_PORT}`,
+    PUBLIC_URL: `http://${host}:${API_PORT}`,
     UPLOAD_DIRECTORY: path.join(DATA_DIRECTORY, 'uploads'),
     ...standIns.environment,
   };
@@ -53,7 +78,7 @@ runScript(async () => {
     await seedDatabase({ url: server.url, environment });
   }
 
-  const bundlers = await startBundlers(server.url);
+  const bundlers = await startBundlers(server.url, host);
   stopOnSignal([bundlers, server, standIns]);
   printSummary({
     'App preview': bundlers.previewUrl,
