@@ -7,6 +7,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import { TONE_ICONS } from './toneIcons';
 import Touchable from './Touchable';
+import { useKeyboardOverlap } from './useKeyboardOverlap';
 
 // Clears the tab bar and a screen's action bar, so neither is ever covered.
 const BOTTOM_OFFSET = 88;
@@ -17,6 +18,8 @@ const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
   const styles = useStyles();
+  // The library avoids the keyboard only on iOS, and there it covers the action bar.
+  const marginBottom = useKeyboardOverlap();
   const isLargeText = useIsLargeText();
 
   const handleAction = () => {
@@ -25,7 +28,13 @@ const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
   };
 
   return (
-    <View style={[styles.toast, isLargeText && styles.wrappingToast]}>
+    <View
+      style={[
+        styles.toast,
+        isLargeText && styles.wrappingToast,
+        { marginBottom },
+      ]}
+    >
       <Icon name={TONE_ICONS[tone]} color="onToast" />
       <AppText
         variant="label"
@@ -65,6 +74,7 @@ const ToastHost = () => (
   <Toast
     type="notice"
     position="bottom"
+    avoidKeyboard={false}
     config={TOAST_CONFIG}
     bottomOffset={
       useSafeAreaInsets().bottom +

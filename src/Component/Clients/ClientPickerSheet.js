@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   Avatar,
@@ -10,11 +10,11 @@ import {
   EmptyState,
   GroupedList,
   ListRow,
-  Notice,
   SearchField,
   Sheet,
   TextField,
 } from '../../Control';
+import SheetScrollView from '../../Control/Sheet/SheetScrollView';
 import {
   buildClientValues,
   buildValuesFromQuery,
@@ -110,6 +110,7 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
       title={isCreating ? 'New client' : 'Choose a client'}
       scrollable={false}
       isDirty={isCreating && isDirty}
+      errorMessage={errors.root?.message}
       onClose={onClose}
       footer={
         isCreating && (
@@ -121,13 +122,7 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
       }
     >
       {isCreating ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.form}
-        >
-          {errors.root && (
-            <Notice tone="danger" message={errors.root.message} />
-          )}
+        <SheetScrollView contentContainerStyle={styles.form}>
           <ContactFields control={control} autoFocus />
           <DuplicateNotice
             control={control}
@@ -142,7 +137,7 @@ const ClientPickerSheet = ({ onSelect, onClose }) => {
             autoCapitalize="words"
             returnKeyType="done"
           />
-        </ScrollView>
+        </SheetScrollView>
       ) : (
         <ClientList onSelect={onSelect} onCreate={startCreating} />
       )}

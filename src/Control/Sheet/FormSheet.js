@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import Button from '../Button';
-import Notice from '../Notice';
 import Sheet from './Sheet';
 
 /** A Sheet for a react-hook-form form. It closes when onSave(values) resolves, and shows the error when it rejects. */
@@ -30,6 +29,7 @@ const FormSheet = ({
   return (
     <Sheet
       isDirty={form.formState.isDirty}
+      errorMessage={saveError}
       onClose={onClose}
       footer={
         <>
@@ -43,7 +43,6 @@ const FormSheet = ({
       }
       {...sheetProps}
     >
-      {saveError && <Notice tone="danger" message={saveError} />}
       {children}
     </Sheet>
   );

@@ -1,39 +1,29 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ActionSheet from 'react-native-actions-sheet';
 import { useReducedMotion } from '../../Hooks';
 import { createStyles, RADIUS, SPACING, useColors } from '../../Themes';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import IconButton from '../IconButton';
+import Notice from '../Notice';
+import { useKeyboardOverlap } from '../useKeyboardOverlap';
 import SheetModal from './SheetModal';
+import SheetScrollView from './SheetScrollView';
 
 // The Close button is the accessible way out, so the backdrop takes no focus.
 const BACKDROP_PROPS = { accessible: false, tabIndex: -1, 'aria-hidden': true };
 
 /**
- * Returns how far the keyboard reaches above the bottom safe area. ActionSheet's
- * own handler reads React Native's Keyboard events, which observe the activity's
- * window; on Android a modal is another window, and it is not resized.
- */
-const useKeyboardOverlap = () => {
-  const height = useKeyboardState(state =>
-    state.isVisible ? state.height : 0,
-  );
-  return Math.max(height - useSafeAreaInsets().bottom, 0);
-};
-
-/**
  * A modal bottom sheet that is open while mounted. onClose runs once it has left
  * the screen. onRequestClose may return false to keep the sheet open; ref.hide()
- * closes it regardless.
+ * closes it regardless. errorMessage stays in view above the footer.
  */
 const SheetFrame = ({
   ref,
   title,
   subtitle,
+  errorMessage,
   footer,
   scrollable = true,
   draggable = scrollable,
@@ -117,14 +107,21 @@ const SheetFrame = ({
           <IconButton icon="close" label="Close" onPress={requestClose} />
         </View>
         {scrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
+          <SheetScrollView
             contentContainerStyle={[styles.content, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </SheetScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {Boolean(errorMessage) && (
+          <Notice
+            tone="danger"
+            message={errorMessage}
+            maxScale={1.5}
+            style={styles.error}
+          />
         )}
         {Boolean(footer) && (
           <ButtonRow style={styles.footer}>{footer}</ButtonRow>
@@ -178,6 +175,7 @@ const useStyles = createStyles(colors => ({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
   },
+  error: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   footer: {
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
