@@ -24,3 +24,15 @@ export const postChanges = async (api, changes) => {
   });
   return results;
 };
+
+/** Resolves with whether the server gave any answer. */
+export const isServerReachable = (api, serverUrl) =>
+  api
+    .sendPublicRequest('GET', '/healthz', {
+      baseUrl: serverUrl,
+      parseAs: 'text',
+    })
+    .then(
+      () => true,
+      error => error.status !== 0,
+    );

@@ -1,5 +1,6 @@
 import { loadPreferences } from './Preferences/preferences';
 import { restoreSession } from './Session/sessionThunks';
+import { recheckConnection } from './Sync/syncThunks';
 
 /** Restores the preferences and the session, and starts syncing. Returns the function that stops it. */
 export const startApp =
@@ -11,7 +12,12 @@ export const startApp =
   ) => {
     const unsubscribeFunctions = [
       subscribeToNetwork(syncEngine.setIsOnline),
-      subscribeToAppState(syncEngine.setIsForeground),
+      subscribeToAppState(isForeground => {
+        syncEngine.setIsForeground(isForeground);
+        if (isForeground) {
+          dispatch(recheckConnection());
+        }
+      }),
     ];
     const restoration = dispatch(loadPreferences()).then(() =>
       dispatch(restoreSession()),

@@ -17,7 +17,9 @@ export const selectPreference = (state, key) => state.preferences[key] ?? null;
 /** @returns {'system'|'light'|'dark'} */
 export const selectAppearance = state => selectPreference(state, 'appearance');
 
-export const selectServerUrl = state => selectPreference(state, 'serverUrl');
+/** The session's address takes precedence: on iOS its tokens outlive a reinstall, and the preference does not. */
+export const selectServerUrl = state =>
+  state.session.account?.serverUrl ?? selectPreference(state, 'serverUrl');
 
 export const loadPreferences =
   () =>

@@ -1,3 +1,4 @@
+import { isServerReachable } from '../../API/sync';
 import { listSendableChanges } from '../../Core/queueRules';
 import { selectIsOnline } from './syncSelectors';
 
@@ -29,4 +30,21 @@ export const editOnServer =
     }
     await sendRequest(api);
     await dispatch(syncNow());
+  };
+
+/**
+ * Asks the server whether the phone is still offline. iOS can drop the network event of an app in the background, and
+ * NetInfo then repeats its stale state, which would hold back the queue.
+ */
+export const recheckConnection =
+  () =>
+  async (dispatch, getState, { api, syncEngine }) => {
+    const { account } = getState().session;
+    if (
+      account &&
+      !selectIsOnline(getState()) &&
+      (await isServerReachable(api, account.serverUrl))
+    ) {
+      syncEngine.setIsOnline(true);
+    }
   };
