@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 
 const PICKER_OPTIONS = {
   mediaType: 'photo',
@@ -23,6 +25,13 @@ const convertAsset = ({ uri, width, height, type }) => ({
   contentType: type === 'image/jpg' ? 'image/jpeg' : type,
 });
 
+// The library never checks the camera permission on iOS, where a refused camera opens as a black screen.
+const takePhoto = async () =>
+  Platform.OS === 'ios' &&
+  (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED
+    ? { errorCode: 'permission' }
+    : launchCamera(PICKER_OPTIONS);
+
 export const photoPicker = {
   /**
    * Resolves to [] when the user cancels. An error's `code` is `permission`,
@@ -30,7 +39,7 @@ export const photoPicker = {
    */
   async pickPhotos(source) {
     const { assets, errorCode, errorMessage } = await (source === 'camera'
-      ? launchCamera(PICKER_OPTIONS)
+      ? takePhoto()
       : launchImageLibrary(LIBRARY_OPTIONS));
     if (errorCode) {
       const message = `Photo source "${source}" failed: ${errorMessage ?? errorCode}`;

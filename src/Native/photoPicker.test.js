@@ -1,6 +1,11 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request } from 'react-native-permissions';
 import { photoPicker } from './photoPicker';
 
+jest.mock('react-native-permissions', () =>
+  require('react-native-permissions/mock'),
+);
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
@@ -40,4 +45,15 @@ test('a refused camera rejects with the code permission', async () => {
   await expect(photoPicker.pickPhotos('camera')).rejects.toMatchObject({
     code: 'permission',
   });
+});
+
+test('a blocked camera permission stops only iOS, because Android needs none', async () => {
+  request.mockResolvedValueOnce('blocked');
+  launchCamera.mockResolvedValue({ didCancel: true });
+
+  const result = await photoPicker
+    .pickPhotos('camera')
+    .catch(({ code }) => code);
+
+  expect(result).toEqual(Platform.select({ ios: 'permission', android: [] }));
 });

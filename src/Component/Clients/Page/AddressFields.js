@@ -99,7 +99,10 @@ const AddressFields = ({ form, isRequired = false }) => {
           tone="danger"
           message="Tallyvan isn't allowed to use your location."
           actionLabel="Open phone settings"
-          onAction={() => location.openSettings()}
+          onAction={() => {
+            setLocationStatus(null);
+            location.openSettings();
+          }}
         />
       )}
       {locationStatus === 'failed' && (

@@ -15,7 +15,6 @@ const PICKER_ERROR_NOTICES = {
   permission: {
     message: "Tallyvan isn't allowed to use the camera or photos.",
     actionLabel: 'Open phone settings',
-    onAction: () => Linking.openSettings(),
   },
   camera_unavailable: {
     message: 'This device has no camera. Choose from the library instead.',
@@ -31,6 +30,11 @@ const JobPhotos = ({ job }) => {
   const [errorNotice, setErrorNotice] = useState(null);
   const hasPhotos = job.photos.length > 0;
   const openSheet = () => setIsChoosingSource(true);
+
+  const openSettings = () => {
+    setErrorNotice(null);
+    Linking.openSettings();
+  };
 
   const addPhotos = async source => {
     setErrorNotice(null);
@@ -51,7 +55,9 @@ const JobPhotos = ({ job }) => {
         actionLabel={hasPhotos ? 'Add photo' : undefined}
         onAction={openSheet}
       />
-      {errorNotice && <Notice tone="danger" {...errorNotice} />}
+      {errorNotice && (
+        <Notice tone="danger" {...errorNotice} onAction={openSettings} />
+      )}
       {hasPhotos ? (
         <Card style={styles.grid}>
           {job.photos.map((photo, index) => (

@@ -40,7 +40,10 @@ const SaveLocationButton = ({ job }) => {
           tone="danger"
           message="Location is turned off for Tallyvan."
           actionLabel="Open phone settings"
-          onAction={location.openSettings}
+          onAction={() => {
+            setState('idle');
+            location.openSettings();
+          }}
         />
       )}
       {state === 'failed' && (
