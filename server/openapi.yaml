@@ -3355,7 +3355,7 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/Member"
-          x-go-type: "[]jsondocument.Document"
+          x-go-type: jsondocument.Document
           x-go-type-import:
             path: tallyvan/internal/jsondocument
         clients:

@@ -13,6 +13,7 @@ import { installDeviceClocks } from './clock';
 import { readFullSync } from './fullSync';
 import { createLedger, getAppliedResult } from './ledger';
 import { createParticipant } from './participant';
+import { findStaleDocuments } from './storedDocuments';
 
 const OPERATIONS_PER_SERVER_KILL = 400;
 
@@ -101,7 +102,10 @@ const findViolations = async (participants, { stack, ledger }) => {
     forbidden: participants.flatMap(participant =>
       findForbiddenRecords(participant, ownerSnapshot),
     ),
-    inconsistent: findInconsistentInvoices(ownerSnapshot),
+    inconsistent: [
+      ...findInconsistentInvoices(ownerSnapshot),
+      ...(await findStaleDocuments(stack)),
+    ],
   };
 };
 

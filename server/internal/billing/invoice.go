@@ -13,7 +13,6 @@ import (
 	"tallyvan/internal/database"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/money"
-	"tallyvan/internal/paging"
 	"tallyvan/internal/queries"
 )
 
@@ -33,24 +32,12 @@ const (
 )
 
 // InvoiceRecord locates an invoice's document.
-var InvoiceRecord = database.RecordType{Name: "invoice", Table: "invoices", View: "invoice_documents"}
+var InvoiceRecord = database.RecordType{Name: "invoice", Table: "invoices", View: "invoice_documents", IsStored: true}
 
 // GetInvoice returns an invoice that the caller may see.
 func GetInvoice(ctx context.Context, tx *database.Tx, id uuid.UUID) (queries.Invoice, error) {
 	invoice, err := tx.GetInvoice(ctx, id)
 	return invoice, database.WrapLookupError(err, InvoiceRecord.Name)
-}
-
-// ListInvoices returns one page, highest number first. clientID may be nil.
-func ListInvoices(ctx context.Context, tx *database.Tx, clientID *uuid.UUID, request paging.Request) (paging.Page, error) {
-	if clientID == nil {
-		rows, err := tx.ListInvoiceDocuments(ctx, queries.ListInvoiceDocumentsParams{BeforeNumber: request.BeforePosition, RowLimit: request.RowLimit})
-		return paging.BuildPage(request, rows), database.WrapLookupError(err, InvoiceRecord.Name)
-	}
-	rows, err := tx.ListInvoiceDocumentsOfClient(ctx, queries.ListInvoiceDocumentsOfClientParams{
-		ClientID: *clientID, BeforeNumber: request.BeforePosition, RowLimit: request.RowLimit,
-	})
-	return paging.BuildPage(request, rows), database.WrapLookupError(err, InvoiceRecord.Name)
 }
 
 // IsUnpaid reports whether an invoice with status is issued and has a balance.

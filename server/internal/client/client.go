@@ -12,12 +12,11 @@ import (
 	"tallyvan/internal/database"
 	"tallyvan/internal/fields"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 	"tallyvan/internal/queries"
 )
 
 // Record describes the clients table.
-var Record = database.RecordType{Name: "client", Table: "clients", View: "client_documents"}
+var Record = database.RecordType{Name: "client", Table: "clients", View: "client_documents", IsStored: true}
 
 // BuildRow normalises a new client's fields without a query. The limits of the contract are not checked here.
 func BuildRow(input openapi.ClientInput) (queries.Client, error) {
@@ -99,17 +98,6 @@ func Delete(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
 		return apperror.NewNotFound(Record.Name)
 	}
 	return nil
-}
-
-// List returns one page of the visible clients, archived ones included.
-func List(ctx context.Context, tx *database.Tx, request paging.Request) (paging.Page, error) {
-	rows, err := tx.ListClientDocuments(ctx, queries.ListClientDocumentsParams{
-		BeforeTime: request.GetBeforeTime(), BeforeID: request.BeforeID, RowLimit: request.RowLimit,
-	})
-	if err != nil {
-		return paging.Page{}, fmt.Errorf("list clients: %w", err)
-	}
-	return paging.BuildPage(request, rows), nil
 }
 
 func applyUpdate(row *queries.Client, update openapi.ClientUpdate) error {

@@ -13,6 +13,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 
 	"tallyvan/internal/config"
 )
@@ -38,7 +39,7 @@ func Open(ctx context.Context, settings config.Database, logger *slog.Logger) (*
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.MaxConns = settings.MaxConnections
-	poolConfig.AfterConnect = scanTimesInUTC
+	poolConfig.AfterConnect = registerTypes
 	parameters := poolConfig.ConnConfig.RuntimeParams
 	parameters["timezone"] = "UTC"
 	parameters["jit"] = "off"
@@ -70,7 +71,9 @@ func Open(ctx context.Context, settings config.Database, logger *slog.Logger) (*
 	}, nil
 }
 
-func scanTimesInUTC(_ context.Context, connection *pgx.Conn) error {
+// registerTypes makes pgx scan times in UTC, and pass UUIDs as bytes without converting them to text.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,

@@ -12,6 +12,7 @@ import (
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -25,7 +26,8 @@ import (
 //go:embed roles.sql
 var rolesSQL string
 
-// Migrate sets up the roles, then applies River's migrations and ours. Concurrent calls wait for each other.
+// Migrate sets up the roles, applies River's migrations and ours, and stores every document under the new schema.
+// Concurrent calls wait for each other.
 func (db *DB) Migrate(ctx context.Context) error {
 	connectionConfig := db.pool.Config().ConnConfig
 	lockConnection, err := pgx.ConnectConfig(ctx, connectionConfig)
@@ -50,11 +52,14 @@ func (db *DB) Migrate(ctx context.Context) error {
 	if _, err := riverMigrator.Migrate(ctx, rivermigrate.DirectionUp, nil); err != nil {
 		return fmt.Errorf("apply River migrations: %w", err)
 	}
-	return applyMigrations(connectionConfig)
+	if err := applyMigrations(connectionConfig, migrations.Files); err != nil {
+		return err
+	}
+	return db.storeOutdatedDocuments(ctx)
 }
 
-func applyMigrations(connectionConfig *pgx.ConnConfig) error {
-	files, err := iofs.New(migrations.Files, ".")
+func applyMigrations(connectionConfig *pgx.ConnConfig, migrationFiles fs.FS) error {
+	files, err := iofs.New(migrationFiles, ".")
 	if err != nil {
 		return fmt.Errorf("read embedded migrations: %w", err)
 	}
@@ -74,7 +79,43 @@ func applyMigrations(connectionConfig *pgx.ConnConfig) error {
 	return nil
 }
 
-// VerifySchema returns an error unless the newest embedded migration has been applied.
+// storeOutdatedDocuments builds every document again after a schema change, because a migration may have changed a
+// document view. It holds one organisation's write lock at a time, so running instances keep serving the others.
+func (db *DB) storeOutdatedDocuments(ctx context.Context) error {
+	var schemaVersion, storedVersion int64
+	err := db.pool.QueryRow(ctx, "SELECT version, stored_documents_version FROM schema_migrations, sync_state").Scan(&schemaVersion, &storedVersion)
+	if err != nil {
+		return fmt.Errorf("read version of stored documents: %w", err)
+	}
+	if storedVersion == schemaVersion {
+		return nil
+	}
+	var orgIDs []uuid.UUID
+	err = db.RunAcrossOrganisations(ctx, func(tx *Tx) (err error) {
+		orgIDs, err = tx.ListOrganisationIDs(ctx)
+		return err
+	})
+	if err != nil {
+		return fmt.Errorf("list organisations: %w", err)
+	}
+	for _, orgID := range orgIDs {
+		if err := db.WriteAsSystem(ctx, orgID, func(tx *Tx) error { return tx.StoreAllDocuments(ctx) }); err != nil {
+			return fmt.Errorf("store documents of organisation %s: %w", orgID, err)
+		}
+	}
+	// Statistics of an empty table would lead to plans that are slow once it has rows.
+	if len(orgIDs) > 0 {
+		if _, err := db.pool.Exec(ctx, "ANALYZE stored_documents, record_assignees"); err != nil {
+			return fmt.Errorf("analyse stored documents: %w", err)
+		}
+	}
+	if _, err := db.pool.Exec(ctx, "UPDATE sync_state SET stored_documents_version = $1", schemaVersion); err != nil {
+		return fmt.Errorf("set version of stored documents to %d: %w", schemaVersion, err)
+	}
+	return nil
+}
+
+// VerifySchema returns an error unless Migrate has finished for the newest embedded migration.
 // A newer schema is accepted, so that old instances keep running during an upgrade.
 func (db *DB) VerifySchema(ctx context.Context) error {
 	fileNames, err := fs.Glob(migrations.Files, "*.up.sql")
@@ -86,8 +127,9 @@ func (db *DB) VerifySchema(ctx context.Context) error {
 		return fmt.Errorf("parse migration name %s: %w", slices.Max(fileNames), err)
 	}
 	var isCurrent bool
-	err = db.pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM schema_migrations WHERE version >= $1 AND NOT dirty)", newest.Version).Scan(&isCurrent)
-	if err != nil && getSQLState(err) != pgerrcode.UndefinedTable {
+	err = db.pool.QueryRow(ctx, `SELECT EXISTS (SELECT FROM schema_migrations, sync_state
+		WHERE version >= $1 AND NOT dirty AND stored_documents_version >= $1)`, newest.Version).Scan(&isCurrent)
+	if code := getSQLState(err); err != nil && code != pgerrcode.UndefinedTable && code != pgerrcode.UndefinedColumn {
 		return fmt.Errorf("read schema version: %w", err)
 	}
 	if !isCurrent {

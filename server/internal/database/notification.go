@@ -1,6 +1,8 @@
 package database
 
 import (
+	"context"
+
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 )
@@ -28,5 +30,16 @@ func queueNotifications(batch *pgx.Batch, tx *Tx) {
 	}
 	if tx.syncedAt != nil {
 		batch.Queue("SELECT notify_changed_records($1, $2, $3)", notificationChannel, tx.OrgID, tx.syncedAt)
+	}
+}
+
+// sendNotifications runs after the commit, because NOTIFY inside the transaction would hold a cluster-wide lock while
+// the commit is flushed.
+func (db *DB) sendNotifications(ctx context.Context, connection *pgx.Conn, batch *pgx.Batch) {
+	if batch.Len() == 0 {
+		return
+	}
+	if err := connection.SendBatch(context.WithoutCancel(ctx), batch).Close(); err != nil {
+		db.logger.ErrorContext(ctx, "notify after commit failed", "error", err)
 	}
 }

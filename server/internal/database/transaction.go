@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/queries"
@@ -69,23 +68,54 @@ func (db *DB) run(ctx context.Context, options transactionOptions, action func(*
 	if options.takesLock {
 		limiter = db.writerLimiter
 	}
-	return db.useConnection(ctx, limiter, options.principal.OrgID, func(connection *pgx.Conn) error {
-		defer db.rollBackIfOpen(ctx, connection)
-		tx, err := db.begin(ctx, connection, options)
-		if err != nil {
-			return err
-		}
-		if err := action(tx); err != nil {
-			return err
-		}
-		return db.commit(ctx, tx)
-	})
+	connection, release, err := db.acquireConnection(ctx, limiter, options.principal.OrgID)
+	if err != nil {
+		return err
+	}
+	var notifications pgx.Batch
+	// The caller's result does not depend on what remains: the notifications, or the end of a snapshot.
+	defer func() {
+		go func() {
+			defer release()
+			db.rollBackIfOpen(ctx, connection)
+			db.sendNotifications(ctx, connection, &notifications)
+		}()
+	}()
+	tx, err := db.begin(ctx, connection, options)
+	if err != nil {
+		return err
+	}
+	if err := action(tx); err != nil {
+		return err
+	}
+	if connection.PgConn().TxStatus() != transactionStatusOpen {
+		return fmt.Errorf("commit after a failed statement: %w", pgx.ErrTxCommitRollback)
+	}
+	if options.isReadOnly {
+		return nil
+	}
+	// A caller that disconnects now must not interrupt a commit, whose notifications would then be lost.
+	if _, err := connection.Exec(context.WithoutCancel(ctx), "COMMIT"); err != nil {
+		return fmt.Errorf("commit: %w", err)
+	}
+	queueNotifications(&notifications, tx)
+	return nil
 }
 
-func (db *DB) useConnection(ctx context.Context, limiter *organisationLimiter, orgID uuid.UUID, action func(*pgx.Conn) error) error {
-	return limiter.run(ctx, orgID, func() error {
-		return db.pool.AcquireFunc(ctx, func(connection *pgxpool.Conn) error { return action(connection.Conn()) })
-	})
+// acquireConnection waits for a slot of the organisation, then for a connection. release returns both.
+func (db *DB) acquireConnection(
+	ctx context.Context, limiter *organisationLimiter, orgID uuid.UUID,
+) (connection *pgx.Conn, release func(), err error) {
+	releaseSlot, err := limiter.acquireSlot(ctx, orgID)
+	if err != nil {
+		return nil, nil, err
+	}
+	pooled, err := db.pool.Acquire(ctx)
+	if err != nil {
+		releaseSlot()
+		return nil, nil, fmt.Errorf("acquire a connection: %w", err)
+	}
+	return pooled.Conn(), func() { pooled.Release(); releaseSlot() }, nil
 }
 
 // begin opens the transaction and switches to the restricted role in one round trip.
@@ -124,29 +154,6 @@ func (db *DB) begin(ctx context.Context, connection *pgx.Conn, options transacti
 		return nil, translateBeginError(err)
 	}
 	return tx, nil
-}
-
-// commit sends COMMIT and the notifications in one round trip. NOTIFY inside the transaction would hold a
-// cluster-wide lock while the commit is flushed.
-func (db *DB) commit(ctx context.Context, tx *Tx) error {
-	if tx.connection.PgConn().TxStatus() != transactionStatusOpen {
-		return fmt.Errorf("commit after a failed statement: %w", pgx.ErrTxCommitRollback)
-	}
-	batch := &pgx.Batch{}
-	batch.Queue("COMMIT")
-	queueNotifications(batch, tx)
-
-	// A caller that disconnects now must not interrupt the notifications of a committed write.
-	results := tx.connection.SendBatch(context.WithoutCancel(ctx), batch)
-	_, commitErr := results.Exec()
-	notifyErr := results.Close()
-	if commitErr != nil {
-		return fmt.Errorf("commit: %w", commitErr)
-	}
-	if notifyErr != nil {
-		db.logger.ErrorContext(ctx, "notify after commit failed", "org_id", tx.OrgID, "error", notifyErr)
-	}
-	return nil
 }
 
 // The transaction status bytes of the PostgreSQL protocol.

@@ -45,6 +45,7 @@ func CreateOrganisation(t testing.TB, db *database.DB) *Organisation {
 	organisation.Owner = organisation.CreateMember(database.RoleOwner)
 	organisation.Admin = organisation.CreateMember(database.RoleAdmin)
 	organisation.Technician = organisation.CreateMember(database.RoleTechnician)
+	t.Cleanup(organisation.VerifyStoredDocuments)
 	return organisation
 }
 

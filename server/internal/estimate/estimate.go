@@ -15,7 +15,6 @@ import (
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/money"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 	"tallyvan/internal/queries"
 )
 
@@ -28,20 +27,12 @@ const (
 )
 
 // Record locates an estimate's document.
-var Record = database.RecordType{Name: "estimate", Table: "estimates", View: "estimate_documents"}
+var Record = database.RecordType{Name: "estimate", Table: "estimates", View: "estimate_documents", IsStored: true}
 
 // Get returns an estimate that the caller may see.
 func Get(ctx context.Context, tx *database.Tx, id uuid.UUID) (queries.Estimate, error) {
 	estimate, err := tx.GetEstimate(ctx, id)
 	return estimate, database.WrapLookupError(err, Record.Name)
-}
-
-// List returns one page, highest number first. clientID may be nil.
-func List(ctx context.Context, tx *database.Tx, clientID *uuid.UUID, request paging.Request) (paging.Page, error) {
-	rows, err := tx.ListEstimateDocuments(ctx, queries.ListEstimateDocumentsParams{
-		ClientID: clientID, BeforeNumber: request.BeforePosition, RowLimit: request.RowLimit,
-	})
-	return paging.BuildPage(request, rows), database.WrapLookupError(err, Record.Name)
 }
 
 // Create numbers and stores a draft. An id that exists changes nothing.

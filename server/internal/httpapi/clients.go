@@ -8,15 +8,11 @@ import (
 	"tallyvan/internal/client"
 	"tallyvan/internal/database"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 )
 
 // ListClients implements GET /clients.
 func (s *Server) ListClients(ctx context.Context, request openapi.ListClientsRequestObject) (openapi.ListClientsResponseObject, error) {
-	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
-		return client.List(ctx, tx, pageRequest)
-	})
-	return newPageResponse(page), err
+	return s.readPage(ctx, client.Record, nil, request.Params.Cursor, request.Params.Limit)
 }
 
 // CreateClient implements POST /clients.

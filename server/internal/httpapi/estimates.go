@@ -8,15 +8,11 @@ import (
 	"tallyvan/internal/database"
 	"tallyvan/internal/estimate"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 )
 
 // ListEstimates implements GET /estimates.
 func (s *Server) ListEstimates(ctx context.Context, request openapi.ListEstimatesRequestObject) (openapi.ListEstimatesResponseObject, error) {
-	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
-		return estimate.List(ctx, tx, request.Params.ClientID, pageRequest)
-	})
-	return newPageResponse(page), err
+	return s.readPage(ctx, estimate.Record, request.Params.ClientID, request.Params.Cursor, request.Params.Limit)
 }
 
 // CreateEstimate implements POST /estimates.

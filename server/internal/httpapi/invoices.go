@@ -9,15 +9,11 @@ import (
 	"tallyvan/internal/database"
 	"tallyvan/internal/fields"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 )
 
 // ListInvoices implements GET /invoices.
 func (s *Server) ListInvoices(ctx context.Context, request openapi.ListInvoicesRequestObject) (openapi.ListInvoicesResponseObject, error) {
-	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
-		return billing.ListInvoices(ctx, tx, request.Params.ClientID, pageRequest)
-	})
-	return newPageResponse(page), err
+	return s.readPage(ctx, billing.InvoiceRecord, request.Params.ClientID, request.Params.Cursor, request.Params.Limit)
 }
 
 // CreateInvoice implements POST /invoices.

@@ -10,15 +10,11 @@ import (
 	"tallyvan/internal/fields"
 	"tallyvan/internal/job"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 )
 
 // ListJobs implements GET /jobs.
 func (s *Server) ListJobs(ctx context.Context, request openapi.ListJobsRequestObject) (openapi.ListJobsResponseObject, error) {
-	page, err := s.readPage(ctx, request.Params.Cursor, request.Params.Limit, func(tx *database.Tx, pageRequest paging.Request) (paging.Page, error) {
-		return job.List(ctx, tx, pageRequest, request.Params.ClientID)
-	})
-	return newPageResponse(page), err
+	return s.readPage(ctx, job.Record, request.Params.ClientID, request.Params.Cursor, request.Params.Limit)
 }
 
 // CreateJob implements POST /jobs.

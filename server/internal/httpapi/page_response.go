@@ -2,18 +2,14 @@ package httpapi
 
 import (
 	"net/http"
+	"strconv"
 
 	"tallyvan/internal/jsondocument"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 )
 
 // pageResponse replaces the generated responses that hold many documents, which encoding/json would parse again.
 type pageResponse map[string]any
-
-func newPageResponse(page paging.Page) pageResponse {
-	return pageResponse{"items": page.Items, "nextCursor": page.NextCursor}
-}
 
 func newSyncResponse(page openapi.SyncPage) pageResponse {
 	response := pageResponse{
@@ -40,6 +36,7 @@ func (p pageResponse) write(w http.ResponseWriter) error {
 		return err
 	}
 	w.Header().Set("Content-Type", "application/json")
+	w.Header().Set("Content-Length", strconv.Itoa(len(body)))
 	_, err = w.Write(body)
 	return err
 }

@@ -20,7 +20,7 @@ import (
 // jobs must see nothing, so a new table is covered without a change here.
 var sharedRelations = []string{
 	"organisations", "organisation_documents", "organisation_counters", "members", "member_documents",
-	"price_book_items", "price_book_item_documents",
+	"price_book_items", "price_book_item_documents", "stored_sync_headers",
 }
 
 type relation struct {

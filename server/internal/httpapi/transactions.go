@@ -19,30 +19,21 @@ func (s *Server) readDocument(ctx context.Context, recordType database.RecordTyp
 func (s *Server) writeDocument(
 	ctx context.Context, recordType database.RecordType, write func(*database.Tx) (uuid.UUID, error),
 ) (jsondocument.Document, error) {
-	var document jsondocument.Document
-	err := s.db.Write(ctx, getPrincipal(ctx), func(tx *database.Tx) error {
-		id, err := write(tx)
-		if err != nil {
-			return err
-		}
-		document, err = tx.GetDocument(ctx, recordType, id)
-		return err
-	})
-	return document, err
+	return s.db.WriteDocument(ctx, getPrincipal(ctx), recordType, write)
 }
 
-// readPage runs list as the caller for the page that cursor and limit select.
+// readPage returns the page that cursor and limit select of the records that the caller may see.
 func (s *Server) readPage(
-	ctx context.Context, cursor *string, limit *int32, list func(*database.Tx, paging.Request) (paging.Page, error),
-) (paging.Page, error) {
+	ctx context.Context, recordType database.RecordType, clientID *uuid.UUID, cursor *string, limit *int32,
+) (pageResponse, error) {
 	request, err := paging.ParseRequest(cursor, limit)
 	if err != nil {
-		return paging.Page{}, err
+		return nil, err
 	}
 	var page paging.Page
 	err = s.db.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
-		page, err = list(tx, request)
+		page, err = tx.ListPage(ctx, recordType, clientID, request)
 		return err
 	})
-	return page, err
+	return pageResponse{"items": page.Items, "nextCursor": page.NextCursor}, err
 }

@@ -95,7 +95,7 @@ func insertClients(ctx context.Context, db *database.DB, orgID, importID uuid.UU
 		// With stale statistics, the foreign key checks of later batches and the next sync choose the wrong index.
 		if err == nil && (progress.ProcessedCount == 2*batchSize || progress.ProcessedCount == progress.TotalCount) {
 			// The restricted roles skip ANALYZE silently, so it runs as the owner.
-			_, err = db.Pool().Exec(ctx, "ANALYZE (SKIP_LOCKED) clients, client_addresses, imported_clients")
+			_, err = db.Pool().Exec(ctx, "ANALYZE (SKIP_LOCKED) clients, client_addresses, imported_clients, stored_documents")
 		}
 		if err != nil {
 			return err

@@ -13,12 +13,11 @@ import (
 	"tallyvan/internal/fields"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/openapi"
-	"tallyvan/internal/paging"
 	"tallyvan/internal/queries"
 )
 
 // Record describes the jobs table.
-var Record = database.RecordType{Name: "job", Table: "jobs", View: "job_documents"}
+var Record = database.RecordType{Name: "job", Table: "jobs", View: "job_documents", IsStored: true}
 
 // Edit is a change to a job.
 type Edit struct {
@@ -33,26 +32,6 @@ type Edit struct {
 func Get(ctx context.Context, tx *database.Tx, id uuid.UUID) (queries.Job, error) {
 	row, err := tx.GetJob(ctx, id)
 	return row, database.WrapLookupError(err, Record.Name)
-}
-
-// List returns one page of the visible jobs, of one client unless clientID is nil.
-func List(ctx context.Context, tx *database.Tx, request paging.Request, clientID *uuid.UUID) (paging.Page, error) {
-	if clientID != nil {
-		rows, err := tx.ListJobDocumentsOfClient(ctx, queries.ListJobDocumentsOfClientParams{
-			ClientID: *clientID, BeforeTime: request.GetBeforeTime(), BeforeID: request.BeforeID, RowLimit: request.RowLimit,
-		})
-		if err != nil {
-			return paging.Page{}, fmt.Errorf("list jobs of client %s: %w", clientID, err)
-		}
-		return paging.BuildPage(request, rows), nil
-	}
-	rows, err := tx.ListJobDocuments(ctx, queries.ListJobDocumentsParams{
-		BeforeTime: request.GetBeforeTime(), BeforeID: request.BeforeID, RowLimit: request.RowLimit,
-	})
-	if err != nil {
-		return paging.Page{}, fmt.Errorf("list jobs: %w", err)
-	}
-	return paging.BuildPage(request, rows), nil
 }
 
 // Create inserts a job, and with a recurrence its later visits, and returns its id. An id that exists changes nothing.

@@ -30,7 +30,7 @@ func NewList(rows [][]byte) []Document {
 }
 
 // EncodeObject returns the JSON object of valuesByName, whose keys must need no escaping.
-// It copies a []Document without the validation that json.Marshal would repeat.
+// It copies a Document or a []Document without the validation that json.Marshal would repeat.
 func EncodeObject(valuesByName map[string]any) ([]byte, error) {
 	parts := [][]byte{[]byte("{")}
 	for index, name := range slices.Sorted(maps.Keys(valuesByName)) {
@@ -38,15 +38,18 @@ func EncodeObject(valuesByName map[string]any) ([]byte, error) {
 			parts = append(parts, comma)
 		}
 		parts = append(parts, []byte(`"`+name+`":`))
-		if documents, isList := valuesByName[name].([]Document); isList {
-			parts = appendList(parts, documents)
-			continue
+		switch value := valuesByName[name].(type) {
+		case Document:
+			parts = append(parts, value.RawMessage)
+		case []Document:
+			parts = appendList(parts, value)
+		default:
+			encoded, err := json.Marshal(value)
+			if err != nil {
+				return nil, fmt.Errorf("encode field %s: %w", name, err)
+			}
+			parts = append(parts, encoded)
 		}
-		encoded, err := json.Marshal(valuesByName[name])
-		if err != nil {
-			return nil, fmt.Errorf("encode field %s: %w", name, err)
-		}
-		parts = append(parts, encoded)
 	}
 	return bytes.Join(append(parts, []byte("}")), nil), nil
 }

@@ -58,9 +58,6 @@ func ParseRequest(cursor *string, limit *int32) (Request, error) {
 	return request, nil
 }
 
-// GetBeforeTime returns BeforePosition for a list that is ordered by time.
-func (r Request) GetBeforeTime() time.Time { return time.UnixMicro(r.BeforePosition) }
-
 // BuildPage turns the rows of a query that was limited to request.RowLimit into a page.
 func BuildPage[R ~Row](request Request, rows []R) Page {
 	page := Page{Items: make([]jsondocument.Document, 0, len(rows))}

@@ -17,11 +17,6 @@ WHERE org_id = (SELECT get_org_id()) AND id = @id;
 -- name: DeleteClient :execrows
 DELETE FROM clients WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
--- name: ListClientDocuments :many
-SELECT (extract(epoch FROM created_at) * 1000000)::bigint AS position, id, document FROM client_documents
-WHERE org_id = (SELECT get_org_id()) AND (created_at, id) < (@before_time::timestamptz, @before_id::uuid)
-ORDER BY created_at DESC, id DESC LIMIT (SELECT @row_limit::integer);
-
 -- name: InsertClientAddress :execrows
 INSERT INTO client_addresses (id, client_id, label, address, access_notes, lat, lng)
 VALUES (@id, @client_id, @label, @address, @access_notes, @lat, @lng)

@@ -34,8 +34,3 @@ UPDATE estimates SET job_id = jobs.id, is_converted = true, added_to_job_at = NU
 FROM jobs
 WHERE estimates.org_id = (SELECT get_org_id()) AND estimates.id = @id
   AND jobs.org_id = estimates.org_id AND jobs.id = @job_id AND jobs.client_id = estimates.client_id;
-
--- name: ListEstimateDocuments :many
-SELECT number::bigint AS position, id, document FROM estimate_documents
-WHERE org_id = (SELECT get_org_id()) AND number < sqlc.arg(before_number)::bigint AND client_id = coalesce(sqlc.narg(client_id)::uuid, client_id)
-ORDER BY number DESC LIMIT (SELECT sqlc.arg(row_limit)::integer);

@@ -34,16 +34,6 @@ SELECT * FROM invoices
 WHERE org_id = (SELECT get_org_id()) AND job_id = @job_id AND invoice_type = 'deposit' AND status NOT IN ('draft', 'void')
 ORDER BY number DESC;
 
--- name: ListInvoiceDocuments :many
-SELECT number::bigint AS position, id, document FROM invoice_documents
-WHERE org_id = (SELECT get_org_id()) AND number < sqlc.arg(before_number)::bigint
-ORDER BY number DESC LIMIT (SELECT sqlc.arg(row_limit)::integer);
-
--- name: ListInvoiceDocumentsOfClient :many
-SELECT number::bigint AS position, id, document FROM invoice_documents
-WHERE org_id = (SELECT get_org_id()) AND client_id = @client_id AND number < sqlc.arg(before_number)::bigint
-ORDER BY number DESC LIMIT (SELECT sqlc.arg(row_limit)::integer);
-
 -- name: InsertInvoice :one
 WITH counter AS (
   UPDATE organisation_counters SET last_invoice_number = last_invoice_number + 1

@@ -23,3 +23,6 @@ WHERE id = (SELECT get_org_id());
 -- name: HasNumberedDocuments :one
 SELECT (EXISTS (SELECT FROM invoices WHERE org_id = (SELECT get_org_id()))
   OR EXISTS (SELECT FROM estimates WHERE org_id = (SELECT get_org_id())))::boolean;
+
+-- name: ListOrganisationIDs :many
+SELECT id FROM organisations ORDER BY id;

@@ -22,6 +22,16 @@ type position struct {
 	TableIndex int32     `json:"x"`
 }
 
+// newPositionAfter returns the position that follows every record up to syncedAt.
+func newPositionAfter(syncedAt time.Time) position {
+	return position{SyncedAt: syncedAt, ID: uuid.Max, TableIndex: tombstoneTableIndex}
+}
+
+// hasPassed reports whether no record up to syncedAt can follow p.
+func (p position) hasPassed(syncedAt time.Time) bool {
+	return p.SyncedAt.After(syncedAt) || (p.SyncedAt.Equal(syncedAt) && p == newPositionAfter(p.SyncedAt))
+}
+
 // cursor is not signed: a forged one only selects among the rows that the member may see.
 type cursor struct {
 	position
@@ -37,7 +47,7 @@ type cursor struct {
 // newCursorAfter returns the cursor of a device that has every record up to syncedAt.
 func newCursorAfter(syncedAt time.Time, tx *database.Tx, header queries.GetSyncHeaderRow) cursor {
 	return cursor{
-		position: position{SyncedAt: syncedAt, ID: uuid.Max, TableIndex: tombstoneTableIndex},
+		position: newPositionAfter(syncedAt),
 		Epoch:    header.SyncEpoch, MemberID: tx.MemberID, Role: tx.Role, CompleteAt: tx.Now,
 	}
 }

@@ -3,76 +3,60 @@ package syncfeed
 import (
 	"context"
 	"fmt"
-
-	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
+	"time"
 
 	"tallyvan/internal/database"
 	"tallyvan/internal/jsondocument"
 	"tallyvan/internal/openapi"
+	"tallyvan/internal/queries"
 )
 
 const tombstoneTableIndex = 7
 
-// recordList is one list of a page, and the view that builds its documents.
-type recordList struct {
-	view      string
-	documents *[]jsondocument.Document
-}
+// record is a document or a tombstone of the feed.
+type record = queries.ListChangedRecordsRow
 
-// getListsByTableIndex follows the table indexes of the SQL function list_sync_keys.
-func getListsByTableIndex(page *openapi.SyncPage) map[int32]recordList {
-	return map[int32]recordList{
-		1:                   {"client_documents", &page.Clients},
-		2:                   {"job_documents", &page.Jobs},
-		3:                   {"invoice_documents", &page.Invoices},
-		4:                   {"estimate_documents", &page.Estimates},
-		5:                   {"price_book_item_documents", &page.PriceBookItems},
-		6:                   {"unapplied_payment_documents", &page.UnappliedPayments},
-		tombstoneTableIndex: {documents: &page.Tombstones},
+// getListsByTableIndex follows stored_documents.table_index.
+func getListsByTableIndex(page *openapi.SyncPage) map[int32]*[]jsondocument.Document {
+	return map[int32]*[]jsondocument.Document{
+		1:                   &page.Clients,
+		2:                   &page.Jobs,
+		3:                   &page.Invoices,
+		4:                   &page.Estimates,
+		5:                   &page.PriceBookItems,
+		6:                   &page.UnappliedPayments,
+		tombstoneTableIndex: &page.Tombstones,
 	}
 }
 
-// readRecords fills the page's lists and HasMore, and returns the position of the last row.
-func readRecords(ctx context.Context, tx *database.Tx, after cursor, page *openapi.SyncPage) (position, error) {
-	rows, _ := tx.Conn().Query(ctx, "SELECT * FROM list_sync_keys($1, $2, $3, $4, $5, $6)",
-		after.SyncedAt, after.ID, after.TableIndex, PageSize, after.FullSyncAt, after.CompleteAt.Add(-historyWindow))
-	idsByTableIndex := map[int32][]uuid.UUID{}
-	var last position
-	var tombstone []byte
-	tag, err := pgx.ForEachRow(rows, []any{&last.SyncedAt, &last.ID, &last.TableIndex, &tombstone}, func() error {
-		if last.TableIndex == tombstoneTableIndex {
-			page.Tombstones = append(page.Tombstones, jsondocument.New(tombstone))
-		} else {
-			idsByTableIndex[last.TableIndex] = append(idsByTableIndex[last.TableIndex], last.ID)
+// listRecords returns at most PageSize records after the cursor. The history window filters only the records from before
+// the full sync began, so a record that leaves the window between two pages is still delivered.
+func listRecords(ctx context.Context, tx *database.Tx, after cursor, lastSyncedAt time.Time) ([]record, error) {
+	var records []record
+	start := after.position
+	if !start.hasPassed(after.FullSyncAt) {
+		rows, err := tx.ListRetainedRecords(ctx, queries.ListRetainedRecordsParams{
+			AfterSyncedAt: start.SyncedAt, AfterID: start.ID, AfterTableIndex: start.TableIndex,
+			FullSyncAt: after.FullSyncAt, WindowStart: after.CompleteAt.Add(-historyWindow), RowLimit: PageSize,
+		})
+		if err != nil {
+			return nil, fmt.Errorf("list retained records after %s: %w", start.SyncedAt, err)
 		}
-		return nil
+		records = make([]record, len(rows))
+		for index, row := range rows {
+			records[index] = record(row)
+		}
+		start = newPositionAfter(after.FullSyncAt)
+	}
+	if len(records) == PageSize || start.hasPassed(lastSyncedAt) {
+		return records, nil
+	}
+	rows, err := tx.ListChangedRecords(ctx, queries.ListChangedRecordsParams{
+		AfterSyncedAt: start.SyncedAt, AfterID: start.ID, AfterTableIndex: start.TableIndex,
+		RowLimit: int32(PageSize - len(records)), //nolint:gosec // The difference is from 1 to PageSize.
 	})
 	if err != nil {
-		return position{}, fmt.Errorf("list sync keys after %s: %w", after.SyncedAt, err)
+		return nil, fmt.Errorf("list changed records after %s: %w", start.SyncedAt, err)
 	}
-	page.HasMore = tag.RowsAffected() == PageSize
-	return last, readDocuments(ctx, tx, idsByTableIndex, page)
-}
-
-// readDocuments queries only the views that have ids, because starting a view's plan costs more than reading a few rows.
-func readDocuments(ctx context.Context, tx *database.Tx, idsByTableIndex map[int32][]uuid.UUID, page *openapi.SyncPage) error {
-	if len(idsByTableIndex) == 0 {
-		return nil
-	}
-	lists := getListsByTableIndex(page)
-	batch := &pgx.Batch{}
-	for tableIndex, ids := range idsByTableIndex {
-		list := lists[tableIndex]
-		statement := "SELECT (SELECT document FROM " + list.view + " WHERE id = key_id) FROM unnest((SELECT $1::uuid[])) key_id"
-		batch.Queue(statement, ids).Query(func(rows pgx.Rows) error {
-			documents, err := pgx.CollectRows(rows, pgx.RowTo[[]byte])
-			*list.documents = jsondocument.NewList(documents)
-			return err
-		})
-	}
-	if err := tx.Conn().SendBatch(ctx, batch).Close(); err != nil {
-		return fmt.Errorf("read sync documents: %w", err)
-	}
-	return nil
+	return append(records, rows...), nil
 }

@@ -24,9 +24,10 @@ func ReadPage(ctx context.Context, tx *database.Tx, since string) (openapi.SyncP
 	if err != nil {
 		return openapi.SyncPage{}, fmt.Errorf("read sync header: %w", err)
 	}
-	page := openapi.SyncPage{Organisation: jsondocument.New(header.Organisation), Members: jsondocument.NewList(header.Members)}
-	for _, list := range getListsByTableIndex(&page) {
-		*list.documents = []jsondocument.Document{}
+	page := openapi.SyncPage{Organisation: jsondocument.New(header.Organisation), Members: jsondocument.New(header.Members)}
+	lists := getListsByTableIndex(&page)
+	for _, list := range lists {
+		*list = []jsondocument.Document{}
 	}
 	current, err := parseCursor(since, tx, header)
 	if err != nil {
@@ -37,18 +38,22 @@ func ReadPage(ctx context.Context, tx *database.Tx, since string) (openapi.SyncP
 		return page, nil
 	}
 
-	next := newCursorAfter(header.LastSyncedAt, tx, header)
-	isUpToDate := current.SyncedAt.Equal(next.SyncedAt) && current.ID == next.ID && current.TableIndex == next.TableIndex
-	if !isUpToDate {
-		if current.position, err = readRecords(ctx, tx, current, &page); err != nil {
-			return page, err
-		}
+	records, err := listRecords(ctx, tx, current, header.LastSyncedAt)
+	if err != nil {
+		return page, err
 	}
-	if page.HasMore {
+	for _, record := range records {
+		list := lists[record.TableIndex]
+		*list = append(*list, jsondocument.New(record.Document))
+	}
+	next := newCursorAfter(header.LastSyncedAt, tx, header)
+	if page.HasMore = len(records) == PageSize; page.HasMore {
+		last := records[PageSize-1]
 		next = current
+		next.position = position{SyncedAt: last.SyncedAt, ID: last.ID, TableIndex: last.TableIndex}
 	}
 	if since == "" {
-		if page.TotalCount, err = estimateRecordCount(ctx, tx, &page); err != nil {
+		if page.TotalCount, err = estimateRecordCount(ctx, tx, len(records)); err != nil {
 			return page, err
 		}
 	}
@@ -56,13 +61,9 @@ func ReadPage(ctx context.Context, tx *database.Tx, since string) (openapi.SyncP
 	return page, err
 }
 
-// estimateRecordCount returns the approximate size of the full sync that firstPage begins.
-func estimateRecordCount(ctx context.Context, tx *database.Tx, firstPage *openapi.SyncPage) (*int, error) {
-	recordCount := 0
-	for _, list := range getListsByTableIndex(firstPage) {
-		recordCount += len(*list.documents)
-	}
-	if !firstPage.HasMore {
+// estimateRecordCount returns the approximate size of a full sync whose first page has recordCount records.
+func estimateRecordCount(ctx context.Context, tx *database.Tx, recordCount int) (*int, error) {
+	if recordCount < PageSize {
 		return &recordCount, nil
 	}
 	estimate, err := tx.EstimateSyncRecordCount(ctx, tx.Now.Add(-historyWindow))
