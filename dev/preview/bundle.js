@@ -12,13 +12,13 @@ const loadMetroConfig = () =>
     config: path.join(__dirname, 'metro.config.js'),
   });
 
-/** Builds the production bundle once. Returns `{serveBundle, stop}`. */
-export const buildProductionBundle = async () => {
+/** Builds the production bundle once; unminified, its stack traces are readable. Returns `{serveBundle, stop}`. */
+export const buildProductionBundle = async ({ isMinified = false } = {}) => {
   const { code } = await Metro.runBuild(await loadMetroConfig(), {
     entry: `${ENTRY_MODULE}.js`,
     platform: 'web',
     dev: false,
-    minify: false,
+    minify: isMinified,
   });
   fs.mkdirSync(path.dirname(BUNDLE_FILE), { recursive: true });
   fs.writeFileSync(BUNDLE_FILE, code);
