@@ -45,6 +45,16 @@ const openRefundQuestion = async ({ device }) => {
 export default [
   { name: 'repeat', prepare: prepareSeries, arrange: openRepeatSheet },
   {
+    name: 'repeat-offline',
+    prepare: prepareSeries,
+    arrange: async ({ device, page }) => {
+      await openRepeatSheet({ device });
+      await device.setOffline(true);
+      await device.tap('Set repeat');
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
     name: 'deposit-paid',
     prepare: prepareDeposit(15000),
     arrange: openInvoice,
