@@ -1,5 +1,6 @@
 import { addDays, buildTimestamp, getToday } from '../../src/Core/dates';
 import { BUSINESS_DETAILS, JOB_TEMPLATES } from '../seed/catalogue';
+import { generatePriceBookChanges } from '../seed/generateQuoting';
 import { createBusiness } from '../stack/accounts';
 import {
   buildInsertChange,
@@ -7,17 +8,8 @@ import {
   sendChanges,
 } from '../stack/changes';
 
-const SIGNATURE_PATH =
+export const SIGNATURE_PATH =
   'M60 170 L90 50 L150 70 L140 140 L70 175 M190 150 L215 115 L225 160 L255 118 L268 160 L300 120 L312 160 M370 175 L390 55 L440 70 L385 120 L450 170 L490 125 L505 160 L550 130';
-
-const PRICE_BOOK = [
-  ['Labor', 9500, false],
-  ['Flame sensor', 4200, true],
-  ['Furnace tune-up', 14900, true],
-  ['Filter, 16 × 25', 2400, true],
-  ['Smart thermostat', 22900, true],
-  ['After-hours call-out, including the first half hour', 18500, false],
-];
 
 const createRecords = async (stack, timezone) => {
   const business = await createBusiness(stack, { timezone });
@@ -26,17 +18,7 @@ const createRecords = async (stack, timezone) => {
   const getDay = offset => addDays(getToday(timezone), offset);
   await api.patch('/organisation', BUSINESS_DETAILS);
   await api.patch(`/members/${technician.id}`, { tapToPayEligible: true });
-  await sendChanges(
-    api,
-    PRICE_BOOK.map(([description, unitPriceCents, taxable]) =>
-      buildInsertChange('price_book_items', {
-        id: crypto.randomUUID(),
-        description,
-        unitPriceCents,
-        taxable,
-      }),
-    ),
-  );
+  await sendChanges(api, generatePriceBookChanges());
 
   let jobCount = 0;
   const createJob = async (name, { title, lineItems }) => {

@@ -23,6 +23,19 @@ export const BUSINESS_DETAILS = {
   serviceTypes: ['Repair', 'Maintenance', 'Installation', 'Inspection'],
 };
 
+export const PRICE_BOOK = [
+  ['Labor', 9500, false],
+  ['Flame sensor', 4200, true],
+  ['Furnace tune-up', 14900, true],
+  ['Filter, 16 × 25', 2400, true],
+  ['Smart thermostat', 22900, true],
+  ['After-hours call-out, including the first half hour', 18500, false],
+].map(([description, unitPriceCents, taxable]) => ({
+  description,
+  unitPriceCents,
+  taxable,
+}));
+
 export const JOB_TEMPLATES = {
   tuneUp: {
     title: 'Furnace tune-up',
@@ -102,6 +115,14 @@ export const TODAY_BOOKINGS = [
   ['13:00', 'technician', 'Marcus Oyelaran', 'thermostat'],
   ['14:00', 'thirdTechnician', 'Harbor Apartments', 'boilerInspection'],
   ['15:00', 'technician', 'Lakeside Dental', 'blowerMotor'],
+];
+
+/** Open and closed estimates: [client name, template key, status]. */
+export const ESTIMATES = [
+  ['Émile Sauvé', 'thermostat', 'declined'],
+  ['Grace Lindqvist', 'waterHeater', 'approved'],
+  ['Greenway Preschool', 'ductCleaning', 'sent'],
+  ['Tom Whitaker', 'blowerMotor', 'draft'],
 ];
 
 export const NAMED_CLIENTS = [

@@ -34,8 +34,10 @@ export const generateJob = (
   lineItems: generateLineItems(faker, template),
 });
 
+const isToday = time => time.isSame(moment(), 'day');
+
 const generatePayments = (faker, invoice, issuedAt) => {
-  const isPaidOnSite = faker.datatype.boolean(0.7);
+  const isPaidOnSite = isToday(issuedAt) || faker.datatype.boolean(0.7);
   const receivedAt = issuedAt
     .clone()
     .add(isPaidOnSite ? 0 : faker.number.int({ min: 2, max: 20 }), 'days');
@@ -59,8 +61,10 @@ const generatePayments = (faker, invoice, issuedAt) => {
 };
 
 const generateBilling = (faker, { client, template }, job, completedAt) => {
-  const isRecent = moment().diff(completedAt, 'days') < 5;
-  if (isRecent && faker.datatype.boolean(0.1)) {
+  // Today's visits are always billed and paid on site, so that Today shows money collected.
+  const mayBeUnbilled =
+    !isToday(completedAt) && moment().diff(completedAt, 'days') < 5;
+  if (mayBeUnbilled && faker.datatype.boolean(0.1)) {
     return [];
   }
   const invoice = {
@@ -72,7 +76,7 @@ const generateBilling = (faker, { client, template }, job, completedAt) => {
     lineItems: generateLineItems(faker, template),
   };
   const insert = buildInsertChange('invoices', invoice);
-  if (isRecent && faker.datatype.boolean(0.15)) {
+  if (mayBeUnbilled && faker.datatype.boolean(0.15)) {
     return [insert];
   }
   const issueFields = {

@@ -4,6 +4,10 @@ import { createBusiness, createUnaffiliatedLogin } from '../stack/accounts';
 import { buildInsertChange, sendChanges } from '../stack/changes';
 import { withSystemRole } from '../stack/database';
 import { BUSINESS_DETAILS } from './catalogue';
+import {
+  generateEstimateChanges,
+  generatePriceBookChanges,
+} from './generateQuoting';
 import { generateBookings } from './generateBookings';
 import { generateClients } from './generateClients';
 import { generateJob, generateVisitChanges } from './generateVisit';
@@ -53,6 +57,8 @@ export const seedDatabase = async (stack, timezone = moment.tz.guess()) => {
   await sendChanges(api, [
     ...clients.map(client => buildInsertChange('clients', client)),
     ...jobs.map(job => buildInsertChange('jobs', job)),
+    ...generatePriceBookChanges(),
+    ...generateEstimateChanges(clients, timezone),
   ]);
   for (const [index, booking] of bookings.entries()) {
     await sendChanges(
