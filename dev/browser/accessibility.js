@@ -5,9 +5,11 @@ const SERIOUS_IMPACTS = ['serious', 'critical'];
 /** Runs in the page. It corrects three things that exist only in the browser's rendering of the app. */
 const runAxe = async () => {
   // react-native-web's Modal wraps the app's named dialog in an unnamed one, which a phone does not have.
+  // The wrapper loses its role while another dialog covers it.
   for (const wrapper of document.querySelectorAll(
-    '[role=dialog]:not([aria-label]):has([role=dialog])',
+    '[aria-modal]:not([aria-label]):has([role=dialog])',
   )) {
+    wrapper.role = 'dialog';
     wrapper.ariaLabel = wrapper.querySelector('[role=dialog]').ariaLabel;
   }
   // An avatar is a picture, but axe counts its initials as part of the button's visible label.

@@ -41,14 +41,16 @@ export const uploadImportFile = async (page, file) => {
 export const readSetupLink = stack =>
   /http[^"]+\/setup\/\w+/.exec(fs.readFileSync(stack.logFile, 'utf8'))[0];
 
-/** Waits for a mail to `email` and returns the link in it. */
-export const waitForMailedLink = async (mailSinkUrl, email) => {
-  const message = await waitUntil(
+/** Waits for a mail to `email` and returns it. */
+export const waitForMail = (mailSinkUrl, email) =>
+  waitUntil(
     async () => {
       const messages = await (await fetch(`${mailSinkUrl}/messages`)).json();
       return messages.find(({ to }) => to === email);
     },
     { description: `a mail to ${email}` },
   );
-  return /http\S+/.exec(message.text)[0];
-};
+
+/** Waits for a mail to `email` and returns the link in it. */
+export const waitForMailedLink = async (mailSinkUrl, email) =>
+  /http\S+/.exec((await waitForMail(mailSinkUrl, email)).text)[0];

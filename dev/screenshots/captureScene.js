@@ -20,17 +20,41 @@ const PHONE_VARIANTS = [
   },
   { layout: 'narrow', viewport: NARROW_VIEWPORT },
 ];
+const LARGE_TEXT_VARIANT = {
+  layout: 'large-text',
+  viewport: PHONE_VIEWPORT,
+  textScale: 2,
+};
 const APP_VARIANTS = [
   ...PHONE_VARIANTS,
-  { layout: 'large-text', viewport: PHONE_VIEWPORT, textScale: 2 },
+  LARGE_TEXT_VARIANT,
+  // The largest accessibility text size of iOS.
+  {
+    layout: 'largest-text',
+    viewport: PHONE_VIEWPORT,
+    textScale: 3.57,
+    isOptional: true,
+  },
 ];
 const WEBSITE_VARIANTS = [
   { layout: 'desktop', viewport: DESKTOP_VIEWPORT },
   ...PHONE_VARIANTS,
+  LARGE_TEXT_VARIANT,
 ];
 
+const selectVariants = (scene, layout) =>
+  (scene.isWebsite ? WEBSITE_VARIANTS : APP_VARIANTS).filter(variant =>
+    layout ? variant.layout === layout : !variant.isOptional,
+  );
+
+/** A browser's text size setting changes the root font size. */
+const setWebsiteTextScale = (page, textScale) =>
+  page.evaluate(value => {
+    document.documentElement.style.fontSize = `${value * 100}%`;
+  }, textScale);
+
 /** The preview entry reads the text scale from the URL whenever the history changes. */
-const setTextScale = (page, textScale) =>
+const setAppTextScale = (page, textScale) =>
   page.evaluate(value => {
     const url = new URL(window.location.href);
     url.searchParams.set('textScale', value);
@@ -40,16 +64,22 @@ const setTextScale = (page, textScale) =>
 
 const applyVariant = async (
   page,
+  { isWebsite },
   { viewport, colorScheme = 'light', textScale },
 ) => {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   if (textScale) {
-    await setTextScale(page, textScale);
+    // react-native-web misses a colour scheme change that coincides with a render.
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await (isWebsite ? setWebsiteTextScale : setAppTextScale)(page, textScale);
   }
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 };
+
+const isWiderThanViewport = page =>
+  page.evaluate(() => document.documentElement.scrollWidth > window.innerWidth);
 
 /** Opens a device and arranges the scene on it. A failure is added to `problems`, so that it is still captured. */
 const openScene = async (
@@ -76,9 +106,10 @@ const openScene = async (
 
 /** Returns `{images, problems}`: a PNG buffer for each variant of `scene`, or only those of `context.layout`. */
 export const captureScene = async (scene, context) => {
-  const variants = (scene.isWebsite ? WEBSITE_VARIANTS : APP_VARIANTS).filter(
-    variant => !context.layout || variant.layout === context.layout,
-  );
+  if (scene.render) {
+    return { images: await scene.render(context), problems: [] };
+  }
+  const variants = selectVariants(scene, context.layout);
   const images = [];
   const problems = [];
   const mainDevice = await openScene(scene, context, PHONE_VIEWPORT, problems);
@@ -92,8 +123,11 @@ export const captureScene = async (scene, context) => {
       devices.push(await openScene(scene, context, variant.viewport, problems));
       page = devices.at(-1).page;
     }
-    await applyVariant(page, variant);
+    await applyVariant(page, scene, variant);
     images.push(await page.screenshot({ fullPage: scene.isWebsite }));
+    if (await isWiderThanViewport(page)) {
+      problems.push(`the ${variant.layout} layout scrolls horizontally`);
+    }
     if (variant.isAudited) {
       problems.push(...(await findAccessibilityViolations(page)));
     }

@@ -1,8 +1,8 @@
 /**
  * Writes each scene to build/screenshots/<file>-<scene>.png, with its layouts side by side.
- * Exits with status 1 when a scene fails or axe reports a serious violation.
+ * Exits with status 1 when a scene fails, a page scrolls horizontally or axe reports a serious violation.
  *
- *   npm run screenshots -- [--layout phone] [name pattern]
+ *   npm run screenshots -- [--layout phone|narrow|large-text|largest-text|desktop] [name pattern]
  *
  * A file in scenes/ exports an array of scenes:
  *   name        file name suffix
@@ -12,6 +12,7 @@
  *   location    {lat, lng}; grants the location permission
  *   prepare     async ({stack, seed}) => fixture; `fixture.member` overrides `member`
  *   arrange     async ({device, page, stack, seed, fixture}) => void; reaches the state
+ *   render      async ({stack, seed}) => PNG buffers; replaces the browser and the fields above
  * Scenes share the seeded business, so one that writes goes offline or prepares its own business.
  */
 import fs from 'node:fs';
@@ -51,6 +52,9 @@ const findMorningTimeZone = () =>
 const writeScene = async (scene, context) => {
   const { images, problems } = await captureScene(scene, context);
   const file = path.join(OUTPUT_DIRECTORY, `${scene.name}.png`);
+  if (images.length === 0) {
+    return;
+  }
   await writeContactSheet(context.browser, images, file);
   console.log(path.relative(process.cwd(), file));
   for (const problem of new Set(problems)) {

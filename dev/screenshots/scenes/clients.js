@@ -1,4 +1,5 @@
 import { createBusiness } from '../../stack/accounts';
+import { buildStepScene, fillSearch, fillText, openTab } from '../steps';
 
 const searchClients = async ({ device, page }, query) => {
   await device.openTab('Clients');
@@ -20,18 +21,8 @@ const openPicker = async ({ device }) => {
   await device.tap(/^Client, /);
 };
 
-/** A scene of the owner that runs each step in turn; a string or a pattern taps that button. */
-const buildScene = (name, ...steps) => ({
-  name,
-  member: 'owner',
-  arrange: async context => {
-    for (const step of steps) {
-      await (typeof step === 'function'
-        ? step(context)
-        : context.device.tap(step));
-    }
-  },
-});
+const buildScene = (name, ...steps) =>
+  buildStepScene(name, { member: 'owner' }, ...steps);
 
 const prepareArchivedClient = async ({ stack }) => {
   const { owner } = await createBusiness(stack);
@@ -62,47 +53,15 @@ const deleteOnServer = async ({ page, fixture }) => {
   await page.getByText('This client is no longer available.').waitFor();
 };
 
-/** Runs in the page. Overwrites every cached client with invalid JSON. */
-const corruptCachedClients = async () => {
-  const getResult = request =>
-    new Promise(resolve => {
-      request.onsuccess = () => resolve(request.result);
-    });
-  for (const { name } of await window.indexedDB.databases()) {
-    const database = await getResult(window.indexedDB.open(name));
-    const [storeName] = database.objectStoreNames;
-    const store = database
-      .transaction(storeName, 'readwrite')
-      .objectStore(storeName);
-    for (const key of await getResult(store.getAllKeys())) {
-      if (key.startsWith('clients/')) {
-        await getResult(store.put('{', key));
-      }
-    }
-  }
-};
-
-/** An unreadable cache and an unanswered sync keep the list in its first load. */
-const stallFirstLoad = async ({ device, page }) => {
-  await page.route(/\/sync(\?|$)/, () => {});
-  await page.evaluate(corruptCachedClients);
-  await device.restart();
-  await device.openTab('Clients');
-  await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
-};
-
 export default [
-  {
-    ...buildScene(
-      'loading',
-      context => searchClients(context, 'Dana'),
-      stallFirstLoad,
-    ),
-    prepare: prepareDeletableClient,
-  },
   {
     ...buildScene('empty', ({ device }) => device.openTab('Clients')),
     member: 'emptyOwner',
+  },
+  buildScene('list', openTab('Clients')),
+  {
+    ...buildScene('list-technician', openTab('Clients')),
+    member: 'technician',
   },
   buildScene('no-results', context => searchClients(context, 'zzz')),
   buildScene('detail', openClient),
@@ -145,8 +104,7 @@ export default [
   ),
   buildScene('form-address', openNewClient, 'Add another address'),
   buildScene('picker', openPicker),
+  buildScene('picker-no-results', openPicker, fillSearch('Zimmer')),
   buildScene('picker-new', openPicker, 'New client'),
-  buildScene('search', 'Search', ({ page }) =>
-    page.getByRole('searchbox').fill('dana'),
-  ),
+  buildScene('discard', openNewClient, fillText('Name', 'Jo'), 'Back'),
 ];

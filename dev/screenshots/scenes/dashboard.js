@@ -1,3 +1,5 @@
+import { buildStepScene, goOffline, openFromMore } from '../steps';
+
 const buildScene = (name, member, arrangeDashboard) => ({
   name,
   member,
@@ -16,6 +18,12 @@ export default [
   ),
   buildScene('by-day', 'owner', device => device.tap('By day')),
   buildScene('offline', 'owner', device => device.setOffline(true)),
+  buildStepScene(
+    'offline-first-load',
+    { member: 'owner' },
+    goOffline,
+    openFromMore('Dashboard'),
+  ),
   buildScene('empty', 'emptyOwner'),
   {
     name: 'error',

@@ -1,5 +1,6 @@
 import { drawSignature } from '../../browser/signature';
 import { prepareBillingMember } from '../billingBusiness';
+import { buildStepScene, fillSearch, openFromMore } from '../steps';
 
 const prepare = prepareBillingMember('owner');
 
@@ -19,6 +20,16 @@ const buildScene = (name, buttonNames, memberFields = { prepare }) => ({
 export default [
   buildScene('list', [/^Estimates/]),
   buildScene('list-empty', [/^Estimates/], { member: 'emptyOwner' }),
+  buildScene('list-technician', [/^Estimates/], {
+    prepare: prepareBillingMember('technician'),
+  }),
+  buildStepScene(
+    'no-results',
+    { prepare },
+    openFromMore('Estimates'),
+    fillSearch('Zimmer'),
+  ),
+  buildScene('new', [/^Estimates/, 'New estimate']),
   buildScene('sent', [/^Estimates/, /^Marcus Oyelaran, EST/]),
   buildScene(
     'signature',
@@ -57,12 +68,19 @@ export default [
       await tapUnderMore(device, [/^Estimates/, /^Grace Lindqvist, EST/]);
       await device.setOffline(true);
       await device.tap('Add to this job');
+      await device.page.getByRole('button', { name: 'Start job' }).waitFor();
       await device.tap('More actions');
       await device.tap('Request deposit');
       await device.tap('25%', 'radio');
     },
   },
   buildScene('price-book', [/^Price book/]),
+  buildStepScene(
+    'price-book-no-results',
+    { prepare },
+    openFromMore('Price book'),
+    fillSearch('zebra'),
+  ),
   buildScene('price-book-item', [/^Price book/, /^After-hours/]),
   buildScene('price-book-empty', [/^Price book/], { member: 'emptyOwner' }),
 ];

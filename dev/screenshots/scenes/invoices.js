@@ -142,6 +142,17 @@ export default [
   },
   { name: 'unapplied', prepare: prepareOwner, arrange: openUnappliedPayments },
   {
+    name: 'unapplied-empty',
+    prepare: prepareOwner,
+    arrange: async ({ device }) => {
+      await openUnappliedPayments({ device });
+      await device.setOffline(true);
+      await device.tap(/^Dismiss/);
+      await device.tap('Recorded twice', 'checkbox');
+      await device.tap(/^Dismiss payment$/);
+    },
+  },
+  {
     name: 'unapplied-apply',
     prepare: prepareOwner,
     arrange: async ({ device }) => {

@@ -50,8 +50,16 @@ const addOfflinePhotos = async device => {
   await scrollTo(device.page.getByRole('button', { name: 'Photo 2 of 2' }));
 };
 
+/** Runs in the page. Makes the photo picker's stand-in fail as a refused camera does. */
+const refuseFileChooser = () => {
+  HTMLInputElement.prototype.click = () => {
+    throw Object.assign(new Error('refused'), { code: 'permission' });
+  };
+};
+
 export default [
   buildScene('list', 'owner', device => device.tap('All jobs')),
+  buildScene('list-empty', 'emptyOwner', device => device.tap('All jobs')),
   buildScene('list-no-results', 'owner', async device => {
     await device.tap('All jobs');
     await device.page.getByLabel('Search jobs').fill('zebra');
@@ -74,6 +82,17 @@ export default [
   buildScene('detail-note', 'technician', async device => {
     await openJob(device, IN_PROGRESS_JOB);
     await device.tap('Add note');
+  }),
+  buildScene('detail-add-photo', 'technician', async device => {
+    await openJob(device, IN_PROGRESS_JOB);
+    await device.tap('Add photo');
+  }),
+  buildScene('detail-camera-refused', 'technician', async device => {
+    await openJob(device, IN_PROGRESS_JOB);
+    await device.page.evaluate(refuseFileChooser);
+    await device.tap('Add photo');
+    await device.tap('Take photo');
+    await scrollTo(device.page.getByRole('alert'), 'center');
   }),
   buildScene('detail-photos', 'technician', addOfflinePhotos),
   buildScene('photo-viewer', 'technician', async device => {

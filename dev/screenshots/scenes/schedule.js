@@ -46,6 +46,7 @@ export default [
   buildScene('day', 'owner'),
   buildScene('technician', 'technician'),
   buildScene('week', 'owner', device => device.tap('Week', 'radio')),
+  buildScene('empty-day', 'emptyOwner'),
   buildScene('empty-week', 'emptyOwner', device => device.tap('Week', 'radio')),
   buildScene('date-picker', 'owner', device => device.tap('choose a date')),
   buildScene('reassign', 'owner', async device => {

@@ -17,7 +17,7 @@ const prepareSeries = async ({ stack, seed: { timezone } }) => {
 
 const moveSeriesOffline = async ({ device }) => {
   await device.tap('All jobs');
-  await device.page.getByText('4 jobs').waitFor();
+  await device.page.getByText('4 jobs').filter({ visible: true }).waitFor();
   await device.setOffline(true);
   await device.tap(/^Filter change.*Today/);
   await device.tap('Edit job');

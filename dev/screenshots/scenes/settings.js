@@ -3,6 +3,7 @@ import {
   openAssignedJob,
   saveJobText,
 } from '../../browser/syncFixtures';
+import { createBusiness } from '../../stack/accounts';
 
 const buildScene = (name, member, ...buttonNames) => ({
   name,
@@ -18,6 +19,15 @@ const buildScene = (name, member, ...buttonNames) => ({
 export default [
   buildScene('owner', 'owner'),
   buildScene('technician', 'technician'),
+  buildScene('sync-status', 'owner', 'Everything is synced'),
+  {
+    ...buildScene('service-types-empty', undefined, 'Service types'),
+    prepare: async ({ stack }) => {
+      const { owner } = await createBusiness(stack);
+      await owner.api.patch('/organisation', { serviceTypes: [] });
+      return { member: owner };
+    },
+  },
   buildScene('tax-rate', 'owner', 'Default tax rate'),
   buildScene('service-types', 'owner', 'Service types'),
   {

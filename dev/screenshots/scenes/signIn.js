@@ -14,6 +14,16 @@ export default [
       await page.getByRole('alert').waitFor();
     },
   },
+  {
+    name: 'offline',
+    arrange: async ({ device, page, seed }) => {
+      await page.getByLabel('Email').waitFor();
+      await device.setOffline(true);
+      await submitSignIn(page, seed.members.owner);
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  { name: 'form-errors', arrange: ({ device }) => device.tap(/^Sign in$/) },
   { name: 'server', arrange: ({ device }) => device.tap('Change server') },
   {
     name: 'hosted-page',

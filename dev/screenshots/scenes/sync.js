@@ -52,6 +52,17 @@ export default [
     },
   },
   {
+    name: 'discard',
+    prepare,
+    arrange: async context => {
+      await openRejection(context);
+      await context.page
+        .getByRole('button', { name: 'Discard' })
+        .first()
+        .click();
+    },
+  },
+  {
     name: 'conflict',
     prepare,
     arrange: async context => {

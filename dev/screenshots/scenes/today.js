@@ -24,5 +24,10 @@ export default [
       await device.tap('Back');
     },
   },
+  {
+    name: 'location-refused',
+    member: 'technician',
+    arrange: ({ device }) => device.tap('Show distances'),
+  },
   { name: 'empty', member: 'emptyOwner' },
 ];
