@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   AppText,
@@ -85,7 +86,7 @@ const DashboardScreen = () => {
         onRetry={retry}
       />
     ) : (
-      <Skeleton rowCount={4} />
+      <Skeleton style={styles.skeleton} />
     );
   };
 
@@ -117,5 +118,7 @@ const DashboardScreen = () => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ skeleton: { padding: 0 } });
 
 export default DashboardScreen;

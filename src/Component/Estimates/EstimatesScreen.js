@@ -101,6 +101,7 @@ const EstimatesScreen = ({ navigation, route }) => {
           title={
             query ? `No estimates match "${query}".` : `No ${filter} estimates.`
           }
+          message={query && "Try a client's name, a title or a number."}
         />
       ) : (
         <GroupedList

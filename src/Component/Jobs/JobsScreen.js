@@ -67,7 +67,7 @@ const JobsScreen = ({ route }) => {
     }
     return criteriaKey === JSON.stringify(NO_CRITERIA) ? (
       <EmptyState
-        icon="clipboard-text-outline"
+        icon="briefcase-outline"
         title="No jobs yet."
         message="All you need to book one is a client's name."
         actionLabel="New job"
@@ -113,7 +113,7 @@ const JobsScreen = ({ route }) => {
           onChange={bindCriterion('assigneeFilter')}
         />
         <AppText variant="caption" color="textMuted" maxScale={1.6}>
-          {formatCount(jobCount, 'job')}
+          {!isLoading && formatCount(jobCount, 'job')}
         </AppText>
       </View>
       {renderList()}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Icon, Touchable } from '../../Control';
+import { AppText, Icon, SplitRow, Touchable } from '../../Control';
 import { searchPriceBookItems } from '../../Core/priceBookSearch';
 import { usePressGuard } from '../../Hooks';
 import { useMoney } from '../../Hooks/useMoney';
@@ -22,10 +22,10 @@ const Suggestion = ({ item, onSelect }) => {
       style={styles.suggestion}
     >
       <Icon name="plus-circle" size={22} color="info" />
-      <View style={styles.text}>
-        <AppText>{item.description}</AppText>
+      <SplitRow style={styles.text}>
+        <AppText style={styles.description}>{item.description}</AppText>
         <AppText variant="bodyStrong">{price}</AppText>
-      </View>
+      </SplitRow>
     </Touchable>
   );
 };
@@ -61,13 +61,8 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  text: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  text: { flex: 1 },
+  description: { flexShrink: 1 },
 }));
 
 export default PriceBookSuggestions;

@@ -37,7 +37,13 @@ const PriceBookScreen = () => {
       return <GroupedList data={matches} renderItem={renderItem} hasFab />;
     }
     if (hasItems) {
-      return <EmptyState icon="magnify" title={`No items match "${query}".`} />;
+      return (
+        <EmptyState
+          icon="magnify"
+          title={`No items match "${query}".`}
+          message="Try part of its description."
+        />
+      );
     }
     return isLoading ? (
       <Skeleton />

@@ -82,8 +82,16 @@ const ApplyPaymentSheet = ({ payment, onClose }) => {
       {sections.length === 0 ? (
         <EmptyState
           icon="receipt-text-outline"
-          title="No invoice fits this payment."
-          message="Create an invoice for it, or dismiss it if the money went back."
+          title={
+            query
+              ? `No invoices match "${query}".`
+              : 'No invoice fits this payment.'
+          }
+          message={
+            query
+              ? "Try a client's name or an invoice number."
+              : 'Create an invoice for it, or dismiss it if the money went back.'
+          }
         />
       ) : (
         <GroupedList

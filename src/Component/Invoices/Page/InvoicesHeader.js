@@ -17,6 +17,7 @@ import {
   selectEstimates,
   selectIsManager,
 } from '../../../Redux/Records/recordSelectors';
+import { selectIsLoading } from '../../../Redux/Sync/syncSelectors';
 import { ROUTES } from '../../../routeNames';
 import { SPACING, TOUCH_TARGET } from '../../../Themes';
 
@@ -25,6 +26,7 @@ const InvoicesHeader = ({ groups, query, onQueryChange, onFilterChange }) => {
   const { formatMoney } = useMoney();
   const isManager = useSelector(selectIsManager);
   const hasEstimates = useSelector(state => selectEstimates(state).size > 0);
+  const isLoading = useSelector(selectIsLoading);
   const [isSearching, setIsSearching] = useState(false);
   const overdueCents = sumCents(groups.overdue, getBalanceCents);
   const outstandingCents =
@@ -36,13 +38,15 @@ const InvoicesHeader = ({ groups, query, onQueryChange, onFilterChange }) => {
     setIsSearching(!isSearching);
   };
 
+  // A sum of the records loaded so far would be wrong.
+  const formatTotal = cents => (isLoading ? '…' : formatMoney(cents));
   const stats = [
     {
-      value: formatMoney(outstandingCents),
+      value: formatTotal(outstandingCents),
       label: isManager ? 'outstanding' : 'due on your jobs',
     },
     {
-      value: formatMoney(overdueCents),
+      value: formatTotal(overdueCents),
       label: 'overdue',
       onPress: () => onFilterChange('overdue'),
     },

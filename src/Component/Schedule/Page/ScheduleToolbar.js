@@ -13,6 +13,7 @@ import { isJobOpen } from '../../../Core/jobStatus';
 import { sumJobDurations } from '../../../Core/jobTimes';
 import { formatCount, joinDetails } from '../../../Core/text';
 import { selectIsManager } from '../../../Redux/Records/recordSelectors';
+import { selectIsLoading } from '../../../Redux/Sync/syncSelectors';
 import { createStyles, SPACING } from '../../../Themes';
 import AssigneeFilter from '../../Jobs/Items/AssigneeFilter';
 import ReassignSheet from './ReassignSheet';
@@ -28,9 +29,10 @@ const ScheduleToolbar = ({ jobs, assigneeFilter, onChangeAssigneeFilter }) => {
   const countedJobs = excludeCancelled(jobs);
   const openJobs = jobs.filter(isJobOpen);
   const canReassign = assigneeFilter !== ALL_ASSIGNEES && openJobs.length > 0;
+  const emptyText = useSelector(selectIsLoading) ? '' : 'No jobs';
   const countText =
     countedJobs.length === 0
-      ? 'No jobs'
+      ? emptyText
       : formatCount(countedJobs.length, 'job');
 
   return (

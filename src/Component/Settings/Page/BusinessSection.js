@@ -20,7 +20,7 @@ import TaxRateSheet from './TaxRateSheet';
 const CardAcceptanceRow = ({ isEnabled, isEligible }) => {
   const eligibility = isEligible
     ? 'You can take cards.'
-    : 'Not turned on for you yet.';
+    : 'For the business, but not yet for you.';
 
   return (
     <ListRow

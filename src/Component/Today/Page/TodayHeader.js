@@ -32,7 +32,7 @@ const TodayHeader = () => {
         <>
           {isManager && (
             <IconButton
-              icon="clipboard-text-outline"
+              icon="briefcase-outline"
               label="All jobs"
               color="onHeader"
               onPress={() => navigation.navigate(ROUTES.JOBS)}
