@@ -1,5 +1,6 @@
 import { buildTimestamp, getToday } from '../../../src/Core/dates';
 import { buildJobTimes } from '../../../src/Core/jobTimes';
+import { chooseDateOrTime } from '../../browser/jobActions';
 import { createBusiness } from '../../stack/accounts';
 import { createExcessDeposit } from '../../stack/excessDeposit';
 
@@ -32,6 +33,19 @@ const openRepeatSheet = async ({ device }) => {
   await device.page.getByRole('button', { name: 'Set repeat' }).waitFor();
 };
 
+const moveSeriesOffline = async ({ device }) => {
+  await device.tap('All jobs');
+  await device.page.getByText('4 jobs').filter({ visible: true }).waitFor();
+  await device.setOffline(true);
+  await device.tap(/^Filter change.*Today/);
+  await device.tap('Edit job');
+  await chooseDateOrTime(device, 'Start time', '16:00');
+  await device.tap('Save job');
+  await device.tap('This and later jobs');
+  await device.page.getByRole('button', { name: 'Start job' }).waitFor();
+  await device.tap('Back');
+};
+
 const openInvoice = async ({ device }) => {
   await device.openTab('Invoices');
   await device.tap(/^Dana Reyes, INV-0001/);
@@ -43,6 +57,7 @@ const openRefundQuestion = async ({ device }) => {
 };
 
 export default [
+  { name: 'series-moved', prepare: prepareSeries, arrange: moveSeriesOffline },
   { name: 'repeat', prepare: prepareSeries, arrange: openRepeatSheet },
   {
     name: 'repeat-offline',
