@@ -1,23 +1,20 @@
+import { fetchRecordById, fetchRecordPage } from '../../API/records';
 import { historyReceived } from './recordsSlice';
 
-/** Fetches a page of 'jobs' or 'invoices', newest first, and resolves with {items, nextCursor}. */
+/** Stores a page of older records, and resolves with {items, nextCursor}. */
 export const fetchHistoryPage =
-  (collection, { clientId, cursor, limit } = {}) =>
+  (collection, query) =>
   async (dispatch, getState, { api }) => {
-    const page = await api.GET(`/${collection}`, {
-      params: { query: { clientId, cursor, limit } },
-    });
+    const page = await fetchRecordPage(api, collection, query);
     dispatch(historyReceived({ collection, records: page.items }));
     return page;
   };
 
-/** Fetches one record of 'clients', 'jobs', 'invoices' or 'estimates' that the cache lacks. */
+/** Stores one record that the cache lacks, and resolves with it. */
 export const fetchRecord =
   (collection, id) =>
   async (dispatch, getState, { api }) => {
-    const record = await api.GET(`/${collection}/{id}`, {
-      params: { path: { id } },
-    });
+    const record = await fetchRecordById(api, collection, id);
     dispatch(historyReceived({ collection, records: [record] }));
     return record;
   };

@@ -13,7 +13,7 @@ import {
   listStartupIndexKeys,
 } from './startupIndex';
 
-export const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 1;
 
 const METADATA_KEY = 'metadata';
 

@@ -6,7 +6,7 @@ import { createValueStorage } from './valueStorage';
 const CREDENTIALS_KEY = 'credentials';
 
 /** Returns a string that is unique to the server and member, and safe in a file name. */
-export const getStorageScope = ({ serverUrl, memberId }) =>
+const getStorageScope = ({ serverUrl, memberId }) =>
   `${memberId}-${serverUrl.replace(
     /[^a-z0-9]/g,
     character => `_${character.charCodeAt(0).toString(16)}`,

@@ -1,7 +1,7 @@
 import { createMutex } from '../../Core/mutex';
 import { parseStoredText, readEntries, removeKeys } from './batches';
 
-export const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_FORMAT_VERSION = 1;
 
 // A change is keyed by its position, so that an edited change replaces the rejected one in one write.
 const CHANGE_PREFIX = 'change:';
