@@ -20,6 +20,7 @@ const ListRow = ({
   tone,
   hasChevron = false,
   stacksWhenNarrow = false,
+  truncates = true,
   label = [title, subtitle, value].filter(Boolean).join(', '),
   onPress,
   style,
@@ -30,7 +31,7 @@ const ListRow = ({
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
   const isStacked = isLargeText || (isNarrow && stacksWhenNarrow);
-  const numberOfLines = isLargeText ? undefined : 2;
+  const numberOfLines = truncates && !isLargeText ? 2 : undefined;
 
   const content = (
     <>

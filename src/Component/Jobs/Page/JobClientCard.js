@@ -41,6 +41,7 @@ const JobClientCard = ({ job }) => {
         leading={<Avatar name={client?.name} />}
         title={client?.name ?? 'Client'}
         subtitle={job.address || 'No address'}
+        truncates={false}
         hasChevron
         onPress={() =>
           navigation.push(ROUTES.CLIENT_DETAIL, { clientId: job.clientId })

@@ -16,6 +16,7 @@ const LineItemRow = ({ lineItem, onPress }) => {
       subtitle={subtitle}
       trailing={<AppText>{amount}</AppText>}
       label={`${lineItem.description}, ${subtitle}, ${amount}`}
+      truncates={false}
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     />
