@@ -10,6 +10,9 @@ import { useListEntries } from './useListEntries';
 // FlashList would otherwise keep the old first row in view when a filter changes.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
 
+// FlashList's first render otherwise lays out two rows at a time.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
+
 const getEntryType = ({ section, isHeading }) =>
   isHeading ? 'heading' : (section.itemType ?? 'row');
 
@@ -90,6 +93,7 @@ const GroupedList = ({
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      overrideProps={OVERRIDE_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

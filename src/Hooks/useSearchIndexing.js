@@ -3,18 +3,17 @@ import { useEffect } from 'react';
 const BATCH_SIZE = 1000;
 
 /**
- * Builds a search index in batches between frames, so that the first keystroke
- * does not pay for it. indexRecords is indexJobs or indexDocuments.
+ * Builds a search index in batches while the thread is idle, so that the first
+ * keystroke does not pay for it. indexRecords is indexJobs or indexDocuments.
  */
 export const useSearchIndexing = (indexRecords, records, clients) => {
   useEffect(() => {
-    let timeoutId;
     const indexBatch = () => {
       if (!indexRecords(records, clients, BATCH_SIZE)) {
-        timeoutId = setTimeout(indexBatch);
+        idleCallbackId = requestIdleCallback(indexBatch);
       }
     };
-    indexBatch();
-    return () => clearTimeout(timeoutId);
+    let idleCallbackId = requestIdleCallback(indexBatch);
+    return () => cancelIdleCallback(idleCallbackId);
   }, [indexRecords, records, clients]);
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import {
   Button,
   Card,
@@ -33,11 +33,12 @@ import ContactFields from './Page/ContactFields';
 import DuplicateNotice from './Page/DuplicateNotice';
 import TagsField from './Page/TagsField';
 
-const ClientForm = ({ currentClient, query, navigation }) => {
+const ClientForm = ({ clientId, query, navigation }) => {
   const dispatch = useDispatch();
+  const store = useStore();
   const isManager = useSelector(selectIsManager);
   // Edits are compared with the record that the form loaded, not with later updates.
-  const [client] = useState(currentClient);
+  const [client] = useState(() => selectClientById(store.getState(), clientId));
   const form = useForm({
     defaultValues: client
       ? buildClientValues(client)
@@ -117,15 +118,15 @@ const ClientForm = ({ currentClient, query, navigation }) => {
 
 const ClientFormScreen = ({ navigation, route }) => {
   const { clientId, query = '' } = route.params ?? {};
-  const client = useSelector(
-    state => clientId && selectClientById(state, clientId),
+  const isRemoved = useSelector(
+    state => Boolean(clientId) && !selectClientById(state, clientId),
   );
 
-  if (clientId && !client) {
+  if (isRemoved) {
     return <RecordRemovedScreen title="Edit client" recordName="client" />;
   }
   return (
-    <ClientForm currentClient={client} query={query} navigation={navigation} />
+    <ClientForm clientId={clientId} query={query} navigation={navigation} />
   );
 };
 

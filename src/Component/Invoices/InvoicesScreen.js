@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Fab, FilterChips, GroupedList, Screen, Skeleton } from '../../Control';
-import { searchDocuments } from '../../Core/recordSearch';
+import { indexDocuments, searchDocuments } from '../../Core/recordSearch';
 import {
   groupInvoicesByFilter,
   INVOICE_FILTERS,
   isHistoryFilter,
 } from '../../Core/invoiceList';
+import { useSearchIndexing } from '../../Hooks/useSearchIndexing';
 import { useToday } from '../../Hooks/useToday';
 import { selectInvoiceGroups } from '../../Redux/Invoices/invoiceSelectors';
 import {
@@ -44,6 +45,7 @@ const InvoicesScreen = ({ navigation, route }) => {
   const history = useInvoiceHistory();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
+  useSearchIndexing(indexDocuments, allGroups.all, clients);
   const groups = useMemo(
     () =>
       deferredQuery

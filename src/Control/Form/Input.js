@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { SPACING, TOUCH_TARGET } from '../../Themes';
@@ -76,4 +76,4 @@ const styles = StyleSheet.create({
   trailing: { marginRight: -SPACING.md },
 });
 
-export default Input;
+export default memo(Input);

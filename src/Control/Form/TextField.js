@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import Input from './Input';
 import { useField } from './useField';
 
@@ -15,11 +16,16 @@ const TextField = ({
     rules,
     onChange,
   });
+  const markTouched = field.onBlur;
 
-  const handleBlur = event => {
-    field.onBlur();
-    onBlur?.(event);
-  };
+  // A submit renders every field of the form. With stable handlers, an unchanged Input is skipped.
+  const handleBlur = useCallback(
+    event => {
+      markTouched();
+      onBlur?.(event);
+    },
+    [markTouched, onBlur],
+  );
 
   return (
     <Input

@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import { Chip, ChipScroller, TextField } from '../../../Control';
 import { CLIENT_RULES, parseTags } from '../../../Core/clientForm';
 import { selectCommonTags } from '../../../Redux/Clients/clientSelectors';
@@ -9,9 +10,10 @@ import { SPACING } from '../../../Themes';
 /** Comma-separated tags, with the business's most used ones a tap away. */
 const TagsField = ({ form }) => {
   const tags = parseTags(useWatch({ control: form.control, name: 'tags' }));
-  const suggestedTags = useSelector(selectCommonTags).filter(
-    tag => !tags.includes(tag),
-  );
+  const store = useStore();
+  // Counting reads every client, so it is not repeated when one is saved.
+  const [commonTags] = useState(() => selectCommonTags(store.getState()));
+  const suggestedTags = commonTags.filter(tag => !tags.includes(tag));
 
   const addTag = tag =>
     form.setValue('tags', [...tags, tag].join(', '), {
