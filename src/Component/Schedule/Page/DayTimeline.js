@@ -64,6 +64,7 @@ const DayTimeline = ({ day, jobs, onNewJob }) => {
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       style={styles.timeline}
       contentContainerStyle={styles.content}
       onContentSizeChange={scrollToFirstVisibleMinute}
