@@ -29,6 +29,32 @@ test('the link in an invoice mail shows how to pay and downloads the PDF', async
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
 
+test('at 200% text the balance stays on one line', async () => {
+  const { api, client } = await createBillingBusiness();
+  const { id } = await api.post('/invoices', {
+    clientId: client.id,
+    lineItems: LINE_ITEMS,
+  });
+  const { publicToken } = await api.patch(`/invoices/${id}`, {
+    status: 'sent',
+  });
+  const { page } = await openDevice({
+    url: `${stack.url}/documents/${publicToken}`,
+  });
+
+  const lineCount = await page
+    .getByRole('region', { name: 'Summary' })
+    .getByText('$')
+    .evaluate(element => {
+      document.documentElement.style.fontSize = '200%';
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      return range.getClientRects().length;
+    });
+
+  expect(lineCount).toBe(1);
+});
+
 test('a client declines an estimate on its page', async () => {
   const { api, client } = await createBillingBusiness();
   const { id } = await api.post('/estimates', {

@@ -107,6 +107,23 @@ a.list-item:hover strong {
   white-space: nowrap;
 }
 
+@container (width < 16rem) {
+  .list-item .avatar:not(.tone-success) {
+    display: none;
+  }
+
+  .list-item:has(> .numeric) {
+    flex-direction: column;
+    align-items: start;
+    gap: 0;
+  }
+
+  .notice {
+    flex-direction: column;
+    padding: 12px;
+  }
+}
+
 progress {
   width: 100%;
   height: 0.5rem;

@@ -26,6 +26,17 @@
   gap: 1rem;
 }
 
+@container (width < 16rem) {
+  .document-amount {
+    flex-wrap: wrap;
+    gap: 0 0.5rem;
+  }
+
+  .document-amount dt {
+    flex-basis: auto;
+  }
+}
+
 .document-amount dt {
   color: var(--text-muted);
 }

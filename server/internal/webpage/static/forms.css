@@ -20,15 +20,20 @@ fieldset {
   justify-content: center;
   gap: 0.5rem;
   min-height: 3rem;
-  padding: 0.5rem 1.25rem;
+  padding: 0.5rem 20px;
   border: 1px solid transparent;
   border-radius: 0.875rem;
   background: var(--primary);
   color: var(--on-primary);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
+}
+
+.button.grow {
+  flex-basis: 7rem;
 }
 
 .button.secondary,
@@ -64,6 +69,13 @@ fieldset {
 
 ::file-selector-button {
   margin-inline-end: 0.75rem;
+}
+
+@container (width < 20rem) {
+  ::file-selector-button {
+    display: block;
+    margin-block-end: 0.375rem;
+  }
 }
 
 .field {

@@ -35,7 +35,7 @@ dd {
 }
 
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 11vw);
   line-height: 1.2;
   letter-spacing: -0.01em;
 }
@@ -76,7 +76,7 @@ a {
 }
 
 .display {
-  font-size: 2.125rem;
+  font-size: min(2.125rem, 12vw);
   font-weight: 700;
   line-height: 1.235;
 }
@@ -98,11 +98,12 @@ a {
   white-space: nowrap;
 }
 
+/* Gutters are in pixels: growing with the text would leave less room for it. */
 .container {
   width: 100%;
   max-width: 62rem;
   margin-inline: auto;
-  padding-inline: 1rem;
+  padding-inline: 16px;
 }
 
 .container.medium {
@@ -113,7 +114,9 @@ a {
   max-width: 29rem;
 }
 
+/* A container, so that a query in rem detects text that is large for the screen. */
 main {
+  container-type: inline-size;
   padding-block: 1rem 3rem;
 }
 
@@ -182,7 +185,7 @@ main {
 }
 
 .card {
-  padding: 1rem;
+  padding: 16px;
   border-radius: 1rem;
   background: var(--card);
   box-shadow: var(--shadow);

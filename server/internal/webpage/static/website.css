@@ -70,6 +70,12 @@
   background: var(--background);
 }
 
+@container (width < 16rem) {
+  .save-bar {
+    position: static;
+  }
+}
+
 html:has(.save-bar) {
   scroll-padding-bottom: 9rem;
 }
