@@ -78,6 +78,13 @@ const applyVariant = async (
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 };
 
+/** Unlike a full-page screenshot, this keeps fixed bars at the bottom, where they cover no content. */
+const fitViewportToPage = async page =>
+  page.setViewportSize({
+    width: page.viewportSize().width,
+    height: await page.evaluate(() => document.documentElement.scrollHeight),
+  });
+
 const isWiderThanViewport = page =>
   page.evaluate(() => document.documentElement.scrollWidth > window.innerWidth);
 
@@ -124,7 +131,10 @@ export const captureScene = async (scene, context) => {
       page = devices.at(-1).page;
     }
     await applyVariant(page, scene, variant);
-    images.push(await page.screenshot({ fullPage: scene.isWebsite }));
+    if (scene.isWebsite) {
+      await fitViewportToPage(page);
+    }
+    images.push(await page.screenshot());
     if (await isWiderThanViewport(page)) {
       problems.push(`the ${variant.layout} layout scrolls horizontally`);
     }
