@@ -30,7 +30,7 @@ const ActionTiles = ({ actions, style }) => {
             ]}
           >
             <Icon name={icon} color={color} />
-            <AppText variant="chip" color={color} align="center">
+            <AppText variant="chip" maxScale={2.5} color={color} align="center">
               {label}
             </AppText>
           </Touchable>

@@ -9,7 +9,7 @@ const StatusChip = ({ label, icon, tone = 'neutral', style }) => {
   return (
     <View style={[styles.chip, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={15} color={tone} />}
-      <AppText variant="chip" color={tone} style={styles.label}>
+      <AppText variant="chip" maxScale={2.5} color={tone} style={styles.label}>
         {label}
       </AppText>
     </View>

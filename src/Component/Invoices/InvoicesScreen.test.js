@@ -40,6 +40,12 @@ const renderInvoices = options =>
 
 const getRows = () => screen.getAllByRole('button', { name: /INV-.*\$/ });
 
+test('the header shows no total until every record has loaded', async () => {
+  await renderInvoices({ isLoading: true });
+
+  expect(screen.getByLabelText('… outstanding')).toBeOnTheScreen();
+});
+
 test('the header totals leave out drafts, voids and what is paid', async () => {
   await renderInvoices();
 

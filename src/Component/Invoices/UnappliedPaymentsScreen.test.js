@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getQueuedChanges } from '../../../test/createTestStore';
 import {
@@ -33,6 +33,20 @@ const expectResolution = async (store, changedFields) => {
     { table: 'unapplied_payments', payload: { changedFields } },
   ]);
 };
+
+test('a search without a match does not suggest dismissing the payment', async () => {
+  await renderPayments();
+  await pressButton(/^Apply \$50\.00/);
+
+  fireEvent.changeText(
+    await screen.findByLabelText('Search invoices'),
+    'Zimmer',
+  );
+
+  expect(
+    await screen.findByText('No invoices match "Zimmer".'),
+  ).toBeOnTheScreen();
+});
 
 test('an invoice whose balance is below the payment is not offered', async () => {
   await renderPayments();

@@ -13,7 +13,11 @@ const SelectBox = ({
   disabled,
 }) => (
   <FieldBox hasError={hasError} disabled={disabled}>
-    <AppText color={text ? 'text' : 'textMuted'} style={styles.text}>
+    <AppText
+      color={text ? 'text' : 'textMuted'}
+      maxScale={3}
+      style={styles.text}
+    >
       {text || placeholder}
     </AppText>
     {!disabled && <Icon name={icon} size={22} color="textMuted" />}

@@ -14,7 +14,12 @@ const MonthHeader = ({ month, addMonth }) => (
         color="primary"
         onPress={() => addMonth(-1)}
       />
-      <AppText variant="headline" align="center" style={styles.cell}>
+      <AppText
+        variant="headline"
+        maxScale={1.6}
+        align="center"
+        style={styles.cell}
+      >
         {month.toString('MMMM yyyy')}
       </AppText>
       <IconButton
