@@ -4,7 +4,13 @@ import { useScaledTextStyle } from '../Hooks';
 import { createStyles, TYPOGRAPHY } from '../Themes';
 
 // Headings are already large; at the full factor one word would fill a line.
-const MAX_SCALE_BY_VARIANT = { display: 1.5, title: 1.6, subtitle: 2.75 };
+const MAX_SCALE_BY_VARIANT = {
+  display: 1.5,
+  title: 1.6,
+  subtitle: 2.75,
+  headline: 3,
+  bodyStrong: 3,
+};
 
 /** The only text primitive. color is a palette key. */
 const AppText = ({

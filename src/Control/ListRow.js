@@ -2,12 +2,14 @@ import { View } from 'react-native';
 import { useIsLargeText, useIsNarrow } from '../Hooks';
 import { createStyles, SPACING } from '../Themes';
 import AppText from './AppText';
+import Avatar from './Avatar';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
 /**
  * A row of ListCard or GroupedList. trailing and value move below the title at
- * large text sizes. label defaults to the row's text as one sentence.
+ * large text sizes, and a leading Avatar gives up its width to the text. label
+ * defaults to the row's text as one sentence.
  */
 const ListRow = ({
   title,
@@ -35,7 +37,7 @@ const ListRow = ({
 
   const content = (
     <>
-      {leading}
+      {!(isLargeText && leading?.type === Avatar) && leading}
       {icon && <Icon name={icon} size={24} color={tone ?? 'primary'} />}
       <View style={isStacked ? styles.stackedBody : styles.body}>
         <View style={!isStacked && styles.text}>
