@@ -17,7 +17,11 @@ const COLOR_KEYS = {
 
 /** The `dayComponent` of the week strip. */
 const StripDay = ({ date, marking, onPress }) => {
-  const color = marking?.selected ? 'header' : 'onHeader';
+  // WeekCalendar mounts 11 weeks. Only the marked ones, beside the selected week, can be swiped into view.
+  if (!marking) {
+    return null;
+  }
+  const color = marking.selected ? 'header' : 'onHeader';
   return (
     <CalendarDay
       day={date.dateString}
