@@ -15,8 +15,8 @@ import (
 	"tallyvan/internal/queries"
 )
 
-// laterVisit is a visit of the series that ChangeRecurrence ends.
-type laterVisit struct {
+// plannedVisit is a visit of the series that ChangeRecurrence ends.
+type plannedVisit struct {
 	queries.Job
 	// plannedDate is the visit's local date, or for an individually moved visit the date that it was moved from.
 	plannedDate time.Time
@@ -24,7 +24,8 @@ type laterVisit struct {
 
 // ChangeRecurrence ends the job's series, if it has one, and makes the job the first visit of a new series with its
 // fields and lines. A later visit on one of the new dates joins that series as it is, and so does an individually moved
-// one. The other scheduled ones are cancelled. With a nil recurrence, every later scheduled visit is cancelled.
+// one. The other scheduled ones are cancelled. Earlier visits that are still ahead join it too, so that an edit from one
+// of them reaches the rest. With a nil recurrence, every later scheduled visit is cancelled.
 func ChangeRecurrence(ctx context.Context, tx *database.Tx, id uuid.UUID, recurrence *openapi.Recurrence) error {
 	first, err := Get(ctx, tx, id)
 	if err != nil {
@@ -36,7 +37,7 @@ func ChangeRecurrence(ctx context.Context, tx *database.Tx, id uuid.UUID, recurr
 	if !isScheduled(first) {
 		return apperror.NewConflict("This job is no longer scheduled. Change the repeat on the next visit.")
 	}
-	visits, err := endSeriesAt(ctx, tx, first)
+	earlierVisits, laterVisits, err := endSeriesAt(ctx, tx, first)
 	if err != nil {
 		return err
 	}
@@ -45,48 +46,51 @@ func ChangeRecurrence(ctx context.Context, tx *database.Tx, id uuid.UUID, recurr
 		if err := saveSeriesFields(ctx, tx, first); err != nil {
 			return err
 		}
-		return cancelVisits(ctx, tx, visits)
+		return cancelVisits(ctx, tx, laterVisits)
 	}
-	return continueSeries(ctx, tx, first, *recurrence, visits)
+	return continueSeries(ctx, tx, first, *recurrence, earlierVisits, laterVisits)
 }
 
-// endSeriesAt ends the series of job and returns the visits after job. Cancelled visits at the end are left out: they
-// are the rest of a series that was stopped, and must not hold their dates in a new one.
-func endSeriesAt(ctx context.Context, tx *database.Tx, job queries.Job) ([]laterVisit, error) {
+// endSeriesAt ends the series of job, which is scheduled, and returns its other visits from the first scheduled one on.
+// Cancelled visits at the end are left out: they are the rest of a stopped series, and must not hold their dates.
+func endSeriesAt(ctx context.Context, tx *database.Tx, job queries.Job) (earlierVisits, laterVisits []plannedVisit, err error) {
 	if job.SeriesID == nil {
-		return nil, nil
+		return nil, nil, nil
 	}
 	series, err := tx.GetJobSeries(ctx, *job.SeriesID)
 	if err != nil {
-		return nil, database.WrapLookupError(err, "series")
+		return nil, nil, database.WrapLookupError(err, "series")
 	}
 	if err := tx.EndJobSeries(ctx, series.ID); err != nil {
-		return nil, fmt.Errorf("end series %s: %w", series.ID, err)
+		return nil, nil, fmt.Errorf("end series %s: %w", series.ID, err)
 	}
-	rows, err := tx.ListLaterVisits(ctx, queries.ListLaterVisitsParams{SeriesID: job.SeriesID, AfterDate: job.OccurrenceDate})
+	rows, err := tx.ListVisitsFromFirstScheduled(ctx, job.SeriesID)
 	if err != nil {
-		return nil, fmt.Errorf("list visits of series %s: %w", series.ID, err)
+		return nil, nil, fmt.Errorf("list visits of series %s: %w", series.ID, err)
 	}
 	for len(rows) > 0 && rows[len(rows)-1].Status == string(openapi.JobStatusCancelled) {
 		rows = rows[:len(rows)-1]
 	}
 	location, err := loadLocation(ctx, tx)
 	if err != nil {
-		return nil, err
+		return nil, nil, err
 	}
-	visits := make([]laterVisit, len(rows))
+	visits := make([]plannedVisit, len(rows))
 	for index, row := range rows {
-		visits[index] = laterVisit{Job: row, plannedDate: getLocalDate(row.StartAt, location)}
+		visits[index] = plannedVisit{Job: row, plannedDate: getLocalDate(row.StartAt, location)}
 		if row.IndividuallyMoved {
 			if visits[index].plannedDate, err = getVisitDate(series, *row.OccurrenceDate); err != nil {
-				return nil, err
+				return nil, nil, err
 			}
 		}
 	}
-	return visits, nil
+	index := slices.IndexFunc(visits, func(visit plannedVisit) bool { return visit.ID == job.ID })
+	return visits[:index], visits[index+1:], nil
 }
 
-func continueSeries(ctx context.Context, tx *database.Tx, first queries.Job, recurrence openapi.Recurrence, visits []laterVisit) error {
+func continueSeries(
+	ctx context.Context, tx *database.Tx, first queries.Job, recurrence openapi.Recurrence, earlierVisits, laterVisits []plannedVisit,
+) error {
 	lines, err := lineitem.ListCopies(ctx, tx, lineitem.NewJobParent(first.ID))
 	if err != nil {
 		return err
@@ -98,7 +102,7 @@ func continueSeries(ctx context.Context, tx *database.Tx, first queries.Job, rec
 		return err
 	}
 	lastDate := *first.OccurrenceDate
-	for _, visit := range visits {
+	for _, visit := range laterVisits {
 		lastDate = getLaterDate(lastDate, visit.plannedDate)
 	}
 	dates, _, err := listOccurrences(recurrence, *first.OccurrenceDate, lastDate)
@@ -107,15 +111,23 @@ func continueSeries(ctx context.Context, tx *database.Tx, first queries.Job, rec
 	}
 
 	takenDates := []time.Time{*first.OccurrenceDate}
-	var droppedVisits []laterVisit
-	for _, visit := range visits {
-		isKept := visit.IndividuallyMoved || slices.ContainsFunc(dates, visit.plannedDate.Equal)
-		if !isKept || slices.ContainsFunc(takenDates, visit.plannedDate.Equal) {
-			droppedVisits = append(droppedVisits, visit)
-			continue
+	isTaken := func(visit plannedVisit) bool { return slices.ContainsFunc(takenDates, visit.plannedDate.Equal) }
+	var keptVisits, droppedVisits []plannedVisit
+	for _, visit := range earlierVisits {
+		if visit.plannedDate.Before(*first.OccurrenceDate) && !isTaken(visit) {
+			keptVisits, takenDates = append(keptVisits, visit), append(takenDates, visit.plannedDate)
 		}
-		takenDates = append(takenDates, visit.plannedDate)
-		visit.SeriesID, visit.Recurrence, visit.OccurrenceDate = first.SeriesID, first.Recurrence, &visit.plannedDate
+	}
+	for _, visit := range laterVisits {
+		if (visit.IndividuallyMoved || slices.ContainsFunc(dates, visit.plannedDate.Equal)) && !isTaken(visit) {
+			visit.Recurrence = first.Recurrence
+			keptVisits, takenDates = append(keptVisits, visit), append(takenDates, visit.plannedDate)
+		} else {
+			droppedVisits = append(droppedVisits, visit)
+		}
+	}
+	for _, visit := range keptVisits {
+		visit.SeriesID, visit.OccurrenceDate = first.SeriesID, &visit.plannedDate
 		if err := saveSeriesFields(ctx, tx, visit.Job); err != nil {
 			return err
 		}
@@ -127,7 +139,7 @@ func continueSeries(ctx context.Context, tx *database.Tx, first queries.Job, rec
 }
 
 // cancelVisits skips the visits that are no longer scheduled.
-func cancelVisits(ctx context.Context, tx *database.Tx, visits []laterVisit) error {
+func cancelVisits(ctx context.Context, tx *database.Tx, visits []plannedVisit) error {
 	edit := Edit{JobUpdate: openapi.JobUpdate{Status: new(openapi.JobStatusCancelled)}, MadeAt: tx.Now}
 	for _, visit := range visits {
 		if !isScheduled(visit.Job) {

@@ -89,6 +89,28 @@ func TestCancelledSeriesCanBeResumedFromAnEarlierVisit(t *testing.T) {
 	require.Equal(t, []string{"03-02", "03-09", "03-16"}, listScheduledDates(server))
 }
 
+func TestRecurrenceChangedAgainFromAnEarlierVisitBooksNoDateTwice(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 5)
+	postRecurrence(server.Owner, visits[2], object{"frequency": "weekly", "interval": 2, "count": 2}).Expect(http.StatusOK)
+
+	postRecurrence(server.Owner, visits[0], object{"frequency": "weekly", "interval": 2, "count": 3}).Expect(http.StatusOK)
+
+	require.Equal(t, []string{"03-02", "03-16", "03-30"}, listScheduledDates(server))
+}
+
+func TestCancellationFromAnEarlierVisitReachesTheChangedRecurrence(t *testing.T) {
+	t.Parallel()
+	server := startInMarch(t)
+	visits := createWeeklyVisits(server, 4)
+	postRecurrence(server.Owner, visits[2], object{"frequency": "monthly", "count": 2}).Expect(http.StatusOK)
+
+	server.Owner.ExpectApplied(buildSeriesUpdate(server, listVisits(server)[1], object{"status": "cancelled"}))
+
+	require.Equal(t, []string{"03-02"}, listScheduledDates(server))
+}
+
 func TestRepeatedRecurrenceRequestAddsNoVisit(t *testing.T) {
 	t.Parallel()
 	server := startInMarch(t)

@@ -22,10 +22,12 @@ SELECT * FROM jobs
 WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id AND occurrence_date >= @from_date AND status = 'scheduled'
 ORDER BY occurrence_date;
 
--- name: ListLaterVisits :many
+-- name: ListVisitsFromFirstScheduled :many
 SELECT * FROM jobs
-WHERE org_id = (SELECT get_org_id()) AND series_id = @series_id AND occurrence_date > @after_date
-ORDER BY occurrence_date;
+WHERE jobs.org_id = (SELECT get_org_id()) AND jobs.series_id = @series_id AND jobs.occurrence_date >= (
+  SELECT min(scheduled.occurrence_date) FROM jobs scheduled
+  WHERE scheduled.org_id = (SELECT get_org_id()) AND scheduled.series_id = @series_id AND scheduled.status = 'scheduled')
+ORDER BY jobs.occurrence_date;
 
 -- name: SetJobSeries :exec
 UPDATE jobs SET
