@@ -104,7 +104,10 @@ const findViolations = async (participants, { stack, ledger }) => {
     ),
     inconsistent: [
       ...findInconsistentInvoices(ownerSnapshot),
-      ...(await findStaleDocuments(stack)),
+      ...(await findStaleDocuments(
+        stack,
+        participants[0].member.api.tokens.orgId,
+      )),
     ],
   };
 };

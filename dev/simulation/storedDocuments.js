@@ -8,12 +8,10 @@ const STALE_DOCUMENTS_SQL = fs.readFileSync(
   'utf8',
 );
 
-/** Returns one sentence for each stored document of the only organisation that differs from a newly built one. */
-export const findStaleDocuments = stack =>
+/** Returns one sentence for each stored document of the organisation that differs from a newly built one. */
+export const findStaleDocuments = (stack, orgId) =>
   withSystemRole(stack.environment.DATABASE_URL, async client => {
-    await client.query(
-      "SELECT set_config('app.org_id', (SELECT id::text FROM organisations), false)",
-    );
+    await client.query("SELECT set_config('app.org_id', $1, false)", [orgId]);
     const { rows } = await client.query(STALE_DOCUMENTS_SQL);
     return rows.map(row => row.difference);
   });
