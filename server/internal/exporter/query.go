@@ -16,6 +16,9 @@ import (
 // Each file is a query for one page of one CSV file. Its first two columns are the cursor (@after_key, @after_id).
 // The other columns are the cells, and their names are the header.
 //
+// The planner expects an organisation of average size, which fits one page, and would read all of a large one's rows for
+// every page. Subqueries therefore hide the page size and the filters from it, and OFFSET 0 keeps each join a lookup.
+//
 //go:embed tables/*.sql
 var tableQueries embed.FS
 

@@ -17,9 +17,9 @@ SELECT estimate.number, estimate.id,
   estimate.client_id AS "Client ID", estimate.job_id AS "Job ID"
 FROM (
   SELECT * FROM estimates WHERE org_id = (SELECT get_org_id()) AND number > coalesce(@after_key::integer, 0)
-  ORDER BY number LIMIT @page_size
+  ORDER BY number LIMIT (SELECT @page_size::integer)
 ) estimate
-JOIN clients ON clients.org_id = estimate.org_id AND clients.id = estimate.client_id
+JOIN LATERAL (SELECT name FROM clients WHERE (org_id, id) = (estimate.org_id, estimate.client_id) OFFSET 0) clients ON true
 LEFT JOIN LATERAL (
   SELECT *, row_number() OVER (ORDER BY sort, id) AS position FROM line_items
   WHERE line_items.org_id = estimate.org_id AND line_items.estimate_id = estimate.id

@@ -21,10 +21,10 @@ SELECT invoice.number, invoice.id,
 FROM (
   SELECT * FROM invoices
   WHERE org_id = (SELECT get_org_id()) AND number > coalesce(@after_key::integer, 0)
-    AND coalesce((issue_date + time '12:00') AT TIME ZONE @timezone, created_at) <@ tstzrange(@from, @to)
-  ORDER BY number LIMIT @page_size
+    AND (SELECT coalesce((issue_date + time '12:00') AT TIME ZONE @timezone, created_at) <@ tstzrange(@from, @to))
+  ORDER BY number LIMIT (SELECT @page_size::integer)
 ) invoice
-JOIN clients ON clients.org_id = invoice.org_id AND clients.id = invoice.client_id
+JOIN LATERAL (SELECT name FROM clients WHERE (org_id, id) = (invoice.org_id, invoice.client_id) OFFSET 0) clients ON true
 LEFT JOIN LATERAL (
   SELECT *, row_number() OVER (ORDER BY sort, id) AS position FROM line_items
   WHERE line_items.org_id = invoice.org_id AND line_items.invoice_id = invoice.id

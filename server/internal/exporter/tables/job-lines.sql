@@ -6,4 +6,4 @@ SELECT NULL, line.id,
   line.sort AS "Position", line.job_id AS "Job ID"
 FROM line_items line
 WHERE line.org_id = (SELECT get_org_id()) AND line.job_id IS NOT NULL AND line.id > @after_id
-ORDER BY line.id LIMIT @page_size
+ORDER BY line.id LIMIT (SELECT @page_size::integer)

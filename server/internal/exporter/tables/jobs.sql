@@ -11,8 +11,8 @@ SELECT jobs.start_at, jobs.id,
   format_export_flag(jobs.invoice_waived) AS "No invoice needed",
   jobs.id AS "Job ID", jobs.client_id AS "Client ID", jobs.series_id AS "Series ID"
 FROM jobs
-JOIN clients ON clients.org_id = jobs.org_id AND clients.id = jobs.client_id
-LEFT JOIN members ON members.org_id = jobs.org_id AND members.id = jobs.assignee_id
+JOIN LATERAL (SELECT name FROM clients WHERE (org_id, id) = (jobs.org_id, jobs.client_id) OFFSET 0) clients ON true
+LEFT JOIN LATERAL (SELECT name FROM members WHERE (org_id, id) = (jobs.org_id, jobs.assignee_id) OFFSET 0) members ON true
 WHERE jobs.org_id = (SELECT get_org_id())
   AND (jobs.start_at, jobs.id) > (coalesce(@after_key::timestamptz, @from), @after_id::uuid) AND jobs.start_at < @to
-ORDER BY jobs.start_at, jobs.id LIMIT @page_size
+ORDER BY jobs.start_at, jobs.id LIMIT (SELECT @page_size::integer)

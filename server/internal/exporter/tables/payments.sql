@@ -8,9 +8,9 @@ SELECT payments.received_at, payments.id,
   format_export_time(payments.reversed_at, @timezone) AS "Reversed", payments.reversal_reason AS "Reversal reason",
   payments.id AS "Payment ID", invoices.client_id AS "Client ID"
 FROM payments
-JOIN invoices ON invoices.org_id = payments.org_id AND invoices.id = payments.invoice_id
-JOIN clients ON clients.org_id = invoices.org_id AND clients.id = invoices.client_id
-JOIN members ON members.org_id = payments.org_id AND members.id = payments.recorded_by
+JOIN LATERAL (SELECT org_id, number, client_id FROM invoices WHERE (org_id, id) = (payments.org_id, payments.invoice_id) OFFSET 0) invoices ON true
+JOIN LATERAL (SELECT name FROM clients WHERE (org_id, id) = (invoices.org_id, invoices.client_id) OFFSET 0) clients ON true
+JOIN LATERAL (SELECT name FROM members WHERE (org_id, id) = (payments.org_id, payments.recorded_by) OFFSET 0) members ON true
 WHERE payments.org_id = (SELECT get_org_id()) AND payments.received_at < @to
   AND (payments.received_at, payments.id) > (coalesce(@after_key::timestamptz, @from), @after_id::uuid)
-ORDER BY payments.received_at, payments.id LIMIT @page_size
+ORDER BY payments.received_at, payments.id LIMIT (SELECT @page_size::integer)

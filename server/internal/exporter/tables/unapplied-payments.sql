@@ -4,6 +4,6 @@ SELECT NULL, payment.id,
   payment.method AS "Method", payment.reference AS "Reference", payment.reason AS "Reason", members.name AS "Recorded by",
   payment.id AS "Payment ID", payment.client_id AS "Client ID"
 FROM unapplied_payments payment
-JOIN members ON members.org_id = payment.org_id AND members.id = payment.recorded_by
+JOIN LATERAL (SELECT name FROM members WHERE (org_id, id) = (payment.org_id, payment.recorded_by) OFFSET 0) members ON true
 WHERE payment.org_id = (SELECT get_org_id()) AND payment.status = 'open' AND payment.id > @after_id
-ORDER BY payment.id LIMIT @page_size
+ORDER BY payment.id LIMIT (SELECT @page_size::integer)
