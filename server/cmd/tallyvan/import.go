@@ -1,6 +1,7 @@
 package main
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -84,7 +85,7 @@ func readImportFile(filePath string) ([]byte, error) {
 func importFile(
 	ctx context.Context, db *database.DB, orgID uuid.UUID, fileName string, content []byte, settings importer.Settings, plan importer.Plan,
 ) error {
-	importID, err := importer.CreateDraft(ctx, db, orgID, fileName, content)
+	importID, err := importer.CreateDraft(ctx, db, orgID, fileName, bytes.NewReader(content))
 	if err != nil {
 		return err
 	}

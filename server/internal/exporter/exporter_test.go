@@ -63,7 +63,7 @@ func getColumn(t *testing.T, content []byte, header string) []string {
 
 func (f fixture) importFile(content []byte) {
 	ctx := f.t.Context()
-	importID, err := importer.CreateDraft(ctx, f.db, f.ID, "clients.csv", content)
+	importID, err := importer.CreateDraft(ctx, f.db, f.ID, "clients.csv", bytes.NewReader(content))
 	require.NoError(f.t, err)
 	require.NoError(f.t, f.db.Write(ctx, f.Owner.Principal, func(tx *database.Tx) error {
 		return importer.Start(ctx, tx, importID, importer.Plan{}, 0)

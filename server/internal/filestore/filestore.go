@@ -50,6 +50,24 @@ func (s *Store) Save(filePath string, content io.Reader) (byteCount int64, err e
 	return byteCount, nil
 }
 
+// CreateTemporary returns a file that has no name, so that closing it or a crash frees its space.
+func (s *Store) CreateTemporary() (file *os.File, err error) {
+	err = s.useRoot(func(root *os.Root) (err error) {
+		temporaryPath := rand.Text() + ".tmp"
+		if file, err = root.OpenFile(temporaryPath, os.O_RDWR|os.O_CREATE|os.O_EXCL, fileMode); err != nil {
+			return err
+		}
+		if err := root.Remove(temporaryPath); err != nil {
+			return errors.Join(err, file.Close())
+		}
+		return nil
+	})
+	if err != nil {
+		return nil, fmt.Errorf("create temporary file: %w", err)
+	}
+	return file, nil
+}
+
 // Open returns the file for reading. A missing file gives an error that matches fs.ErrNotExist.
 func (s *Store) Open(filePath string) (*os.File, error) {
 	return os.OpenInRoot(s.directory, filePath)

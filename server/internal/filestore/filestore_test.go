@@ -62,3 +62,18 @@ func TestPathOutsideTheDirectoryIsRefused(t *testing.T) {
 	require.Error(t, readErr)
 	require.Error(t, store.Delete("../outside"))
 }
+
+func TestTemporaryFileIsWritableAndHasNoName(t *testing.T) {
+	t.Parallel()
+	directory := t.TempDir()
+
+	file, err := filestore.New(directory).CreateTemporary()
+
+	require.NoError(t, err)
+	defer file.Close()
+	_, err = file.WriteString("Name")
+	require.NoError(t, err)
+	entries, err := os.ReadDir(directory)
+	require.NoError(t, err)
+	require.Empty(t, entries)
+}

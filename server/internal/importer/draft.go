@@ -3,6 +3,7 @@ package importer
 import (
 	"context"
 	"fmt"
+	"io"
 	"strings"
 	"time"
 
@@ -45,12 +46,17 @@ type Preview struct {
 
 // CreateDraft stores an uploaded file and returns the import's id. The caller must have checked that the user is a
 // manager. A file in another encoding is stored too, because the user can still choose that encoding.
-func CreateDraft(ctx context.Context, db *database.DB, orgID uuid.UUID, fileName string, content []byte) (uuid.UUID, error) {
+// file is not read while the call waits for a parse slot.
+func CreateDraft(ctx context.Context, db *database.DB, orgID uuid.UUID, fileName string, file io.Reader) (uuid.UUID, error) {
 	if err := parseSlots.Acquire(ctx, 1); err != nil {
 		return uuid.Nil, fmt.Errorf("wait for a parse slot: %w", err)
 	}
 	defer parseSlots.Release(1)
-	_, err := ParseFile(content, spreadsheet.DefaultEncoding)
+	content, err := io.ReadAll(file)
+	if err != nil {
+		return uuid.Nil, fmt.Errorf("read import file: %w", err)
+	}
+	_, err = ParseFile(content, spreadsheet.DefaultEncoding)
 	if appError, ok := apperror.As(err); err != nil && (!ok || appError.Field != "encoding") {
 		return uuid.Nil, err
 	}

@@ -35,24 +35,21 @@ func listContactKeys(client Client, country string) []string {
 // clientIndex finds the position of a client by its contact keys, or by name when it has none.
 // Contact keys are slow to compute, so it computes them only for a name that is looked up again.
 type clientIndex struct {
-	country          string
+	country string
+	// clients is the indexed list, which may grow.
+	clients          *[]Client
 	positions        map[string]int
-	pendingByNameKey map[string][]indexEntry
+	pendingByNameKey map[string][]int
 }
 
-type indexEntry struct {
-	client   Client
-	position int
+func newClientIndex(clients *[]Client, country string) clientIndex {
+	return clientIndex{country: country, clients: clients, positions: map[string]int{}, pendingByNameKey: map[string][]int{}}
 }
 
-func newClientIndex(country string) clientIndex {
-	return clientIndex{country: country, positions: map[string]int{}, pendingByNameKey: map[string][]indexEntry{}}
-}
-
-func (index clientIndex) addClient(client Client, position int) {
-	nameKey := getNameKey(client.Name)
+func (index clientIndex) addClient(position int) {
+	nameKey := getNameKey((*index.clients)[position].Name)
 	index.positions[nameKey] = position
-	index.pendingByNameKey[nameKey] = append(index.pendingByNameKey[nameKey], indexEntry{client, position})
+	index.pendingByNameKey[nameKey] = append(index.pendingByNameKey[nameKey], position)
 }
 
 func (index clientIndex) findClient(client Client) (position int, isFound bool) {
@@ -64,9 +61,9 @@ func (index clientIndex) findClient(client Client) (position int, isFound bool) 
 	if len(keys) == 0 {
 		return position, true
 	}
-	for _, entry := range index.pendingByNameKey[nameKey] {
-		for _, key := range listContactKeys(entry.client, index.country) {
-			index.positions[key] = entry.position
+	for _, pendingPosition := range index.pendingByNameKey[nameKey] {
+		for _, key := range listContactKeys((*index.clients)[pendingPosition], index.country) {
+			index.positions[key] = pendingPosition
 		}
 	}
 	delete(index.pendingByNameKey, nameKey)

@@ -6,6 +6,8 @@ import (
 	"runtime/debug"
 
 	"golang.org/x/sync/errgroup"
+
+	"tallyvan/internal/spreadsheet"
 )
 
 const rowsPerGoroutine = 250
@@ -17,22 +19,22 @@ type parsedRow struct {
 	invalidReason string
 }
 
-// parseRows returns one result for each row of file. Reading and validating rows is most of a plan's CPU time, so it
+// parseRows returns one result for each of rows. Reading and validating rows is most of a plan's CPU time, so it
 // runs in parallel, on all processors but one, which stays free for requests.
-func parseRows(file *File, country string) ([]parsedRow, error) {
-	parsedRows := make([]parsedRow, len(file.Rows))
+func parseRows(file *File, rows []spreadsheet.Row, country string) ([]parsedRow, error) {
+	parsedRows := make([]parsedRow, len(rows))
 	var group errgroup.Group
 	group.SetLimit(max(1, runtime.GOMAXPROCS(0)-1))
-	for startIndex := 0; startIndex < len(file.Rows); startIndex += rowsPerGoroutine {
+	for startIndex := 0; startIndex < len(rows); startIndex += rowsPerGoroutine {
 		group.Go(func() (err error) {
 			// The recovery of the HTTP server and of the worker does not cover this goroutine.
 			defer func() {
 				if cause := recover(); cause != nil {
-					err = fmt.Errorf("panic while parsing rows from index %d: %v\n%s", startIndex, cause, debug.Stack())
+					err = fmt.Errorf("panic while parsing rows from line %d: %v\n%s", rows[startIndex].Line, cause, debug.Stack())
 				}
 			}()
-			for index := startIndex; index < min(startIndex+rowsPerGoroutine, len(file.Rows)); index++ {
-				client, warnings := readClient(file, file.Rows[index], country)
+			for index := startIndex; index < min(startIndex+rowsPerGoroutine, len(rows)); index++ {
+				client, warnings := readClient(file, rows[index], country)
 				parsedRows[index] = parsedRow{client, warnings, getInvalidReason(addContactNotes(client))}
 			}
 			return nil

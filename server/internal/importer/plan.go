@@ -11,6 +11,12 @@ import (
 	"tallyvan/internal/spreadsheet"
 )
 
+const (
+	// rowsPerChunk bounds how many parsed rows exist beside the plan.
+	rowsPerChunk      = 5000
+	maxFooterRowCount = 2
+)
+
 // footerPattern matches the total or the timestamp that ends a report, such as QuickBooks' contact list.
 var footerPattern = regexp.MustCompile(`(?i)^(?:(?:grand )?totals?\b[\d\s:.,]*(?:rows|clients|customers)?$|.*\b\d{4},? \d\d?:\d\d\b)`)
 
@@ -60,18 +66,24 @@ func buildPlan(file *File, existingClients []Client, country string) (Plan, erro
 		return Plan{}, apperror.NewValidation("mapping", "No column is set as the client's name. "+
 			"Choose one, or give that column the heading Name.")
 	}
-	parsedRows, err := parseRows(file, country)
-	if err != nil {
-		return Plan{}, err
-	}
-	builder := planBuilder{file: file, country: country, index: newClientIndex(country), positionsBySourceID: map[string]int{}}
-	for index, row := range file.Rows {
-		reason := builder.checkShape(row, index >= len(file.Rows)-2)
-		if reason == "" {
-			reason = builder.addRow(parsedRows[index])
+	builder := planBuilder{file: file, country: country, positionsBySourceID: map[string]int{}}
+	builder.Clients = make([]Client, 0, len(file.Rows))
+	builder.index = newClientIndex(&builder.Clients, country)
+	remainingRowCount := len(file.Rows)
+	for rows := range slices.Chunk(file.Rows, rowsPerChunk) {
+		parsedRows, err := parseRows(file, rows, country)
+		if err != nil {
+			return Plan{}, err
 		}
-		if reason != "" {
-			builder.addRemark(row.Line, RemarkSkipped, reason)
+		for index, row := range rows {
+			reason := builder.checkShape(row, remainingRowCount <= maxFooterRowCount)
+			if reason == "" {
+				reason = builder.addRow(parsedRows[index])
+			}
+			if reason != "" {
+				builder.addRemark(row.Line, RemarkSkipped, reason)
+			}
+			remainingRowCount--
 		}
 	}
 	builder.removeExistingClients(existingClients)
@@ -107,7 +119,7 @@ func (builder *planBuilder) addRow(row parsedRow) string {
 	if sourceID := builder.getSourceID(client); sourceID != "" {
 		builder.positionsBySourceID[sourceID] = position
 	} else {
-		builder.index.addClient(client, position)
+		builder.index.addClient(position)
 	}
 	for _, warning := range row.warnings {
 		builder.addRemark(row.client.Line, RemarkWarning, warning)
@@ -162,10 +174,10 @@ func (builder *planBuilder) findEarlierClient(client Client) (position int, isFo
 }
 
 func (builder *planBuilder) removeExistingClients(existingClients []Client) {
-	index, positionsByID := newClientIndex(builder.country), map[string]int{}
+	index, positionsByID := newClientIndex(&existingClients, builder.country), map[string]int{}
 	for position, client := range existingClients {
 		positionsByID[client.sourceID] = position
-		index.addClient(client, position)
+		index.addClient(position)
 	}
 
 	builder.Clients = slices.DeleteFunc(builder.Clients, func(client Client) bool {

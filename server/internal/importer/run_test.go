@@ -29,7 +29,7 @@ func createFixture(t testing.TB) fixture {
 
 func (f fixture) startImport(content string) (uuid.UUID, Plan, error) {
 	ctx := f.t.Context()
-	importID, err := CreateDraft(ctx, f.db, f.ID, "clients.csv", []byte(content))
+	importID, err := CreateDraft(ctx, f.db, f.ID, "clients.csv", strings.NewReader(content))
 	require.NoError(f.t, err)
 	preview, err := BuildPreview(ctx, f.db, f.ID, importID)
 	require.NoError(f.t, err)

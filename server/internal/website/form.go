@@ -1,10 +1,10 @@
 package website
 
 import (
-	"bytes"
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
 	"maps"
 	"mime"
 	"net/http"
@@ -78,19 +78,17 @@ func replaceUnstorableBytes(text string) string {
 	return strings.ReplaceAll(strings.ToValidUTF8(text, "\uFFFD"), "\x00", "\uFFFD")
 }
 
-// readUpload returns the file of a form whose only field is fieldName.
-func (r *request) readUpload(fieldName string, maxSize int64) (fileName string, content []byte, err error) {
+// copyUpload writes the file of a form whose only field is fieldName to destination.
+func (r *request) copyUpload(destination io.Writer, fieldName string, maxSize int64) (fileName string, err error) {
 	errNoFile := apperror.NewValidation(fieldName, "Choose a file first.")
 	reader, err := r.MultipartReader()
 	if err != nil {
-		return "", nil, errNoFile
+		return "", errNoFile
 	}
 	part, err := reader.NextPart()
 	if err != nil || part.FormName() != fieldName || part.FileName() == "" {
-		return "", nil, errNoFile
+		return "", errNoFile
 	}
-	var buffer bytes.Buffer
-	var destination io.Writer = &buffer
 	// A file that must be too large is still read up to the limit, because a browser shows no response before it has sent it.
 	isTooLarge := r.ContentLength > maxSize+maxMultipartOverhead
 	if isTooLarge {
@@ -99,12 +97,15 @@ func (r *request) readUpload(fieldName string, maxSize int64) (fileName string, 
 	_, err = io.Copy(destination, http.MaxBytesReader(r.writer, part, maxSize))
 	if _, isOverLimit := errors.AsType[*http.MaxBytesError](err); isOverLimit || isTooLarge {
 		message := fmt.Sprintf("That file is over the limit of %d MB.", maxSize>>20)
-		return "", nil, &apperror.Error{Code: apperror.CodeTooLarge, Field: fieldName, Message: message}
+		return "", &apperror.Error{Code: apperror.CodeTooLarge, Field: fieldName, Message: message}
+	}
+	if _, isWriteError := errors.AsType[*fs.PathError](err); isWriteError {
+		return "", fmt.Errorf("store upload of field %s: %w", fieldName, err)
 	}
 	if err != nil {
-		return "", nil, apperror.NewValidation(fieldName, "The upload was interrupted. Try again.")
+		return "", apperror.NewValidation(fieldName, "The upload was interrupted. Try again.")
 	}
-	return part.FileName(), buffer.Bytes(), nil
+	return part.FileName(), nil
 }
 
 // streamDownload sends what write produces as an attachment.

@@ -36,12 +36,21 @@ func (s *server) showImports(r *request) error {
 	return r.render("imports.html", "Import clients", imports)
 }
 
+// uploadImport keeps the file on disk until the importer has a free slot for it.
 func (s *server) uploadImport(r *request) error {
-	fileName, content, err := r.readUpload("file", spreadsheet.MaxFileSize)
+	file, err := s.Files.CreateTemporary()
 	if err != nil {
 		return err
 	}
-	importID, err := importer.CreateDraft(r.Context(), s.DB, r.session.Organisation.ID, fileName, content)
+	defer file.Close()
+	fileName, err := r.copyUpload(file, "file", spreadsheet.MaxFileSize)
+	if err != nil {
+		return err
+	}
+	if _, err := file.Seek(0, io.SeekStart); err != nil {
+		return fmt.Errorf("rewind upload: %w", err)
+	}
+	importID, err := importer.CreateDraft(r.Context(), s.DB, r.session.Organisation.ID, fileName, file)
 	return r.redirectUnless(err, "/imports/"+importID.String())
 }
 

@@ -34,11 +34,11 @@ func (s *server) serveLogo(r *request) error {
 
 // uploadLogo leaves the previous file in place, because a database restored to an earlier time refers to it.
 func (s *server) uploadLogo(r *request) error {
-	_, content, err := r.readUpload("logo", maxLogoSize)
-	if err != nil {
+	var content bytes.Buffer
+	if _, err := r.copyUpload(&content, "logo", maxLogoSize); err != nil {
 		return err
 	}
-	logo, err := pdf.NormaliseLogo(bytes.NewReader(content))
+	logo, err := pdf.NormaliseLogo(bytes.NewReader(content.Bytes()))
 	if errors.Is(err, pdf.ErrInvalidLogo) {
 		return apperror.NewValidation("logo", "Choose a PNG or JPEG image of up to 25 megapixels.")
 	}
