@@ -1,15 +1,15 @@
 package changes
 
 import (
-	"context"
 	"encoding/json"
+	"errors"
+	"fmt"
 	"maps"
 	"reflect"
 	"slices"
 	"strings"
 	"time"
 
-	"tallyvan/internal/database"
 	"tallyvan/internal/openapi"
 )
 
@@ -31,17 +31,15 @@ type merge struct {
 	storedEditTimes           map[string]time.Time
 }
 
-// resolveConflicts returns the changed fields that are to be applied to the record payload.ID.
-func (c *change) resolveConflicts(
-	ctx context.Context, recordType database.RecordType, payload openapi.UpdatePayload, groups []fieldGroup,
-) (fieldValues, error) {
-	row, err := c.tx.GetEditedRow(ctx, recordType, payload.ID)
-	if err != nil {
-		return nil, err
-	}
-	m := merge{
-		changed: payload.ChangedFields, previous: payload.PreviousValues, editedAt: c.editedAt,
-		stored: convertKeysToFieldNames(row.Values), storedEditTimes: convertKeysToFieldNames(row.EditTimes),
+// resolveConflicts returns the changed fields that are to be applied to rowJSON, a row of a table that has
+// enable_field_edits.
+func (c *change) resolveConflicts(rowJSON []byte, payload openapi.UpdatePayload, groups []fieldGroup) (fieldValues, error) {
+	m := merge{changed: payload.ChangedFields, previous: payload.PreviousValues, editedAt: c.editedAt}
+	var valuesErr, timesErr error
+	m.stored, valuesErr = decodeColumns[json.RawMessage](rowJSON)
+	m.storedEditTimes, timesErr = decodeColumns[time.Time](m.stored["fieldEditedAt"])
+	if err := errors.Join(valuesErr, timesErr); err != nil {
+		return nil, fmt.Errorf("decode stored record %s: %w", payload.ID, err)
 	}
 
 	winningValues, resolvedFields := fieldValues{}, map[string]bool{}
@@ -122,8 +120,12 @@ func findGroup(groups []fieldGroup, field string) fieldGroup {
 	return fieldGroup{fields: []string{field}}
 }
 
-// convertKeysToFieldNames turns column names such as start_at into JSON field names such as startAt.
-func convertKeysToFieldNames[T any](valuesByColumn map[string]T) map[string]T {
+// decodeColumns decodes a JSON object, and turns column names such as start_at into field names such as startAt.
+func decodeColumns[T any](data []byte) (map[string]T, error) {
+	var valuesByColumn map[string]T
+	if err := json.Unmarshal(data, &valuesByColumn); err != nil {
+		return nil, err
+	}
 	valuesByField := make(map[string]T, len(valuesByColumn))
 	for column, value := range valuesByColumn {
 		words := strings.Split(column, "_")
@@ -132,7 +134,7 @@ func convertKeysToFieldNames[T any](valuesByColumn map[string]T) map[string]T {
 		}
 		valuesByField[strings.Join(words, "")] = value
 	}
-	return valuesByField
+	return valuesByField, nil
 }
 
 // pickValues returns the named fields of the sources. A later source overrides an earlier one.

@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 
 	"tallyvan/internal/apperror"
+	"tallyvan/internal/database"
 	"tallyvan/internal/estimate"
 	"tallyvan/internal/fields"
 	"tallyvan/internal/job"
@@ -44,14 +45,19 @@ func updateJob(ctx context.Context, c *change) error {
 			return err
 		}
 	}
-	winning, err := resolveDecodedUpdate(ctx, c, job.Record, requested, jobGroups)
+	// Job updates are the most frequent change, so one query serves both the conflict check and the service.
+	stored, err := c.tx.GetJobWithJSON(ctx, requested.ID)
+	if err != nil {
+		return database.WrapLookupError(err, job.Record.Name)
+	}
+	winning, err := resolveAgainstRow(c, stored.RowJson, requested, jobGroups)
 	if err != nil || winning.isEmpty() {
 		return err
 	}
 	edit.JobUpdate = winning.values
 	edit.StartedAt = fields.ToNullable(c.getEventTime(fields.ToPointer(edit.StartedAt)))
 	edit.CompletedAt = fields.ToNullable(c.getEventTime(fields.ToPointer(edit.CompletedAt)))
-	return job.Update(ctx, c.tx, winning.ID, edit)
+	return job.UpdateRow(ctx, c.tx, stored.Job, edit)
 }
 
 // updateJobSeries resolves conflicts against the visit that the user edited.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"reflect"
 
 	"github.com/google/uuid"
 
@@ -51,10 +52,21 @@ func resolveUpdate[T any](ctx context.Context, c *change, recordType database.Re
 func resolveDecodedUpdate[T any](
 	ctx context.Context, c *change, recordType database.RecordType, requested update[T], groups []fieldGroup,
 ) (update[T], error) {
+	rowJSON, err := c.tx.GetRowJSON(ctx, recordType, requested.ID)
+	if err != nil {
+		return update[T]{}, err
+	}
+	return resolveAgainstRow(c, rowJSON, requested, groups)
+}
+
+func resolveAgainstRow[T any](c *change, rowJSON []byte, requested update[T], groups []fieldGroup) (update[T], error) {
 	payload := requested.UpdatePayload
 	var err error
-	if payload.ChangedFields, err = c.resolveConflicts(ctx, recordType, payload, groups); err != nil {
+	if payload.ChangedFields, err = c.resolveConflicts(rowJSON, payload, groups); err != nil {
 		return update[T]{}, err
+	}
+	if reflect.DeepEqual(payload.ChangedFields, requested.ChangedFields) {
+		return requested, nil
 	}
 	return decodeChangedFields[T](payload)
 }

@@ -1,12 +1,10 @@
 package database
 
 import (
+	"cmp"
 	"context"
-	"encoding/json"
-	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"tallyvan/internal/jsondocument"
 )
@@ -36,23 +34,14 @@ func (r RecordType) buildCommittedQuery() string {
 
 // GetDocument builds one record's JSON, or returns a not-found refusal.
 func (tx *Tx) GetDocument(ctx context.Context, recordType RecordType, id uuid.UUID) (jsondocument.Document, error) {
+	return queryDocument(ctx, tx.pipeline, recordType.buildViewQuery(), recordType, id)
+}
+
+// GetRowJSON returns one row as a JSON object that is keyed by column name, or a not-found refusal.
+func (tx *Tx) GetRowJSON(ctx context.Context, recordType RecordType, id uuid.UUID) ([]byte, error) {
 	var data []byte
-	err := tx.connection.QueryRow(ctx, recordType.buildViewQuery(), id).Scan(&data)
-	return jsondocument.New(data), WrapLookupError(err, recordType.Name)
-}
-
-// EditedRow is a row of a table that has enable_field_edits. Both maps are keyed by column name.
-type EditedRow struct {
-	Values    map[string]json.RawMessage
-	EditTimes map[string]time.Time
-}
-
-// GetEditedRow returns one row's values and the time of each one's last edit, or a not-found refusal.
-func (tx *Tx) GetEditedRow(ctx context.Context, recordType RecordType, id uuid.UUID) (EditedRow, error) {
-	var row EditedRow
-	statement := "SELECT to_json(source), field_edited_at FROM " + recordType.Table + " source WHERE id = $1"
-	err := tx.connection.QueryRow(ctx, statement, id).Scan(&row.Values, &row.EditTimes)
-	return row, WrapLookupError(err, recordType.Name)
+	err := tx.pipeline.QueryRow(ctx, "SELECT to_json(source) FROM "+recordType.Table+" source WHERE id = $1", id).Scan(&data)
+	return data, WrapLookupError(err, recordType.Name)
 }
 
 // ReadDocument returns one record's JSON, or a not-found refusal, in one round trip.
@@ -63,9 +52,10 @@ func (db *DB) ReadDocument(ctx context.Context, principal Principal, recordType 
 	}
 	defer release()
 	// A batch without BEGIN runs as one implicit transaction.
-	batch := &pgx.Batch{}
-	batch.Queue(enterMemberSQL, principal.OrgID, principal.MemberID, principal.TokenVersion, nil)
-	return readDocumentAfter(ctx, connection, batch, recordType, id)
+	statements := &pipeline{connection: connection}
+	statements.delay(enterMemberSQL, principal.OrgID, principal.MemberID, principal.TokenVersion, nil)
+	document, err := queryDocument(ctx, statements, recordType.buildCommittedQuery(), recordType, id)
+	return document, cmp.Or(findMemberRefusal(err), err)
 }
 
 // WriteDocument is Write for an action that returns a record's id, and returns that record's JSON.
@@ -78,26 +68,15 @@ func (db *DB) WriteDocument(
 			return err
 		}
 		// This runs the commit's trigger now, so that the JSON is built once. No write may follow it.
-		batch := &pgx.Batch{}
-		batch.Queue("SET CONSTRAINTS store_changed_documents IMMEDIATE")
-		document, err = readDocumentAfter(ctx, tx.connection, batch, recordType, id)
+		tx.pipeline.delay("SET CONSTRAINTS store_changed_documents IMMEDIATE")
+		document, err = queryDocument(ctx, tx.pipeline, recordType.buildCommittedQuery(), recordType, id)
 		return err
 	})
 	return document, err
 }
 
-// readDocumentAfter sends the statements of batch and the record's query in one round trip.
-func readDocumentAfter(
-	ctx context.Context, connection *pgx.Conn, batch *pgx.Batch, recordType RecordType, id uuid.UUID,
-) (jsondocument.Document, error) {
+func queryDocument(ctx context.Context, statements *pipeline, query string, recordType RecordType, id uuid.UUID) (jsondocument.Document, error) {
 	var data []byte
-	var lookupErr error
-	batch.Queue(recordType.buildCommittedQuery(), id).QueryRow(func(row pgx.Row) error {
-		lookupErr = row.Scan(&data)
-		return nil
-	})
-	if err := connection.SendBatch(ctx, batch).Close(); err != nil {
-		return jsondocument.Document{}, translateBeginError(err)
-	}
-	return jsondocument.New(data), WrapLookupError(lookupErr, recordType.Name)
+	err := statements.QueryRow(ctx, query, id).Scan(&data)
+	return jsondocument.New(data), WrapLookupError(err, recordType.Name)
 }

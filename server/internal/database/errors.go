@@ -53,7 +53,8 @@ func IsTransient(err error) bool {
 		pgerrcode.IsSystemError(code) || code == pgerrcode.LockNotAvailable
 }
 
-func translateBeginError(err error) error {
+// findMemberRefusal returns the refusal that begin_member_transaction raised, or nil for any other err.
+func findMemberRefusal(err error) error {
 	switch getSQLState(err) {
 	case memberInactiveCode:
 		return apperror.ErrInactive
@@ -62,7 +63,7 @@ func translateBeginError(err error) error {
 	case pgerrcode.NoDataFound:
 		return fmt.Errorf("the organisation or member does not exist: %w", apperror.ErrUnauthorized)
 	default:
-		return fmt.Errorf("run transaction: %w", err)
+		return nil
 	}
 }
 

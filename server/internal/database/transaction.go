@@ -1,6 +1,7 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"time"
@@ -64,42 +65,41 @@ func (db *DB) RunAcrossOrganisations(ctx context.Context, action func(*Tx) error
 }
 
 func (db *DB) run(ctx context.Context, options transactionOptions, action func(*Tx) error) error {
+	tx, err := db.runOnConnection(ctx, options, action)
+	if err == nil {
+		db.notifier.announce(tx)
+	}
+	return err
+}
+
+func (db *DB) runOnConnection(ctx context.Context, options transactionOptions, action func(*Tx) error) (*Tx, error) {
 	limiter := db.readerLimiter
 	if options.takesLock {
 		limiter = db.writerLimiter
 	}
 	connection, release, err := db.acquireConnection(ctx, limiter, options.principal.OrgID)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	var notifications pgx.Batch
-	// The caller's result does not depend on what remains: the notifications, or the end of a snapshot.
-	defer func() {
-		go func() {
-			defer release()
-			db.rollBackIfOpen(ctx, connection)
-			db.sendNotifications(ctx, connection, &notifications)
-		}()
-	}()
+	defer db.endTransaction(ctx, connection, release)
 	tx, err := db.begin(ctx, connection, options)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	if err := action(tx); err != nil {
-		return err
+		return nil, err
 	}
-	if connection.PgConn().TxStatus() != transactionStatusOpen {
-		return fmt.Errorf("commit after a failed statement: %w", pgx.ErrTxCommitRollback)
+	if !tx.isOpen() {
+		return nil, fmt.Errorf("commit after a failed statement: %w", pgx.ErrTxCommitRollback)
 	}
 	if options.isReadOnly {
-		return nil
+		return tx, nil
 	}
-	// A caller that disconnects now must not interrupt a commit, whose notifications would then be lost.
+	// A caller that disconnects now must not interrupt a commit, which would then not be announced.
 	if _, err := connection.Exec(context.WithoutCancel(ctx), "COMMIT"); err != nil {
-		return fmt.Errorf("commit: %w", err)
+		return nil, fmt.Errorf("commit: %w", err)
 	}
-	queueNotifications(&notifications, tx)
-	return nil
+	return tx, nil
 }
 
 // acquireConnection waits for a slot of the organisation, then for a connection. release returns both.
@@ -121,12 +121,13 @@ func (db *DB) acquireConnection(
 // begin opens the transaction and switches to the restricted role in one round trip.
 func (db *DB) begin(ctx context.Context, connection *pgx.Conn, options transactionOptions) (*Tx, error) {
 	principal := options.principal
+	statements := &pipeline{connection: connection}
 	tx := &Tx{
-		Queries:    queries.New(connection),
+		Queries:    queries.New(statements),
 		OrgID:      principal.OrgID,
 		MemberID:   principal.MemberID,
 		Now:        db.Now(),
-		connection: connection,
+		pipeline:   statements,
 		taskClient: db.taskClient,
 		isSystem:   options.isSystem,
 	}
@@ -151,7 +152,7 @@ func (db *DB) begin(ctx context.Context, connection *pgx.Conn, options transacti
 		if options.isSystem && getSQLState(err) == pgerrcode.NoDataFound {
 			return nil, fmt.Errorf("lock organisation %s: %w", principal.OrgID, apperror.NewNotFound("business"))
 		}
-		return nil, translateBeginError(err)
+		return nil, cmp.Or(findMemberRefusal(err), fmt.Errorf("begin transaction: %w", err))
 	}
 	return tx, nil
 }
@@ -162,12 +163,17 @@ const (
 	transactionStatusOpen = 'T'
 )
 
-// rollBackIfOpen only logs a failure, because the pool discards a connection that is still in a transaction.
-func (db *DB) rollBackIfOpen(ctx context.Context, connection *pgx.Conn) {
+// endTransaction rolls back a snapshot or a failed write in the background, because no result depends on that, and then
+// calls release. It only logs a failure: the pool discards a connection that is still in a transaction.
+func (db *DB) endTransaction(ctx context.Context, connection *pgx.Conn, release func()) {
 	if connection.IsClosed() || connection.PgConn().TxStatus() == transactionStatusIdle {
+		release()
 		return
 	}
-	if _, err := connection.Exec(context.WithoutCancel(ctx), "ROLLBACK"); err != nil {
-		db.logger.WarnContext(ctx, "rollback failed", "error", err)
-	}
+	go func() {
+		defer release()
+		if _, err := connection.Exec(context.WithoutCancel(ctx), "ROLLBACK"); err != nil {
+			db.logger.WarnContext(ctx, "rollback failed", "error", err)
+		}
+	}()
 }

@@ -32,7 +32,7 @@ type Tx struct {
 	// Now is the transaction's one timestamp.
 	Now time.Time
 
-	connection            *pgx.Conn
+	pipeline              *pipeline
 	taskClient            *river.Client[pgx.Tx]
 	isSystem              bool
 	hasEditSavepoint      bool
@@ -41,7 +41,12 @@ type Tx struct {
 }
 
 // Conn returns the transaction's connection, for statements that sqlc cannot express.
-func (tx *Tx) Conn() *pgx.Conn { return tx.connection }
+func (tx *Tx) Conn() queries.DBTX { return tx.pipeline }
+
+// isOpen is false after a failed statement, until a savepoint is rolled back.
+func (tx *Tx) isOpen() bool {
+	return tx.pipeline.connection.PgConn().TxStatus() == transactionStatusOpen
+}
 
 // IsManager reports whether the caller is an owner, an admin or the system.
 func (tx *Tx) IsManager() bool { return tx.Role != RoleTechnician }
@@ -67,16 +72,16 @@ func (tx *Tx) RunAsSystem(ctx context.Context, action func() error) error {
 	if tx.isSystem {
 		return action()
 	}
-	if _, err := tx.connection.Exec(ctx, "SET LOCAL ROLE app_system"); err != nil {
+	if _, err := tx.pipeline.Exec(ctx, "SET LOCAL ROLE app_system"); err != nil {
 		return fmt.Errorf("switch to role app_system: %w", err)
 	}
 	tx.isSystem = true
 	actionErr := action()
 	tx.isSystem = false
-	if tx.connection.PgConn().TxStatus() != transactionStatusOpen {
+	if !tx.isOpen() {
 		return actionErr // The rollback that must follow a failed statement restores the role.
 	}
-	if _, err := tx.connection.Exec(ctx, "SET LOCAL ROLE app_member"); err != nil {
+	if _, err := tx.pipeline.Exec(ctx, "SET LOCAL ROLE app_member"); err != nil {
 		return fmt.Errorf("switch back to role app_member: %w", err)
 	}
 	return actionErr
@@ -84,7 +89,7 @@ func (tx *Tx) RunAsSystem(ctx context.Context, action func() error) error {
 
 // RunInSavepoint undoes action's writes when it returns an error, and leaves the transaction usable.
 func (tx *Tx) RunInSavepoint(ctx context.Context, action func() error) error {
-	if _, err := tx.connection.Exec(ctx, "SAVEPOINT action"); err != nil {
+	if _, err := tx.pipeline.Exec(ctx, "SAVEPOINT action"); err != nil {
 		return fmt.Errorf("create savepoint: %w", err)
 	}
 	if err := action(); err != nil {
@@ -94,17 +99,14 @@ func (tx *Tx) RunInSavepoint(ctx context.Context, action func() error) error {
 }
 
 // RunEdit is RunInSavepoint for an edit that a user made at editedAt, which becomes the edit time of the changed fields.
-// To save a round trip, its savepoint is released by the next edit or by the commit, so it must not run in a savepoint.
+// To save round trips, its savepoint is sent with action's first lookup, and released by the next edit or by the
+// commit. RunEdit must therefore not run in a savepoint.
 func (tx *Tx) RunEdit(ctx context.Context, editedAt time.Time, action func() error) error {
-	batch := &pgx.Batch{}
 	if tx.hasEditSavepoint {
-		batch.Queue("RELEASE edit")
+		tx.pipeline.delay("RELEASE edit")
 	}
-	batch.Queue("SAVEPOINT edit")
-	batch.Queue("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
-	if err := tx.connection.SendBatch(ctx, batch).Close(); err != nil {
-		return errors.Join(errSavepointLost, err)
-	}
+	tx.pipeline.delay("SAVEPOINT edit")
+	tx.pipeline.delay("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
 	tx.hasEditSavepoint = true
 	if err := action(); err != nil {
 		return tx.finishSavepoint(ctx, "ROLLBACK TO edit", err)
@@ -113,7 +115,7 @@ func (tx *Tx) RunEdit(ctx context.Context, editedAt time.Time, action func() err
 }
 
 func (tx *Tx) finishSavepoint(ctx context.Context, statement string, actionErr error) error {
-	if _, err := tx.connection.Exec(ctx, statement); err != nil {
+	if _, err := tx.pipeline.Exec(ctx, statement); err != nil {
 		return errors.Join(errSavepointLost, err)
 	}
 	return actionErr
@@ -121,8 +123,11 @@ func (tx *Tx) finishSavepoint(ctx context.Context, statement string, actionErr e
 
 // Enqueue inserts a background task that runs only if the transaction commits. options may be nil.
 func (tx *Tx) Enqueue(ctx context.Context, arguments river.JobArgs, options *river.InsertOpts) error {
+	if err := tx.pipeline.sendDelayed(ctx); err != nil {
+		return fmt.Errorf("send delayed statements before task %s: %w", arguments.Kind(), err)
+	}
 	// River needs a pgx.Tx, and this transaction was begun in a batch, so a savepoint provides one.
-	savepoint, err := tx.connection.BeginTx(ctx, pgx.TxOptions{BeginQuery: "SAVEPOINT enqueue", CommitQuery: "RELEASE enqueue"})
+	savepoint, err := tx.pipeline.connection.BeginTx(ctx, pgx.TxOptions{BeginQuery: "SAVEPOINT enqueue", CommitQuery: "RELEASE enqueue"})
 	if err != nil {
 		return fmt.Errorf("create savepoint for task %s: %w", arguments.Kind(), err)
 	}

@@ -61,6 +61,11 @@ func Update(ctx context.Context, tx *database.Tx, id uuid.UUID, edit Edit) error
 	if err != nil {
 		return err
 	}
+	return UpdateRow(ctx, tx, stored, edit)
+}
+
+// UpdateRow is Update for a caller that has just read the job.
+func UpdateRow(ctx context.Context, tx *database.Tx, stored queries.Job, edit Edit) error {
 	row := stored
 	if err := applyFields(&row, edit.JobUpdate); err != nil {
 		return err

@@ -8,6 +8,9 @@ ON CONFLICT DO NOTHING;
 -- name: GetJob :one
 SELECT * FROM jobs WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
+-- name: GetJobWithJSON :one
+SELECT sqlc.embed(jobs), to_json(jobs) AS row_json FROM jobs WHERE org_id = (SELECT get_org_id()) AND id = @id;
+
 -- name: UpdateJob :exec
 UPDATE jobs SET
   client_id = @client_id, assignee_id = @assignee_id, title = @title, description = @description,

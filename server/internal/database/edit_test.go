@@ -1,0 +1,49 @@
+package database_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"tallyvan/internal/database"
+	"tallyvan/internal/dbtest"
+)
+
+func TestFailedEditIsUndoneAlone(t *testing.T) {
+	t.Parallel()
+	queryRow := func(tx *database.Tx, query string, arguments ...any) error {
+		return tx.Conn().QueryRow(t.Context(), query, arguments...).Scan(nil)
+	}
+	for name, failingEdit := range map[string]func(*database.Tx) error{
+		"before any statement":       func(*database.Tx) error { return errAction },
+		"in its first query":         func(tx *database.Tx) error { return queryRow(tx, "SELECT 1 / 0") },
+		"on a missing row":           func(tx *database.Tx) error { return queryRow(tx, "SELECT 1 WHERE false") },
+		"on an unencodable argument": func(tx *database.Tx) error { return queryRow(tx, "SELECT $1::integer", struct{}{}) },
+		"after a write in its first query": func(tx *database.Tx) error {
+			require.NoError(t, queryRow(tx, insertClientSQL+" RETURNING id"))
+			return errAction
+		},
+		"after a write in its first statement": func(tx *database.Tx) error {
+			require.NoError(t, execute(t, tx, insertClientSQL))
+			return errAction
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			db := dbtest.GetSharedDB(t)
+			organisation := dbtest.CreateOrganisation(t, db)
+
+			err := db.Write(t.Context(), organisation.Owner.Principal, func(tx *database.Tx) error {
+				insertClient := func() error { return execute(t, tx, insertClientSQL) }
+				require.NoError(t, tx.RunEdit(t.Context(), tx.Now, insertClient))
+				editErr := tx.RunEdit(t.Context(), tx.Now, func() error { return failingEdit(tx) })
+				require.Error(t, editErr)
+				require.False(t, database.IsTransient(editErr), editErr)
+				return tx.RunEdit(t.Context(), tx.Now, insertClient)
+			})
+
+			require.NoError(t, err)
+			require.Equal(t, 2, countClients(organisation))
+		})
+	}
+}

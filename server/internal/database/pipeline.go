@@ -1,0 +1,102 @@
+package database
+
+import (
+	"cmp"
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+)
+
+// pipeline is a connection that can delay statements, to send them in the round trip of the next lookup by id.
+// Any other statement sends them first, so statements always run in the order of their calls.
+type pipeline struct {
+	connection *pgx.Conn
+	// delayed holds the statements until PostgreSQL has confirmed all of them.
+	delayed []delayedStatement
+}
+
+type delayedStatement struct {
+	sql       string
+	arguments []any
+}
+
+// scanFunc is a pgx.Row that runs its query when it is scanned.
+type scanFunc func(targets ...any) error
+
+func (scan scanFunc) Scan(targets ...any) error { return scan(targets...) }
+
+// delay queues a statement whose failure must end the transaction.
+func (p *pipeline) delay(sql string, arguments ...any) {
+	p.delayed = append(p.delayed, delayedStatement{sql, arguments})
+}
+
+func (p *pipeline) buildDelayedBatch() *pgx.Batch {
+	batch := &pgx.Batch{}
+	for _, statement := range p.delayed {
+		batch.Queue(statement.sql, statement.arguments...)
+	}
+	batch.QueuedQueries[batch.Len()-1].Exec(func(pgconn.CommandTag) error {
+		p.delayed = nil
+		return nil
+	})
+	return batch
+}
+
+func (p *pipeline) sendDelayed(ctx context.Context) error {
+	if len(p.delayed) == 0 {
+		return nil
+	}
+	return p.connection.SendBatch(ctx, p.buildDelayedBatch()).Close()
+}
+
+// Exec implements queries.DBTX.
+func (p *pipeline) Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error) {
+	if err := p.sendDelayed(ctx); err != nil {
+		return pgconn.CommandTag{}, err
+	}
+	return p.connection.Exec(ctx, sql, arguments...)
+}
+
+// Query implements queries.DBTX.
+func (p *pipeline) Query(ctx context.Context, sql string, arguments ...any) (pgx.Rows, error) {
+	if err := p.sendDelayed(ctx); err != nil {
+		return nil, err
+	}
+	return p.connection.Query(ctx, sql, arguments...)
+}
+
+// QueryRow implements queries.DBTX.
+func (p *pipeline) QueryRow(ctx context.Context, sql string, arguments ...any) pgx.Row {
+	if len(p.delayed) == 0 {
+		return p.connection.QueryRow(ctx, sql, arguments...)
+	}
+	return scanFunc(func(targets ...any) error {
+		// pgx closes the connection when it cannot encode an argument of a batch, which never happens to an id.
+		if !areAllIDs(arguments) {
+			if err := p.sendDelayed(ctx); err != nil {
+				return err
+			}
+			return p.connection.QueryRow(ctx, sql, arguments...).Scan(targets...)
+		}
+		// An error from the callback, even pgx.ErrNoRows, would make pgx discard the batch's prepared statements.
+		var scanErr error
+		batch := p.buildDelayedBatch()
+		batch.Queue(sql, arguments...).QueryRow(func(row pgx.Row) error {
+			scanErr = row.Scan(targets...)
+			return nil
+		})
+		batchErr := p.connection.SendBatch(ctx, batch).Close()
+		return cmp.Or(scanErr, batchErr)
+	})
+}
+
+func areAllIDs(arguments []any) bool {
+	for _, argument := range arguments {
+		if _, isID := argument.(uuid.UUID); !isID {
+			return false
+		}
+	}
+	return true
+}
