@@ -1,6 +1,7 @@
 -- Keeps the time of the last edit of each listed column, which decides conflicts in POST /changes.
 -- A column's name must be the snake_case form of its JSON field. Calling it again replaces the list.
--- Each table gets a trigger function of its own, because a shared one must convert both rows to JSON to compare them.
+-- Each table gets a trigger function of its own, because record_field_edits converts both rows to JSON to compare them.
+-- That function remains for the trigger of a single column that is added later.
 CREATE OR REPLACE FUNCTION enable_field_edits(table_name text, VARIADIC column_names text[]) RETURNS void LANGUAGE plpgsql AS $$
 DECLARE
   function_name text := 'record_field_edits_of_' || table_name;
@@ -36,4 +37,3 @@ BEGIN
     PERFORM enable_field_edits(tracked.table_name, VARIADIC tracked.column_names);
   END LOOP;
 END $$;
-DROP FUNCTION record_field_edits;
