@@ -25,7 +25,6 @@ const maxWritersPerOrganisation = 2
 type DB struct {
 	pool            *pgxpool.Pool
 	taskClient      *river.Client[pgx.Tx]
-	notifier        *notifier
 	logger          *slog.Logger
 	clock           func() time.Time
 	readerLimiter   *organisationLimiter
@@ -64,7 +63,6 @@ func Open(ctx context.Context, settings config.Database, logger *slog.Logger) (*
 	return &DB{
 		pool:            pool,
 		taskClient:      taskClient,
-		notifier:        startNotifier(pool, logger),
 		logger:          logger,
 		clock:           time.Now,
 		readerLimiter:   newOrganisationLimiter(int64(settings.MaxConnections / 2)),
@@ -97,8 +95,5 @@ func (db *DB) Now() time.Time { return db.clock().UTC().Truncate(time.Millisecon
 // Pool returns the pool, whose connections run as the database owner and so see no tenant rows.
 func (db *DB) Pool() *pgxpool.Pool { return db.pool }
 
-// Close sends the queued notifications, waits for open transactions and closes every connection.
-func (db *DB) Close() {
-	db.notifier.close()
-	db.pool.Close()
-}
+// Close waits for open transactions and closes every connection.
+func (db *DB) Close() { db.pool.Close() }

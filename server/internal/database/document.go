@@ -5,6 +5,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"tallyvan/internal/jsondocument"
 )
@@ -45,16 +46,16 @@ func (tx *Tx) GetRowJSON(ctx context.Context, recordType RecordType, id uuid.UUI
 }
 
 // ReadDocument returns one record's JSON, or a not-found refusal, in one round trip.
-func (db *DB) ReadDocument(ctx context.Context, principal Principal, recordType RecordType, id uuid.UUID) (jsondocument.Document, error) {
-	connection, release, err := db.acquireConnection(ctx, db.readerLimiter, principal.OrgID)
-	if err != nil {
-		return jsondocument.Document{}, err
-	}
-	defer release()
-	// A batch without BEGIN runs as one implicit transaction.
-	statements := &pipeline{connection: connection}
-	statements.delay(enterMemberSQL, principal.OrgID, principal.MemberID, principal.TokenVersion, nil)
-	document, err := queryDocument(ctx, statements, recordType.buildCommittedQuery(), recordType, id)
+func (db *DB) ReadDocument(
+	ctx context.Context, principal Principal, recordType RecordType, id uuid.UUID,
+) (document jsondocument.Document, err error) {
+	err = db.useConnection(ctx, db.readerLimiter, principal.OrgID, func(connection *pgx.Conn) error {
+		// A batch without BEGIN runs as one implicit transaction.
+		statements := &pipeline{connection: connection}
+		statements.delay(enterMemberSQL, principal.OrgID, principal.MemberID, principal.TokenVersion, nil)
+		document, err = queryDocument(ctx, statements, recordType.buildCommittedQuery(), recordType, id)
+		return err
+	})
 	return document, cmp.Or(findMemberRefusal(err), err)
 }
 

@@ -25,17 +25,16 @@ func newOrganisationLimiter(limit int64) *organisationLimiter {
 	return &organisationLimiter{limit: limit, entries: map[uuid.UUID]*limiterEntry{}}
 }
 
-// acquireSlot waits until the organisation has a free slot, and returns the function that frees it again.
-func (l *organisationLimiter) acquireSlot(ctx context.Context, orgID uuid.UUID) (release func(), err error) {
+// run calls action once the organisation has a free slot.
+func (l *organisationLimiter) run(ctx context.Context, orgID uuid.UUID, action func() error) error {
 	entry := l.retainEntry(orgID)
+	defer l.releaseEntry(orgID, entry)
+
 	if err := entry.slots.Acquire(ctx, 1); err != nil {
-		l.releaseEntry(orgID, entry)
-		return nil, fmt.Errorf("wait for a connection slot of organisation %s: %w", orgID, err)
+		return fmt.Errorf("wait for a connection slot of organisation %s: %w", orgID, err)
 	}
-	return func() {
-		entry.slots.Release(1)
-		l.releaseEntry(orgID, entry)
-	}, nil
+	defer entry.slots.Release(1)
+	return action()
 }
 
 func (l *organisationLimiter) retainEntry(orgID uuid.UUID) *limiterEntry {

@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/queries"
@@ -65,57 +66,27 @@ func (db *DB) RunAcrossOrganisations(ctx context.Context, action func(*Tx) error
 }
 
 func (db *DB) run(ctx context.Context, options transactionOptions, action func(*Tx) error) error {
-	tx, err := db.runOnConnection(ctx, options, action)
-	if err == nil {
-		db.notifier.announce(tx)
-	}
-	return err
-}
-
-func (db *DB) runOnConnection(ctx context.Context, options transactionOptions, action func(*Tx) error) (*Tx, error) {
 	limiter := db.readerLimiter
 	if options.takesLock {
 		limiter = db.writerLimiter
 	}
-	connection, release, err := db.acquireConnection(ctx, limiter, options.principal.OrgID)
-	if err != nil {
-		return nil, err
-	}
-	defer db.endTransaction(ctx, connection, release)
-	tx, err := db.begin(ctx, connection, options)
-	if err != nil {
-		return nil, err
-	}
-	if err := action(tx); err != nil {
-		return nil, err
-	}
-	if !tx.isOpen() {
-		return nil, fmt.Errorf("commit after a failed statement: %w", pgx.ErrTxCommitRollback)
-	}
-	if options.isReadOnly {
-		return tx, nil
-	}
-	// A caller that disconnects now must not interrupt a commit, which would then not be announced.
-	if _, err := connection.Exec(context.WithoutCancel(ctx), "COMMIT"); err != nil {
-		return nil, fmt.Errorf("commit: %w", err)
-	}
-	return tx, nil
+	return db.useConnection(ctx, limiter, options.principal.OrgID, func(connection *pgx.Conn) error {
+		defer db.rollBackIfOpen(ctx, connection)
+		tx, err := db.begin(ctx, connection, options)
+		if err != nil {
+			return err
+		}
+		if err := action(tx); err != nil {
+			return err
+		}
+		return db.commit(ctx, tx)
+	})
 }
 
-// acquireConnection waits for a slot of the organisation, then for a connection. release returns both.
-func (db *DB) acquireConnection(
-	ctx context.Context, limiter *organisationLimiter, orgID uuid.UUID,
-) (connection *pgx.Conn, release func(), err error) {
-	releaseSlot, err := limiter.acquireSlot(ctx, orgID)
-	if err != nil {
-		return nil, nil, err
-	}
-	pooled, err := db.pool.Acquire(ctx)
-	if err != nil {
-		releaseSlot()
-		return nil, nil, fmt.Errorf("acquire a connection: %w", err)
-	}
-	return pooled.Conn(), func() { pooled.Release(); releaseSlot() }, nil
+func (db *DB) useConnection(ctx context.Context, limiter *organisationLimiter, orgID uuid.UUID, action func(*pgx.Conn) error) error {
+	return limiter.run(ctx, orgID, func() error {
+		return db.pool.AcquireFunc(ctx, func(connection *pgxpool.Conn) error { return action(connection.Conn()) })
+	})
 }
 
 // begin opens the transaction and switches to the restricted role in one round trip.
@@ -157,23 +128,41 @@ func (db *DB) begin(ctx context.Context, connection *pgx.Conn, options transacti
 	return tx, nil
 }
 
+// commit sends COMMIT and the notifications in one round trip. NOTIFY inside the transaction would hold a
+// cluster-wide lock while the commit is flushed.
+func (db *DB) commit(ctx context.Context, tx *Tx) error {
+	if !tx.isOpen() {
+		return fmt.Errorf("commit after a failed statement: %w", pgx.ErrTxCommitRollback)
+	}
+	batch := &pgx.Batch{}
+	batch.Queue("COMMIT")
+	queueNotifications(batch, tx)
+
+	// A caller that disconnects now must not interrupt the notifications of a committed write.
+	results := tx.pipeline.connection.SendBatch(context.WithoutCancel(ctx), batch)
+	_, commitErr := results.Exec()
+	notifyErr := results.Close()
+	if commitErr != nil {
+		return fmt.Errorf("commit: %w", commitErr)
+	}
+	if notifyErr != nil {
+		db.logger.ErrorContext(ctx, "notify after commit failed", "org_id", tx.OrgID, "error", notifyErr)
+	}
+	return nil
+}
+
 // The transaction status bytes of the PostgreSQL protocol.
 const (
 	transactionStatusIdle = 'I'
 	transactionStatusOpen = 'T'
 )
 
-// endTransaction rolls back a snapshot or a failed write in the background, because no result depends on that, and then
-// calls release. It only logs a failure: the pool discards a connection that is still in a transaction.
-func (db *DB) endTransaction(ctx context.Context, connection *pgx.Conn, release func()) {
+// rollBackIfOpen only logs a failure, because the pool discards a connection that is still in a transaction.
+func (db *DB) rollBackIfOpen(ctx context.Context, connection *pgx.Conn) {
 	if connection.IsClosed() || connection.PgConn().TxStatus() == transactionStatusIdle {
-		release()
 		return
 	}
-	go func() {
-		defer release()
-		if _, err := connection.Exec(context.WithoutCancel(ctx), "ROLLBACK"); err != nil {
-			db.logger.WarnContext(ctx, "rollback failed", "error", err)
-		}
-	}()
+	if _, err := connection.Exec(context.WithoutCancel(ctx), "ROLLBACK"); err != nil {
+		db.logger.WarnContext(ctx, "rollback failed", "error", err)
+	}
 }
