@@ -7,6 +7,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"sync/atomic"
 
 	"github.com/bojanz/currency"
 	"github.com/nyaruka/phonenumbers"
@@ -50,10 +51,24 @@ var getCurrenciesJSON = sync.OnceValue(func() string {
 	return string(encoded)
 })
 
-// listTimezoneOptions asks PostgreSQL, because Go has no list of zones. selectedName is always among the options,
-// so that saving the form cannot change it unnoticed.
+// cachedTimezoneNames keeps the first result, because PostgreSQL reads every zone file to list them.
+var cachedTimezoneNames atomic.Pointer[[]string]
+
+// listTimezoneNames asks PostgreSQL, because Go has no list of zones. The caller may modify the result.
+func listTimezoneNames(ctx context.Context, tx *database.Tx) ([]string, error) {
+	if cachedTimezoneNames.Load() == nil {
+		names, err := tx.ListTimezoneNames(ctx)
+		if err != nil {
+			return nil, err
+		}
+		cachedTimezoneNames.Store(&names)
+	}
+	return slices.Clone(*cachedTimezoneNames.Load()), nil
+}
+
+// listTimezoneOptions always includes selectedName, so that saving the form cannot change it unnoticed.
 func listTimezoneOptions(ctx context.Context, tx *database.Tx, selectedName string) ([]webpage.Option, error) {
-	names, err := tx.ListTimezoneNames(ctx)
+	names, err := listTimezoneNames(ctx, tx)
 	if err != nil {
 		return nil, fmt.Errorf("list time zones: %w", err)
 	}
