@@ -1,3 +1,6 @@
+-- Writers take their organisation's lock first, so waiting for them here cannot deadlock with the table locks below.
+LOCK TABLE organisation_counters IN EXCLUSIVE MODE;
+
 -- The committed JSON of every synced record, so that it is built once for each write and not for each read.
 -- Only store_documents writes it. Inside a write transaction it still holds the state before that transaction.
 CREATE TABLE stored_documents (
