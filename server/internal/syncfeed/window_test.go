@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tallyvan/internal/apitest"
+	"tallyvan/internal/syncfeed"
 )
 
 // createOldJob creates a job and an invoice with the given statuses, both 100 days old.
@@ -71,4 +72,33 @@ func TestOldInvoiceThatBecomesUnpaidReturnsWithItsJob(t *testing.T) {
 	server.Organisation.Exec("UPDATE invoices SET status = 'sent'")
 
 	require.Equal(t, []string{records.JobID}, server.Owner.Sync(cursor).Pluck("jobs", "id"))
+}
+
+func TestOldJobAndDepositLeaveTheFullSyncWhenTheStandardInvoiceIsPaid(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	records := createOldJob(server, "completed", "sent")
+	server.Organisation.Exec(`INSERT INTO invoices (id, number, client_id, job_id, invoice_type, status, issue_date, due_date)
+		SELECT gen_random_uuid(), 2, client_id, job_id, 'deposit', 'paid', issue_date, due_date FROM invoices`)
+	require.Len(t, server.Owner.Sync("")["invoices"], 2)
+
+	server.Organisation.Exec("UPDATE invoices SET status = 'paid' WHERE id = $1", records.InvoiceID)
+
+	page := server.Owner.Sync("")
+	require.Empty(t, page["invoices"])
+	require.Empty(t, page["jobs"])
+}
+
+func TestFullSyncReturnsAnOldJobThatChangedBetweenItsPages(t *testing.T) {
+	t.Parallel()
+	server := apitest.Start(t)
+	records := createOldJob(server, "completed", "paid")
+	server.Organisation.Exec("INSERT INTO clients (id, name) SELECT gen_random_uuid(), 'Imported' FROM generate_series(1, $1::integer)", syncfeed.PageSize)
+	firstPage := server.Owner.Sync("")
+
+	server.Owner.Patch("/jobs/"+records.JobID, object{"description": "Warranty ends in May"}).Expect(http.StatusOK)
+
+	lastPage := server.Owner.Sync(firstPage.GetString("cursor"))
+	require.Equal(t, []string{records.JobID}, lastPage.Pluck("jobs", "id"))
+	require.Len(t, append(firstPage.Pluck("clients", "id"), lastPage.Pluck("clients", "id")...), syncfeed.PageSize+1)
 }
