@@ -20,7 +20,7 @@ const findLatestServerTime = (...recordMaps) => {
 
 /**
  * Returns the ids, by collection, of the closed records that are older than the sync window at nowMs. The server's
- * list_sync_keys applies the same window to a full sync.
+ * build_stored_documents applies the same window to a full sync.
  */
 export const findEvictableIds = ({ jobs, invoices }, nowMs) => {
   // An evicted record returns only when it changes, so a phone clock that is ahead must not move the window.
