@@ -12,7 +12,7 @@ import { useKeyboardOverlap } from './useKeyboardOverlap';
 // Clears the tab bar and a screen's action bar, so neither is ever covered.
 const BOTTOM_OFFSET = 88;
 // Large text stacks an action bar's two buttons.
-const LARGE_TEXT_BOTTOM_OFFSET = 164;
+const STACKED_BUTTON_HEIGHT = 76;
 const SLIDE_ANIMATION = { type: 'timing', duration: 200 };
 const NO_ANIMATION = { type: 'timing', duration: 0 };
 
@@ -31,7 +31,7 @@ const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
     <View
       style={[
         styles.toast,
-        isLargeText && styles.wrappingToast,
+        isLargeText && styles.largeTextToast,
         { marginBottom },
       ]}
     >
@@ -76,10 +76,7 @@ const ToastHost = () => (
     position="bottom"
     avoidKeyboard={false}
     config={TOAST_CONFIG}
-    bottomOffset={
-      useSafeAreaInsets().bottom +
-      (useIsLargeText() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET)
-    }
+    bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
     animationConfig={useReducedMotion() ? NO_ANIMATION : SLIDE_ANIMATION}
   />
 );
@@ -97,11 +94,12 @@ const useStyles = createStyles(colors => ({
     boxShadow: `0 4px 12px ${colors.shadowStrong}`,
   },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
-  wrappingToast: {
+  largeTextToast: {
     width: '92%',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     rowGap: 0,
+    marginBottom: STACKED_BUTTON_HEIGHT,
   },
   fullWidthMessage: { flexGrow: 1, flexBasis: '80%' },
   action: {

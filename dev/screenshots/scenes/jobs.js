@@ -34,7 +34,10 @@ const scrollTo = (locator, block = 'start') =>
 const openFilledForm = async device => {
   await device.tap('New job');
   await device.tap(/^Client, /);
-  await device.page.getByLabel('Search clients').fill('Harbor Apartments');
+  await device.page
+    .getByRole('dialog')
+    .getByRole('searchbox')
+    .fill('Harbor Apartments');
   await device.page
     .getByRole('dialog')
     .getByRole('button', { name: /^Harbor Apartments/ })
