@@ -32,10 +32,15 @@ type Processor struct {
 
 // change is what a handler receives. The handler sets conflicts and unapplied.
 type change struct {
-	tx      *database.Tx
-	config  *config.Config
-	payload json.RawMessage
-	clock   deviceClock
+	id        uuid.UUID
+	operation operation
+	// recordID is the id in an update's payload, before validation.
+	recordID uuid.UUID
+	jobRows  jobRows
+	tx       *database.Tx
+	config   *config.Config
+	payload  json.RawMessage
+	clock    deviceClock
 	// editedAt is when the user made the change, on the server's clock.
 	editedAt  time.Time
 	conflicts []openapi.ChangeConflict
@@ -49,18 +54,21 @@ func (p *Processor) Apply(ctx context.Context, tx *database.Tx, batch openapi.Ch
 	if err != nil {
 		return nil, err
 	}
-	clock := newDeviceClock(batch.SentAt, receivedAt)
+	changes := p.buildChanges(tx, batch, receivedAt)
 	results := make([]openapi.ChangeResult, 0, len(batch.Changes))
 	var newResults []openapi.ChangeResult
-	for _, request := range batch.Changes {
-		result, wasApplied := appliedResults[request.ID]
+	for index, current := range changes {
+		result, wasApplied := appliedResults[current.id]
 		if !wasApplied {
-			if result, err = p.applyChange(ctx, tx, request, clock); err != nil {
+			if err := current.jobRows.prepare(ctx, tx, changes[index:]); err != nil {
+				return nil, err
+			}
+			if result, err = p.applyChange(ctx, current); err != nil {
 				return nil, err
 			}
 			// A rejection is not recorded, so that Retry evaluates the change again.
 			if result.Status == openapi.ChangeResultStatusApplied {
-				appliedResults[request.ID] = result
+				appliedResults[current.id] = result
 				newResults = append(newResults, result)
 			}
 		}
@@ -69,41 +77,50 @@ func (p *Processor) Apply(ctx context.Context, tx *database.Tx, batch openapi.Ch
 	return results, recordAppliedResults(ctx, tx, newResults)
 }
 
-func (p *Processor) applyChange(ctx context.Context, tx *database.Tx, request openapi.Change, clock deviceClock) (openapi.ChangeResult, error) {
-	rejection := openapi.ChangeResult{ID: request.ID, Status: openapi.ChangeResultStatusRejected, Error: errUnsupportedChange}
-	handle, exists := handlers[operation{request.Table, request.Op}]
+func (p *Processor) buildChanges(tx *database.Tx, batch openapi.ChangeBatch, receivedAt time.Time) []*change {
+	clock, rows := newDeviceClock(batch.SentAt, receivedAt), jobRows{}
+	changes := make([]*change, len(batch.Changes))
+	for index, request := range batch.Changes {
+		payload := fields.GetOrZero(fields.ToPointer(request.Payload))
+		// An update was made at its updatedAt. The handler refuses a malformed payload.
+		header := struct {
+			ID        uuid.UUID `json:"id"`
+			UpdatedAt time.Time `json:"updatedAt"`
+		}{UpdatedAt: request.CreatedAt}
+		if request.Op == opUpdate {
+			_ = json.Unmarshal(payload, &header)
+		}
+		changes[index] = &change{
+			id: request.ID, operation: operation{request.Table, request.Op}, recordID: header.ID, jobRows: rows,
+			tx: tx, config: &p.Config, payload: payload, clock: clock, editedAt: clock.correct(header.UpdatedAt),
+		}
+	}
+	return changes
+}
+
+func (p *Processor) applyChange(ctx context.Context, current *change) (openapi.ChangeResult, error) {
+	rejection := openapi.ChangeResult{ID: current.id, Status: openapi.ChangeResultStatusRejected, Error: errUnsupportedChange}
+	handle, exists := handlers[current.operation]
 	if !exists {
 		return rejection, nil
 	}
-	current := &change{tx: tx, config: &p.Config, payload: fields.GetOrZero(fields.ToPointer(request.Payload)), clock: clock}
-	current.editedAt = clock.correct(readEditTime(request, current.payload))
-	err := tx.RunEdit(ctx, current.editedAt, func() error { return handle(ctx, current) })
+	err := current.tx.RunEdit(ctx, current.editedAt, func() error { return handle(ctx, current) })
 	if err == nil {
 		return openapi.ChangeResult{
-			ID: request.ID, Status: openapi.ChangeResultStatusApplied,
+			ID: current.id, Status: openapi.ChangeResultStatusApplied,
 			Conflict: len(current.conflicts) > 0, Conflicts: current.conflicts, Unapplied: current.unapplied,
 		}, nil
 	}
 	if database.IsTransient(err) {
-		return openapi.ChangeResult{}, fmt.Errorf("apply change %s: %w", request.ID, err)
+		return openapi.ChangeResult{}, fmt.Errorf("apply change %s: %w", current.id, err)
 	}
 	var isRefusal bool
 	if rejection.Error, isRefusal = apperror.As(err); !isRefusal {
-		p.Logger.ErrorContext(ctx, "change failed", "change_id", request.ID, "table", request.Table, "op", request.Op, "error", err)
+		p.Logger.ErrorContext(ctx, "change failed",
+			"change_id", current.id, "table", current.operation.table, "op", current.operation.op, "error", err)
 		rejection.Error = errUnexpected
 	}
 	return rejection, nil
-}
-
-// readEditTime returns the payload's updatedAt, or else the change's createdAt. The handler refuses a malformed payload.
-func readEditTime(request openapi.Change, encodedPayload json.RawMessage) time.Time {
-	var payload struct {
-		UpdatedAt *time.Time `json:"updatedAt"`
-	}
-	if request.Op == opUpdate && json.Unmarshal(encodedPayload, &payload) == nil && payload.UpdatedAt != nil {
-		return *payload.UpdatedAt
-	}
-	return request.CreatedAt
 }
 
 func readAppliedResults(ctx context.Context, tx *database.Tx, requests []openapi.Change) (map[uuid.UUID]openapi.ChangeResult, error) {

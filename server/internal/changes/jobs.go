@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 
 	"tallyvan/internal/apperror"
-	"tallyvan/internal/database"
 	"tallyvan/internal/estimate"
 	"tallyvan/internal/fields"
 	"tallyvan/internal/job"
@@ -45,10 +44,9 @@ func updateJob(ctx context.Context, c *change) error {
 			return err
 		}
 	}
-	// Job updates are the most frequent change, so one query serves both the conflict check and the service.
-	stored, err := c.tx.GetJobWithJSON(ctx, requested.ID)
-	if err != nil {
-		return database.WrapLookupError(err, job.Record.Name)
+	stored, isVisible := c.jobRows.take(requested.ID)
+	if !isVisible {
+		return apperror.NewNotFound(job.Record.Name)
 	}
 	winning, err := resolveAgainstRow(c, stored.RowJson, requested, jobGroups)
 	if err != nil || winning.isEmpty() {

@@ -3,6 +3,7 @@ package database_test
 import (
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"tallyvan/internal/database"
@@ -16,11 +17,15 @@ func TestFailedEditIsUndoneAlone(t *testing.T) {
 	}
 	for name, failingEdit := range map[string]func(*database.Tx) error{
 		"before any statement":       func(*database.Tx) error { return errAction },
-		"in its first query":         func(tx *database.Tx) error { return queryRow(tx, "SELECT 1 / 0") },
-		"on a missing row":           func(tx *database.Tx) error { return queryRow(tx, "SELECT 1 WHERE false") },
+		"in its first query":         func(tx *database.Tx) error { return queryRow(tx, "SELECT 1 / length($1)", "") },
+		"on a missing row":           func(tx *database.Tx) error { return queryRow(tx, "SELECT 1 WHERE $1", false) },
 		"on an unencodable argument": func(tx *database.Tx) error { return queryRow(tx, "SELECT $1::integer", struct{}{}) },
+		"in its first write": func(tx *database.Tx) error {
+			_, err := tx.Conn().Exec(t.Context(), "INSERT INTO clients (id, name) VALUES ($1, $2)", uuid.New(), "NUL \x00")
+			return err
+		},
 		"after a write in its first query": func(tx *database.Tx) error {
-			require.NoError(t, queryRow(tx, insertClientSQL+" RETURNING id"))
+			require.NoError(t, queryRow(tx, "INSERT INTO clients (id, name) VALUES ($1, 'Sam') RETURNING id", uuid.New()))
 			return errAction
 		},
 		"after a write in its first statement": func(tx *database.Tx) error {

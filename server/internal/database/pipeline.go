@@ -3,14 +3,15 @@ package database
 import (
 	"cmp"
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 )
 
-// pipeline is a connection that can delay statements, to send them in the round trip of the next lookup by id.
-// Any other statement sends them first, so statements always run in the order of their calls.
+// pipeline is a connection that can delay statements, to send them in the round trip of the next one.
+// Statements always run in the order of their calls.
 type pipeline struct {
 	connection *pgx.Conn
 	// delayed holds the statements until PostgreSQL has confirmed all of them.
@@ -52,11 +53,20 @@ func (p *pipeline) sendDelayed(ctx context.Context) error {
 }
 
 // Exec implements queries.DBTX.
-func (p *pipeline) Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error) {
-	if err := p.sendDelayed(ctx); err != nil {
-		return pgconn.CommandTag{}, err
+func (p *pipeline) Exec(ctx context.Context, sql string, arguments ...any) (tag pgconn.CommandTag, err error) {
+	if !p.canJoinDelayed(arguments) {
+		if err := p.sendDelayed(ctx); err != nil {
+			return tag, err
+		}
+		return p.connection.Exec(ctx, sql, arguments...)
 	}
-	return p.connection.Exec(ctx, sql, arguments...)
+	batch := p.buildDelayedBatch()
+	batch.Queue(sql, arguments...).Exec(func(result pgconn.CommandTag) error {
+		tag = result
+		return nil
+	})
+	err = p.connection.SendBatch(ctx, batch).Close()
+	return tag, err
 }
 
 // Query implements queries.DBTX.
@@ -69,12 +79,8 @@ func (p *pipeline) Query(ctx context.Context, sql string, arguments ...any) (pgx
 
 // QueryRow implements queries.DBTX.
 func (p *pipeline) QueryRow(ctx context.Context, sql string, arguments ...any) pgx.Row {
-	if len(p.delayed) == 0 {
-		return p.connection.QueryRow(ctx, sql, arguments...)
-	}
 	return scanFunc(func(targets ...any) error {
-		// pgx closes the connection when it cannot encode an argument of a batch, which never happens to an id.
-		if !areAllIDs(arguments) {
+		if !p.canJoinDelayed(arguments) {
 			if err := p.sendDelayed(ctx); err != nil {
 				return err
 			}
@@ -92,11 +98,15 @@ func (p *pipeline) QueryRow(ctx context.Context, sql string, arguments ...any) p
 	})
 }
 
-func areAllIDs(arguments []any) bool {
+// canJoinDelayed admits only the types whose every value can be encoded, because pgx closes the connection when it fails
+// to encode an argument of a batch. A text without arguments may hold several statements, which a batch refuses.
+func (p *pipeline) canJoinDelayed(arguments []any) bool {
 	for _, argument := range arguments {
-		if _, isID := argument.(uuid.UUID); !isID {
+		switch argument.(type) {
+		case uuid.UUID, *uuid.UUID, string, *string, time.Time, *time.Time, bool, *float64, []byte:
+		default:
 			return false
 		}
 	}
-	return true
+	return len(p.delayed) > 0 && len(arguments) > 0
 }

@@ -99,7 +99,7 @@ func (tx *Tx) RunInSavepoint(ctx context.Context, action func() error) error {
 }
 
 // RunEdit is RunInSavepoint for an edit that a user made at editedAt, which becomes the edit time of the changed fields.
-// To save round trips, its savepoint is sent with action's first lookup, and released by the next edit or by the
+// To save round trips, its savepoint is sent with action's first statement, and released by the next edit or by the
 // commit. RunEdit must therefore not run in a savepoint.
 func (tx *Tx) RunEdit(ctx context.Context, editedAt time.Time, action func() error) error {
 	if tx.hasEditSavepoint {

@@ -8,8 +8,9 @@ ON CONFLICT DO NOTHING;
 -- name: GetJob :one
 SELECT * FROM jobs WHERE org_id = (SELECT get_org_id()) AND id = @id;
 
--- name: GetJobWithJSON :one
-SELECT sqlc.embed(jobs), to_json(jobs) AS row_json FROM jobs WHERE org_id = (SELECT get_org_id()) AND id = @id;
+-- name: ListJobsWithJSON :many
+SELECT sqlc.embed(jobs), to_json(jobs) AS row_json FROM jobs
+WHERE org_id = (SELECT get_org_id()) AND id = ANY ((SELECT @ids::uuid[])::uuid[]);
 
 -- name: UpdateJob :exec
 UPDATE jobs SET
