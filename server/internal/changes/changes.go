@@ -60,7 +60,7 @@ func (p *Processor) Apply(ctx context.Context, tx *database.Tx, batch openapi.Ch
 	for index, current := range changes {
 		result, wasApplied := appliedResults[current.id]
 		if !wasApplied {
-			if err := current.jobRows.prepare(ctx, tx, changes[index:]); err != nil {
+			if err := current.jobRows.prefetchRows(ctx, tx, changes[index:]); err != nil {
 				return nil, err
 			}
 			if result, err = p.applyChange(ctx, current); err != nil {
@@ -92,7 +92,7 @@ func (p *Processor) buildChanges(tx *database.Tx, batch openapi.ChangeBatch, rec
 		}
 		changes[index] = &change{
 			id: request.ID, operation: operation{request.Table, request.Op}, recordID: header.ID, jobRows: rows,
-			tx: tx, config: &p.Config, payload: payload, clock: clock, editedAt: clock.correct(header.UpdatedAt),
+			tx: tx, config: &p.Config, payload: payload, clock: clock, editedAt: clock.convertToServerTime(header.UpdatedAt),
 		}
 	}
 	return changes

@@ -23,8 +23,8 @@ func newDeviceClock(sentAt, receivedAt time.Time) deviceClock {
 	return clock
 }
 
-// correct returns deviceTime on the server's clock, never in the future.
-func (c deviceClock) correct(deviceTime time.Time) time.Time {
+// convertToServerTime returns deviceTime on the server's clock, never in the future.
+func (c deviceClock) convertToServerTime(deviceTime time.Time) time.Time {
 	return fields.GetPastTime(new(deviceTime.Add(c.skew)), c.receivedAt).UTC()
 }
 
@@ -33,5 +33,5 @@ func (c *change) getEventTime(deviceTime *time.Time) *time.Time {
 	if deviceTime == nil {
 		return &c.editedAt
 	}
-	return new(c.clock.correct(*deviceTime))
+	return new(c.clock.convertToServerTime(*deviceTime))
 }

@@ -17,7 +17,7 @@ func resolveDocumentUpdate[T any](ctx context.Context, c *change, recordType dat
 	if _, hasStatus := decoded.ChangedFields["status"]; err != nil || hasStatus {
 		return decoded, err
 	}
-	return resolveUpdate[T](ctx, c, recordType)
+	return resolveDecodedUpdate(ctx, c, recordType, decoded, nil)
 }
 
 func insertInvoice(ctx context.Context, c *change) error {

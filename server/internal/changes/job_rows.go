@@ -14,8 +14,8 @@ import (
 // Updating one job changes no other job's row. Any other kind of change may, so it ends the run.
 type jobRows map[uuid.UUID]queries.ListJobsWithJSONRow
 
-// prepare must be called before each change, with that change and the ones after it.
-func (rows jobRows) prepare(ctx context.Context, tx *database.Tx, remaining []*change) error {
+// prefetchRows must be called before each change, with that change and the ones after it.
+func (rows jobRows) prefetchRows(ctx context.Context, tx *database.Tx, remaining []*change) error {
 	if !remaining[0].isJobUpdate() {
 		clear(rows)
 		return nil
@@ -42,8 +42,8 @@ func (rows jobRows) prepare(ctx context.Context, tx *database.Tx, remaining []*c
 	return nil
 }
 
-// take removes the row that it returns, so that a second update of the job reads the first one's result.
-func (rows jobRows) take(id uuid.UUID) (row queries.ListJobsWithJSONRow, isVisible bool) {
+// takeRow removes the row that it returns, so that a second update of the job reads the first one's result.
+func (rows jobRows) takeRow(id uuid.UUID) (row queries.ListJobsWithJSONRow, isVisible bool) {
 	row, isVisible = rows[id]
 	delete(rows, id)
 	return row, isVisible

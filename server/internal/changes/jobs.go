@@ -25,10 +25,7 @@ func insertJob(ctx context.Context, c *change) error {
 		return err
 	}
 	input.CreatedAt = c.getEventTime(input.CreatedAt)
-	id, err := job.Create(ctx, c.tx, input)
-	if estimateID := fields.ToPointer(input.EstimateID); err == nil && estimateID != nil {
-		return estimate.LinkJob(ctx, c.tx, *estimateID, id)
-	}
+	_, err = estimate.CreateJob(ctx, c.tx, input)
 	return err
 }
 
@@ -44,7 +41,7 @@ func updateJob(ctx context.Context, c *change) error {
 			return err
 		}
 	}
-	stored, isVisible := c.jobRows.take(requested.ID)
+	stored, isVisible := c.jobRows.takeRow(requested.ID)
 	if !isVisible {
 		return apperror.NewNotFound(job.Record.Name)
 	}

@@ -52,7 +52,7 @@ func (db *DB) ReadDocument(
 	err = db.useConnection(ctx, db.readerLimiter, principal.OrgID, func(connection *pgx.Conn) error {
 		// A batch without BEGIN runs as one implicit transaction.
 		statements := &pipeline{connection: connection}
-		statements.delay(enterMemberSQL, principal.OrgID, principal.MemberID, principal.TokenVersion, nil)
+		statements.delayStatement(enterMemberSQL, principal.OrgID, principal.MemberID, principal.TokenVersion, nil)
 		document, err = queryDocument(ctx, statements, recordType.buildCommittedQuery(), recordType, id)
 		return err
 	})
@@ -69,7 +69,7 @@ func (db *DB) WriteDocument(
 			return err
 		}
 		// This runs the commit's trigger now, so that the JSON is built once. No write may follow it.
-		tx.pipeline.delay("SET CONSTRAINTS store_changed_documents IMMEDIATE")
+		tx.pipeline.delayStatement("SET CONSTRAINTS store_changed_documents IMMEDIATE")
 		document, err = queryDocument(ctx, tx.pipeline, recordType.buildCommittedQuery(), recordType, id)
 		return err
 	})

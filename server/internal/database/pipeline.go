@@ -28,8 +28,8 @@ type scanFunc func(targets ...any) error
 
 func (scan scanFunc) Scan(targets ...any) error { return scan(targets...) }
 
-// delay queues a statement whose failure must end the transaction.
-func (p *pipeline) delay(sql string, arguments ...any) {
+// delayStatement queues a statement whose failure must end the transaction.
+func (p *pipeline) delayStatement(sql string, arguments ...any) {
 	p.delayed = append(p.delayed, delayedStatement{sql, arguments})
 }
 

@@ -103,10 +103,10 @@ func (tx *Tx) RunInSavepoint(ctx context.Context, action func() error) error {
 // commit. RunEdit must therefore not run in a savepoint.
 func (tx *Tx) RunEdit(ctx context.Context, editedAt time.Time, action func() error) error {
 	if tx.hasEditSavepoint {
-		tx.pipeline.delay("RELEASE edit")
+		tx.pipeline.delayStatement("RELEASE edit")
 	}
-	tx.pipeline.delay("SAVEPOINT edit")
-	tx.pipeline.delay("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
+	tx.pipeline.delayStatement("SAVEPOINT edit")
+	tx.pipeline.delayStatement("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
 	tx.hasEditSavepoint = true
 	if err := action(); err != nil {
 		return tx.finishSavepoint(ctx, "ROLLBACK TO edit", err)

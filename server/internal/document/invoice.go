@@ -35,7 +35,7 @@ func BuildInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice)
 	// A deposit's discount can be added after its PDF was stored.
 	isDiscountedDeposit := invoice.InvoiceType == billing.TypeDeposit && invoice.DiscountCents > 0
 	if invoice.Status != billing.StatusSent || isDiscountedDeposit {
-		return presentInvoice(ctx, tx, invoice)
+		return buildInvoiceContent(ctx, tx, invoice)
 	}
 	d, err := BuildIssuedInvoice(ctx, tx, invoice)
 	// A file with missing glyphs is rendered again, because a fallback font may have been configured since.
@@ -51,7 +51,7 @@ func BuildIssuedInvoice(ctx context.Context, tx *database.Tx, invoice queries.In
 		return nil, apperror.NewConflict("This invoice hasn't been issued.")
 	}
 	invoice.Status, invoice.PaidCents = billing.StatusSent, 0
-	d, err := presentInvoice(ctx, tx, invoice)
+	d, err := buildInvoiceContent(ctx, tx, invoice)
 	if err != nil {
 		return nil, err
 	}
@@ -66,7 +66,7 @@ func BuildIssuedInvoice(ctx context.Context, tx *database.Tx, invoice queries.In
 	return d, nil
 }
 
-func presentInvoice(ctx context.Context, tx *database.Tx, invoice queries.Invoice) (*Document, error) {
+func buildInvoiceContent(ctx context.Context, tx *database.Tx, invoice queries.Invoice) (*Document, error) {
 	d, err := startDocument(ctx, tx, queries.GetDocumentHeadingParams{
 		Prefix: "INV", Number: invoice.Number, StoredParties: invoice.Parties, ClientID: invoice.ClientID, JobID: invoice.JobID,
 	}, lineitem.NewInvoiceParent(invoice.ID), !invoice.TaxRate.IsZero())

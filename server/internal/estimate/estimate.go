@@ -12,6 +12,7 @@ import (
 	"tallyvan/internal/billing"
 	"tallyvan/internal/database"
 	"tallyvan/internal/fields"
+	"tallyvan/internal/job"
 	"tallyvan/internal/lineitem"
 	"tallyvan/internal/money"
 	"tallyvan/internal/openapi"
@@ -94,8 +95,17 @@ func Recalculate(ctx context.Context, tx *database.Tx, id uuid.UUID) error {
 	return save(ctx, tx, estimate)
 }
 
-// LinkJob records that an estimate became a job. A job without lines receives copies of the estimate's.
-func LinkJob(ctx context.Context, tx *database.Tx, id, jobID uuid.UUID) error {
+// CreateJob is job.Create that also links the job to input.EstimateID, if it has one.
+func CreateJob(ctx context.Context, tx *database.Tx, input openapi.JobInput) (uuid.UUID, error) {
+	jobID, err := job.Create(ctx, tx, input)
+	if estimateID := fields.ToPointer(input.EstimateID); err == nil && estimateID != nil {
+		err = linkJob(ctx, tx, *estimateID, jobID)
+	}
+	return jobID, err
+}
+
+// linkJob records that an estimate became a job. A job without lines receives copies of the estimate's.
+func linkJob(ctx context.Context, tx *database.Tx, id, jobID uuid.UUID) error {
 	estimate, err := Get(ctx, tx, id)
 	switch {
 	case err != nil || (estimate.IsConverted && *estimate.JobID == jobID):
@@ -111,15 +121,15 @@ func LinkJob(ctx context.Context, tx *database.Tx, id, jobID uuid.UUID) error {
 		return apperror.NewValidation("clientId", "That estimate belongs to another client.")
 	}
 
-	job := lineitem.NewJobParent(jobID)
-	if jobLines, err := lineitem.List(ctx, tx, job); err != nil || len(jobLines) > 0 {
+	parent := lineitem.NewJobParent(jobID)
+	if jobLines, err := lineitem.List(ctx, tx, parent); err != nil || len(jobLines) > 0 {
 		return err
 	}
 	copies, err := lineitem.ListCopies(ctx, tx, lineitem.NewEstimateParent(id))
 	if err != nil {
 		return err
 	}
-	return lineitem.InsertAll(ctx, tx, job, copies)
+	return lineitem.InsertAll(ctx, tx, parent, copies)
 }
 
 func deriveTotals(ctx context.Context, tx *database.Tx, estimate *queries.Estimate) error {

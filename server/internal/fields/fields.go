@@ -14,11 +14,16 @@ import (
 
 const maxEmailLength = 254
 
+// GetOr returns *value, or fallback for nil.
+func GetOr[T any](value *T, fallback T) T {
+	Assign(&fallback, value)
+	return fallback
+}
+
 // GetOrZero returns *value, or the zero value for nil.
 func GetOrZero[T any](value *T) T {
-	var result T
-	Assign(&result, value)
-	return result
+	var zero T
+	return GetOr(value, zero)
 }
 
 // GetOrNewID returns the id that the caller supplied, or a new one.

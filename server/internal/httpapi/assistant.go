@@ -5,8 +5,6 @@ import (
 	"errors"
 	"math"
 
-	"github.com/oapi-codegen/nullable"
-
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/assistant"
 	"tallyvan/internal/database"
@@ -23,7 +21,7 @@ func (s *Server) AskAssistant(ctx context.Context, request openapi.AskAssistantR
 	if err != nil {
 		return nil, err
 	}
-	service := assistant.NewService(s.db, s.Config.Assistant, s.Logger)
+	service := assistant.NewService(s.DB, s.Config.Assistant, s.Logger)
 	messages, err := service.AnswerQuestion(ctx, getPrincipal(ctx), assistant.Request{Message: request.Body.Message, Attachment: attachment})
 	if limitError, isLimited := errors.AsType[*assistant.LimitError](err); isLimited {
 		return openapi.AskAssistant429JSONResponse{
@@ -42,13 +40,13 @@ func (s *Server) ListAssistantMessages(
 	ctx context.Context, request openapi.ListAssistantMessagesRequestObject,
 ) (openapi.ListAssistantMessagesResponseObject, error) {
 	var page assistant.Page
-	err := s.db.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
+	err := s.DB.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
 		page, err = assistant.ListMessages(ctx, tx, request.Params.Cursor, fields.GetOr(request.Params.Limit, defaultThreadPageSize))
 		return err
 	})
 	return openapi.ListAssistantMessages200JSONResponse{
 		Items:      convertAssistantMessages(page.Messages),
-		NextCursor: convertToNullable(page.NextCursor),
+		NextCursor: fields.ToNullable(page.NextCursor),
 	}, err
 }
 
@@ -61,17 +59,10 @@ func convertAssistantMessages(rows []queries.AssistantMessage) []openapi.Assista
 			ThreadIndex: row.ThreadIndex,
 			Role:        row.Role,
 			Content:     row.Content,
-			ContextType: convertToNullable(row.ContextType),
-			ContextID:   convertToNullable(row.ContextID),
+			ContextType: fields.ToNullable(row.ContextType),
+			ContextID:   fields.ToNullable(row.ContextID),
 			CreatedAt:   row.CreatedAt,
 		}
 	}
 	return messages
-}
-
-func convertToNullable[T any](value *T) nullable.Nullable[T] {
-	if value == nil {
-		return nullable.NewNullNullable[T]()
-	}
-	return nullable.NewNullableWithValue(*value)
 }

@@ -58,7 +58,7 @@ func (s *Server) RefundCardPayment(ctx context.Context, request openapi.RefundCa
 // newCardService is cheap: the service holds no state, and gateway clients share one connection pool.
 func (s *Server) newCardService() *card.Service {
 	settings := s.Config.CardGateway
-	return card.NewService(s.db, gateway.NewClient(settings.URL, settings.APIKey), settings, s.Logger)
+	return card.NewService(s.DB, gateway.NewClient(settings.URL, settings.APIKey), settings, s.Logger)
 }
 
 func buildCardSession(session card.Session) openapi.CardSession {

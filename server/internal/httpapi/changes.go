@@ -9,9 +9,9 @@ import (
 
 // ApplyChanges implements POST /changes.
 func (s *Server) ApplyChanges(ctx context.Context, request openapi.ApplyChangesRequestObject) (openapi.ApplyChangesResponseObject, error) {
-	receivedAt := s.db.Now() // Before the wait for the write lock, which would count as clock skew.
+	receivedAt := s.DB.Now() // Before the wait for the write lock, which would count as clock skew.
 	var response openapi.ApplyChanges200JSONResponse
-	err := s.db.Write(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
+	err := s.DB.Write(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
 		response.Results, err = s.changes.Apply(ctx, tx, *request.Body, receivedAt)
 		return err
 	})

@@ -39,7 +39,7 @@ func (s *Server) UpdateClient(ctx context.Context, request openapi.UpdateClientR
 
 // DeleteClient implements DELETE /clients/{id}.
 func (s *Server) DeleteClient(ctx context.Context, request openapi.DeleteClientRequestObject) (openapi.DeleteClientResponseObject, error) {
-	err := s.db.Write(ctx, getPrincipal(ctx), func(tx *database.Tx) error {
+	err := s.DB.Write(ctx, getPrincipal(ctx), func(tx *database.Tx) error {
 		return client.Delete(ctx, tx, request.ID)
 	})
 	return openapi.DeleteClient204Response{}, err

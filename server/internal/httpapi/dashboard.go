@@ -12,7 +12,7 @@ import (
 // GetDashboard implements GET /dashboard.
 func (s *Server) GetDashboard(ctx context.Context, request openapi.GetDashboardRequestObject) (openapi.GetDashboardResponseObject, error) {
 	var figures openapi.Dashboard
-	err := s.db.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
+	err := s.DB.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
 		figures, err = dashboard.Calculate(ctx, tx, fields.GetOr(request.Params.Range, "30d"))
 		return err
 	})

@@ -20,11 +20,7 @@ func (s *Server) ListJobs(ctx context.Context, request openapi.ListJobsRequestOb
 // CreateJob implements POST /jobs.
 func (s *Server) CreateJob(ctx context.Context, request openapi.CreateJobRequestObject) (openapi.CreateJobResponseObject, error) {
 	document, err := s.writeDocument(ctx, job.Record, func(tx *database.Tx) (uuid.UUID, error) {
-		id, err := job.Create(ctx, tx, *request.Body)
-		if estimateID := fields.ToPointer(request.Body.EstimateID); err == nil && estimateID != nil {
-			err = estimate.LinkJob(ctx, tx, *estimateID, id)
-		}
-		return id, err
+		return estimate.CreateJob(ctx, tx, *request.Body)
 	})
 	return openapi.CreateJob201JSONResponse(document), err
 }

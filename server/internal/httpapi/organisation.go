@@ -27,7 +27,7 @@ func (s *Server) UpdateOrganisation(ctx context.Context, request openapi.UpdateO
 // ListMembers implements GET /members.
 func (s *Server) ListMembers(ctx context.Context, _ openapi.ListMembersRequestObject) (openapi.ListMembersResponseObject, error) {
 	var page openapi.ListMembers200JSONResponse
-	err := s.db.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
+	err := s.DB.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
 		page.Items, err = organisation.ListMembers(ctx, tx)
 		return err
 	})

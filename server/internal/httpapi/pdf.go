@@ -44,7 +44,7 @@ func (s *Server) printDocument(
 	ctx context.Context, build func(*database.Tx) (*document.Document, error),
 ) (openapi.DocumentFileApplicationPdfResponse, error) {
 	var content *document.Document
-	err := s.db.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
+	err := s.DB.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
 		content, err = build(tx)
 		return err
 	})

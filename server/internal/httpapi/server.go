@@ -33,7 +33,6 @@ type Dependencies struct {
 // Server implements openapi.StrictServerInterface.
 type Server struct {
 	Dependencies
-	db      *database.DB
 	changes *changes.Processor
 	photos  *photo.Service
 	routes  map[string]*routers.Route
@@ -43,7 +42,6 @@ type Server struct {
 func Register(mux *http.ServeMux, dependencies Dependencies) {
 	server := &Server{
 		Dependencies: dependencies,
-		db:           dependencies.DB,
 		changes:      &changes.Processor{Config: dependencies.Config, Logger: dependencies.Logger},
 		photos:       photo.NewService(dependencies.DB, filestore.New(dependencies.Config.UploadDirectory)),
 		routes:       contract.ListRoutes(),
@@ -61,7 +59,7 @@ func Register(mux *http.ServeMux, dependencies Dependencies) {
 
 // GetHealth implements GET /healthz.
 func (s *Server) GetHealth(ctx context.Context, _ openapi.GetHealthRequestObject) (openapi.GetHealthResponseObject, error) {
-	if err := s.db.Pool().Ping(ctx); err != nil {
+	if err := s.DB.Pool().Ping(ctx); err != nil {
 		s.Logger.WarnContext(ctx, "health check failed", "error", err)
 		return nil, apperror.New(apperror.CodeUnavailable, "The database is not answering.")
 	}

@@ -12,7 +12,7 @@ import (
 // GetSyncPage implements GET /sync.
 func (s *Server) GetSyncPage(ctx context.Context, request openapi.GetSyncPageRequestObject) (openapi.GetSyncPageResponseObject, error) {
 	var page openapi.SyncPage
-	err := s.db.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
+	err := s.DB.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
 		page, err = syncfeed.ReadPage(ctx, tx, fields.GetOrZero(request.Params.Since))
 		return err
 	})

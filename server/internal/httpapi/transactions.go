@@ -12,14 +12,14 @@ import (
 
 // readDocument returns one record that the caller may see.
 func (s *Server) readDocument(ctx context.Context, recordType database.RecordType, id uuid.UUID) (jsondocument.Document, error) {
-	return s.db.ReadDocument(ctx, getPrincipal(ctx), recordType, id)
+	return s.DB.ReadDocument(ctx, getPrincipal(ctx), recordType, id)
 }
 
 // writeDocument runs write as the caller and returns the record whose id it returns.
 func (s *Server) writeDocument(
 	ctx context.Context, recordType database.RecordType, write func(*database.Tx) (uuid.UUID, error),
 ) (jsondocument.Document, error) {
-	return s.db.WriteDocument(ctx, getPrincipal(ctx), recordType, write)
+	return s.DB.WriteDocument(ctx, getPrincipal(ctx), recordType, write)
 }
 
 // readPage returns the page that cursor and limit select of the records that the caller may see.
@@ -31,7 +31,7 @@ func (s *Server) readPage(
 		return nil, err
 	}
 	var page paging.Page
-	err = s.db.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
+	err = s.DB.Read(ctx, getPrincipal(ctx), func(tx *database.Tx) (err error) {
 		page, err = tx.ListPage(ctx, recordType, clientID, request)
 		return err
 	})

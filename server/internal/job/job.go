@@ -52,7 +52,7 @@ func Create(ctx context.Context, tx *database.Tx, input openapi.JobInput) (uuid.
 	if recurrence := fields.ToPointer(input.Recurrence); recurrence != nil {
 		return row.ID, createSeries(ctx, tx, row, lines, *recurrence)
 	}
-	return row.ID, insert(ctx, tx, row, lines)
+	return row.ID, insertRow(ctx, tx, row, lines)
 }
 
 // Update applies edit to one job. Moving a visit of a series exempts it from later edits of the series.
@@ -77,7 +77,7 @@ func UpdateRow(ctx context.Context, tx *database.Tx, stored queries.Job, edit Ed
 		return err
 	}
 	row.IndividuallyMoved = row.IndividuallyMoved || (row.SeriesID != nil && !haveSameTimes(row, stored))
-	return save(ctx, tx, stored, row, edit.LineItems)
+	return saveRow(ctx, tx, stored, row, edit.LineItems)
 }
 
 func buildRow(ctx context.Context, tx *database.Tx, input openapi.JobInput) (queries.Job, error) {
@@ -100,8 +100,8 @@ func buildRow(ctx context.Context, tx *database.Tx, input openapi.JobInput) (que
 	return row, validateAssignee(ctx, tx, row.AssigneeID)
 }
 
-// insert does nothing when the series already has a visit for the row's occurrence date.
-func insert(ctx context.Context, tx *database.Tx, row queries.Job, lines []openapi.LineItemInput) error {
+// insertRow does nothing when the series already has a visit for the row's occurrence date.
+func insertRow(ctx context.Context, tx *database.Tx, row queries.Job, lines []openapi.LineItemInput) error {
 	insertedCount, err := tx.InsertJob(ctx, queries.InsertJobParams{
 		ID: row.ID, ClientID: row.ClientID, AssigneeID: row.AssigneeID, Title: row.Title, Description: row.Description,
 		ServiceType: row.ServiceType, Address: row.Address, AccessNotes: row.AccessNotes, Lat: row.Lat, Lng: row.Lng,
@@ -117,8 +117,8 @@ func insert(ctx context.Context, tx *database.Tx, row queries.Job, lines []opena
 	return lineitem.InsertAll(ctx, tx, lineitem.NewJobParent(row.ID), lines)
 }
 
-// save writes row over stored, and replaces the job's lines unless lines is nil.
-func save(ctx context.Context, tx *database.Tx, stored, row queries.Job, lines *[]openapi.LineItemInput) error {
+// saveRow writes row over stored, and replaces the job's lines unless lines is nil.
+func saveRow(ctx context.Context, tx *database.Tx, stored, row queries.Job, lines *[]openapi.LineItemInput) error {
 	if err := validateChangedReferences(ctx, tx, stored, row); err != nil {
 		return err
 	}

@@ -24,7 +24,7 @@ func createSeries(ctx context.Context, tx *database.Tx, first queries.Job, lines
 	if err := insertSeries(ctx, tx, first.ID, &first, lines, recurrence); err != nil {
 		return err
 	}
-	if err := insert(ctx, tx, first, lines); err != nil {
+	if err := insertRow(ctx, tx, first, lines); err != nil {
 		return err
 	}
 	return ExtendSeries(ctx, tx, first.ID)
@@ -122,7 +122,7 @@ func insertVisits(ctx context.Context, tx *database.Tx, series queries.JobSeries
 		if err := applyFields(&visit, template); err != nil {
 			return err
 		}
-		if err := insert(ctx, tx, visit, fields.GetOrZero(template.LineItems)); err != nil {
+		if err := insertRow(ctx, tx, visit, fields.GetOrZero(template.LineItems)); err != nil {
 			return err
 		}
 	}

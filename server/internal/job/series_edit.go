@@ -38,7 +38,7 @@ func CancelSeries(ctx context.Context, tx *database.Tx, seriesID, fromJobID uuid
 	}
 	edit := Edit{JobUpdate: openapi.JobUpdate{Status: new(openapi.JobStatusCancelled)}, MadeAt: cancelledAt}
 	for _, visit := range visits {
-		if err := Update(ctx, tx, visit.ID, edit); err != nil {
+		if err := UpdateRow(ctx, tx, visit, edit); err != nil {
 			return err
 		}
 	}
@@ -142,10 +142,8 @@ func validateTemplate(ctx context.Context, tx *database.Tx, from, edited queries
 	if err != nil {
 		return err
 	}
-	for index, line := range lines {
-		if err := validator.ValidateItem(fmt.Sprintf("lineItems.%d.", index), line.Description, line.UnitPriceCents); err != nil {
-			return err
-		}
+	if err := validator.ValidateLines(lines); err != nil {
+		return err
 	}
 	return validateChangedReferences(ctx, tx, from, edited)
 }
@@ -168,16 +166,16 @@ func (e seriesEdit) applyToVisit(ctx context.Context, tx *database.Tx, stored qu
 		return err
 	}
 	if !includesLines || e.lines == nil {
-		return save(ctx, tx, stored, visit, nil)
+		return saveRow(ctx, tx, stored, visit, nil)
 	}
 	isInvoiced, err := tx.IsJobInvoiced(ctx, visit.ID)
 	if err != nil {
 		return fmt.Errorf("read invoice state of job %s: %w", visit.ID, err)
 	}
 	if isInvoiced {
-		return save(ctx, tx, stored, visit, nil)
+		return saveRow(ctx, tx, stored, visit, nil)
 	}
-	return save(ctx, tx, stored, visit, new(copyLinesToVisit(*e.lines, visit.ID)))
+	return saveRow(ctx, tx, stored, visit, new(copyLinesToVisit(*e.lines, visit.ID)))
 }
 
 // copyLinesToVisit gives each copy the first half of visitID and the second half of its line's id. The phone derives

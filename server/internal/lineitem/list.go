@@ -74,12 +74,12 @@ func InsertAll(ctx context.Context, tx *database.Tx, parent Parent, inputs []ope
 	if err != nil {
 		return err
 	}
+	if err := validator.ValidateLines(inputs); err != nil {
+		return err
+	}
 	columns := parent.getColumns()
 	params := queries.InsertLineItemsParams{JobID: columns.JobID, InvoiceID: columns.InvoiceID, EstimateID: columns.EstimateID}
 	for index, input := range inputs {
-		if err := validator.ValidateItem(fmt.Sprintf("lineItems.%d.", index), input.Description, input.UnitPriceCents); err != nil {
-			return err
-		}
 		params.Ids = append(params.Ids, fields.GetOrNewID(input.ID))
 		params.Descriptions = append(params.Descriptions, input.Description)
 		params.Quantities = append(params.Quantities, decimal.Decimal(input.Quantity))

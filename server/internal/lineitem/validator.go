@@ -8,6 +8,7 @@ import (
 	"tallyvan/internal/apperror"
 	"tallyvan/internal/database"
 	"tallyvan/internal/money"
+	"tallyvan/internal/openapi"
 )
 
 const maxUnitPriceMajorUnits = 1_000_000
@@ -29,6 +30,16 @@ func NewValidator(ctx context.Context, tx *database.Tx) (Validator, error) {
 		validator.maxUnitPriceCents *= 10
 	}
 	return validator, nil
+}
+
+// ValidateLines validates the lineItems field of a request.
+func (v Validator) ValidateLines(lines []openapi.LineItemInput) error {
+	for index, line := range lines {
+		if err := v.ValidateItem(fmt.Sprintf("lineItems.%d.", index), line.Description, line.UnitPriceCents); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // ValidateItem prepends fieldPrefix to the field of its error.

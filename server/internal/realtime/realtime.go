@@ -47,7 +47,7 @@ func NewServer(db *database.DB, authService *auth.Service, logger *slog.Logger) 
 
 	server := &Server{sockets: socket.NewServer(nil, options), db: db, auth: authService, logger: logger}
 	server.sockets.Use(server.authenticate)
-	_ = server.sockets.On("connection", func(arguments ...any) { server.admit(arguments[0].(*socket.Socket)) })
+	_ = server.sockets.On("connection", func(arguments ...any) { server.registerSocket(arguments[0].(*socket.Socket)) })
 	return server
 }
 
@@ -59,7 +59,7 @@ func (s *Server) CountSockets() int { return s.sockets.Sockets().Sockets().Len()
 
 // Run forwards notifications until ctx ends, then closes every socket.
 func (s *Server) Run(ctx context.Context) {
-	s.db.Listen(ctx, func() { s.sockets.Emit(readyEvent) }, s.forward)
+	s.db.Listen(ctx, func() { s.sockets.Emit(readyEvent) }, s.forwardNotification)
 	s.sockets.Close(nil)
 }
 
@@ -90,8 +90,8 @@ func (s *Server) verifyToken(token string) (auth.AccessToken, error) {
 	return accessToken, s.db.Read(ctx, accessToken.Principal, func(*database.Tx) error { return nil })
 }
 
-// admit joins the member's room and disconnects the socket when its token expires.
-func (s *Server) admit(client *socket.Socket) {
+// registerSocket joins the member's room and disconnects the socket when its token expires.
+func (s *Server) registerSocket(client *socket.Socket) {
 	accessToken := client.Data().(auth.AccessToken)
 	ctx, cancel := context.WithTimeout(context.Background(), accessToken.ExpiresAt.Sub(s.db.Now()))
 	context.AfterFunc(ctx, func() {
@@ -107,7 +107,7 @@ func (s *Server) admit(client *socket.Socket) {
 	_ = client.Emit(readyEvent)
 }
 
-func (s *Server) forward(notification database.Notification) {
+func (s *Server) forwardNotification(notification database.Notification) {
 	if notification.Disconnect {
 		s.disconnectMembers(notification.MemberIDs)
 		return
