@@ -1,23 +1,10 @@
 import { View } from 'react-native';
 import { createStyles, RADIUS, SPACING } from '../Themes';
-import Touchable from './Touchable';
 
-/** With onPress the card is one button, so it must contain no other control. */
-const Card = ({ onPress, label, style, children }) => {
+/** With label a screen reader reads the card as one element, so it must contain no control. */
+const Card = ({ label, style, children }) => {
   const styles = useStyles();
 
-  if (onPress) {
-    return (
-      <Touchable
-        role="button"
-        label={label}
-        onPress={onPress}
-        style={[styles.card, style]}
-      >
-        {children}
-      </Touchable>
-    );
-  }
   return (
     <View
       style={[styles.card, style]}

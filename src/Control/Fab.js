@@ -2,13 +2,13 @@ import { useBottomInset } from '../Hooks';
 import { createStyles, FAB_SIZE, SPACING } from '../Themes';
 import IconButton from './IconButton';
 
-const Fab = ({ label, icon = 'plus', onPress }) => {
+const Fab = ({ label, onPress }) => {
   const styles = useStyles();
   const bottom = useBottomInset() + SPACING.lg;
 
   return (
     <IconButton
-      icon={icon}
+      icon="plus"
       label={label}
       size={28}
       color="onPrimary"

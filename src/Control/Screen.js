@@ -13,14 +13,7 @@ import ButtonRow from './ButtonRow';
  * The frame of every screen. footer holds the primary actions and rides above
  * the keyboard. Pass scrollable={false} when children scroll by themselves.
  */
-const Screen = ({
-  header,
-  footer,
-  fab,
-  scrollable = true,
-  contentStyle,
-  children,
-}) => {
+const Screen = ({ header, footer, fab, scrollable = true, children }) => {
   const styles = useStyles();
   const banner = useContext(ScreenBannerContext);
   const bottomInset = useBottomInset();
@@ -37,16 +30,12 @@ const Screen = ({
           bottomOffset={footerHeight + SPACING.lg}
           keyboardShouldPersistTaps="handled"
           style={styles.body}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom },
-            contentStyle,
-          ]}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
         >
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.body, contentStyle]}>{children}</View>
+        <View style={styles.body}>{children}</View>
       )}
       {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -4,14 +4,8 @@ import AppText from './AppText';
 import Button from './Button';
 
 /** actionHint completes a short actionLabel for screen readers: "Add" + "line item". */
-const SectionHeading = ({
-  title,
-  actionLabel,
-  actionHint,
-  onAction,
-  style,
-}) => (
-  <View style={[styles.heading, style]}>
+const SectionHeading = ({ title, actionLabel, actionHint, onAction }) => (
+  <View style={styles.heading}>
     <AppText
       role="heading"
       aria-level={2}

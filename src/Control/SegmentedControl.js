@@ -20,7 +20,6 @@ const SegmentedControl = ({
   value,
   onChange,
   onHeader = false,
-  style,
 }) => {
   const styles = useStyles();
   const isGrid = useIsLargeText() && options.length === 4;
@@ -30,7 +29,7 @@ const SegmentedControl = ({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, onHeader && styles.headerTrack, style]}
+      style={[styles.track, onHeader && styles.headerTrack]}
     >
       {options.map(option => {
         const isSelected = option.value === value;

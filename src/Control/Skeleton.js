@@ -6,7 +6,7 @@ import Pulse from './Pulse';
 const LINE_WIDTHS = ['35%', '75%', '55%'];
 
 /** Placeholder cards for a first load. */
-const Skeleton = ({ rowCount = 4, style }) => {
+const Skeleton = ({ rowCount = 4 }) => {
   const styles = useStyles();
 
   return (
@@ -14,7 +14,7 @@ const Skeleton = ({ rowCount = 4, style }) => {
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.list, style]}
+      style={styles.list}
     >
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} aria-hidden>

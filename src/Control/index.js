@@ -16,6 +16,7 @@ export { default as AmountField } from './Form/AmountField';
 export { default as DateField } from './Form/DateField';
 export { default as FieldBox } from './Form/FieldBox';
 export { default as FieldFrame } from './Form/FieldFrame';
+export { default as FormCard } from './Form/FormCard';
 export { default as PickerChip } from './Form/PickerChip';
 export { default as PickerField } from './Form/PickerField';
 export { default as SelectInput } from './Form/SelectInput';

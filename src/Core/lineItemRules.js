@@ -1,6 +1,6 @@
 import { createId } from './changes';
 import { parseDecimal } from './decimal';
-import { MAX_NAME_LENGTH, validateLength } from './limits';
+import { validateRequiredName } from './limits';
 import { formatMoney, parseMoney } from './money';
 import { isLineTaxable } from './totals';
 
@@ -11,9 +11,7 @@ const MAX_TAX_RATE = 30;
 // Each validator takes a field's text and returns the message for the user, or undefined.
 
 export const validateLineDescription = text =>
-  text.trim() === ''
-    ? 'Enter a description.'
-    : validateLength(text.trim(), MAX_NAME_LENGTH);
+  validateRequiredName(text, 'Enter a description.');
 
 export const validateQuantity = text => {
   const quantity = parseDecimal(text);

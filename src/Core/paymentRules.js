@@ -33,6 +33,10 @@ export const formatPaymentMethod = ({ method, reference }) => {
     : `${label} · ${reference}`;
 };
 
+/** "Check #1042 · $50.00" */
+export const formatPayment = (payment, organisation) =>
+  `${formatPaymentMethod(payment)} · ${formatMoney(payment.amountCents, organisation)}`;
+
 /** Returns the balance less the amount that a live card session reserves. */
 export const getPayableCents = invoice =>
   getBalanceCents(invoice) -

@@ -9,7 +9,6 @@ import {
   RecordRemovedScreen,
   Screen,
   SectionHeading,
-  Skeleton,
 } from '../../Control';
 import { selectIsClientUnsent } from '../../Redux/Clients/clientSelectors';
 import { selectEstimatesByClient } from '../../Redux/Estimates/estimateSelectors';
@@ -150,12 +149,12 @@ const ClientDetailScreen = ({ navigation, route }) => {
       <ClientDetail key={client.id} client={client} navigation={navigation} />
     );
   }
-  return isLoading ? (
-    <Screen header={<Header title="Client" />} scrollable={false}>
-      <Skeleton />
-    </Screen>
-  ) : (
-    <RecordRemovedScreen title="Client" recordName="client" />
+  return (
+    <RecordRemovedScreen
+      title="Client"
+      recordName="client"
+      isLoading={isLoading}
+    />
   );
 };
 

@@ -5,14 +5,7 @@ import { selectClientById } from '../../Redux/Records/recordSelectors';
 import ClientPickerSheet from './ClientPickerSheet';
 
 /** A react-hook-form field whose value is a client id. onChange receives the chosen client. */
-const ClientField = ({
-  control,
-  name,
-  rules,
-  label = 'Client',
-  onChange,
-  ...inputProps
-}) => {
+const ClientField = ({ control, name, rules, onChange, ...inputProps }) => {
   const { field, setValue, error } = useField({ control, name, rules });
   const client = useSelector(
     state => field.value && selectClientById(state, field.value),
@@ -28,7 +21,7 @@ const ClientField = ({
   return (
     <>
       <SelectInput
-        label={label}
+        label="Client"
         text={client?.name}
         placeholder="Choose a client"
         icon="account-search-outline"

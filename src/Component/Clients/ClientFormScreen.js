@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import {
   Button,
-  Card,
+  FormCard,
   Header,
   RecordRemovedScreen,
   Screen,
@@ -26,7 +25,6 @@ import {
   selectIsManager,
 } from '../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../routeNames';
-import { SPACING } from '../../Themes';
 import AdditionalAddressesField from './Page/AdditionalAddressesField';
 import AddressFields from './Page/AddressFields';
 import ContactFields from './Page/ContactFields';
@@ -70,7 +68,7 @@ const ClientForm = ({ clientId, query, navigation }) => {
         />
       }
     >
-      <Card style={styles.card}>
+      <FormCard>
         <ContactFields control={control} autoFocus={!client} />
         {(!client ||
           formState.dirtyFields.phone ||
@@ -84,16 +82,16 @@ const ClientForm = ({ clientId, query, navigation }) => {
             }
           />
         )}
-      </Card>
+      </FormCard>
       <SectionHeading title="Where the work is" />
-      <Card style={styles.card}>
+      <FormCard>
         <AddressFields form={form} />
-      </Card>
+      </FormCard>
       <AdditionalAddressesField control={control} />
       {isManager && (
         <>
           <SectionHeading title="For your team" />
-          <Card style={styles.card}>
+          <FormCard>
             <TagsField form={form} />
             <TextField
               control={control}
@@ -109,7 +107,7 @@ const ClientForm = ({ clientId, query, navigation }) => {
               label="Tax exempt"
               hint="New invoices start at 0% tax."
             />
-          </Card>
+          </FormCard>
         </>
       )}
     </Screen>
@@ -129,9 +127,5 @@ const ClientFormScreen = ({ navigation, route }) => {
     <ClientForm clientId={clientId} query={query} navigation={navigation} />
   );
 };
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
-});
 
 export default ClientFormScreen;

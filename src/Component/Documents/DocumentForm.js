@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import {
   Button,
-  Card,
   FieldFrame,
+  FormCard,
   Header,
   Notice,
   Screen,
@@ -16,7 +15,7 @@ import {
 import RestoredDraftNotice from '../../Control/Form/RestoredDraftNotice';
 import { formatDecimal, parseDecimal } from '../../Core/decimal';
 import { getDefaultTaxRate } from '../../Core/invoiceRules';
-import { MAX_NAME_LENGTH, validateLength } from '../../Core/limits';
+import { NAME_RULES } from '../../Core/limits';
 import { validateTaxRate } from '../../Core/lineItemRules';
 import { calculateTotals } from '../../Core/totals';
 import { useMoney } from '../../Hooks/useMoney';
@@ -24,7 +23,6 @@ import {
   createDocument,
   updateDocument,
 } from '../../Redux/Documents/documentThunks';
-import { SPACING } from '../../Themes';
 import ClientField from '../Clients/ClientField';
 import LineItemsEditor from '../LineItems/LineItemsEditor';
 import DocumentPartyCard from './Page/DocumentPartyCard';
@@ -128,7 +126,7 @@ const DocumentForm = ({
         />
       )}
       {(!document.clientId || hasTitle) && (
-        <Card style={styles.fields}>
+        <FormCard>
           {!document.clientId && (
             <ClientField
               control={control}
@@ -144,12 +142,10 @@ const DocumentForm = ({
               label="Title"
               placeholder="What the work is"
               returnKeyType="done"
-              rules={{
-                validate: text => validateLength(text, MAX_NAME_LENGTH),
-              }}
+              rules={NAME_RULES}
             />
           )}
-        </Card>
+        </FormCard>
       )}
       <LineItemsEditor
         lineItems={linesField.value}
@@ -161,7 +157,5 @@ const DocumentForm = ({
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ fields: { gap: SPACING.lg } });
 
 export default DocumentForm;

@@ -2,13 +2,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip, FormSheet, TextField } from '../../Control';
-import { MAX_NAME_LENGTH, validateLength } from '../../Core/limits';
+import { validateRequiredName } from '../../Core/limits';
 import { SPACING } from '../../Themes';
 
 const validateReason = text =>
-  text.trim() === ''
-    ? 'Choose or type a reason.'
-    : validateLength(text.trim(), MAX_NAME_LENGTH);
+  validateRequiredName(text, 'Choose or type a reason.');
 
 /** Asks why before a destructive action, with usualReasons one tap away. Calls onSave(reason). */
 const ReasonSheet = ({ usualReasons, hint, onSave, ...sheetProps }) => {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText, EmptyState, Header, Screen, showToast } from '../../Control';
-import { formatPaymentMethod } from '../../Core/paymentRules';
+import { formatPayment } from '../../Core/paymentRules';
 import { useMoney } from '../../Hooks/useMoney';
 import { dismissUnappliedPayment } from '../../Redux/Invoices/paymentThunks';
 import { selectUnappliedPayments } from '../../Redux/Records/recordSelectors';
@@ -14,7 +14,7 @@ const DISMISSAL_REASONS = ['Recorded twice', 'Given back to the client'];
 
 const UnappliedPaymentsScreen = () => {
   const dispatch = useDispatch();
-  const { formatMoney } = useMoney();
+  const { organisation } = useMoney();
   const payments = [...useSelector(selectUnappliedPayments).values()].sort(
     (first, second) =>
       Date.parse(first.receivedAt) - Date.parse(second.receivedAt),
@@ -59,7 +59,7 @@ const UnappliedPaymentsScreen = () => {
       {dismissedPayment && (
         <ReasonSheet
           title="Dismiss payment"
-          subtitle={`${formatPaymentMethod(dismissedPayment)} · ${formatMoney(dismissedPayment.amountCents)}`}
+          subtitle={formatPayment(dismissedPayment, organisation)}
           hint="It won't count as revenue. This can't be undone."
           usualReasons={DISMISSAL_REASONS}
           submitLabel="Dismiss payment"

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { Header, RecordRemovedScreen, Screen, Skeleton } from '../../Control';
+import { RecordRemovedScreen } from '../../Control';
 import { selectJobById } from '../../Redux/Records/recordSelectors';
 import { selectIsLoading } from '../../Redux/Sync/syncSelectors';
 import JobDetail from './Page/JobDetail';
@@ -12,12 +12,8 @@ const JobDetailScreen = ({ route }) => {
   if (job) {
     return <JobDetail job={job} />;
   }
-  return isLoading ? (
-    <Screen header={<Header title="Job" />} scrollable={false}>
-      <Skeleton />
-    </Screen>
-  ) : (
-    <RecordRemovedScreen title="Job" recordName="job" />
+  return (
+    <RecordRemovedScreen title="Job" recordName="job" isLoading={isLoading} />
   );
 };
 

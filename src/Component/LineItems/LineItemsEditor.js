@@ -2,7 +2,10 @@ import { useState } from 'react';
 
 import { ListCard, ListRow, SectionHeading, showToast } from '../../Control';
 import { createId } from '../../Core/changes';
-import { MAX_LINE_ITEM_COUNT } from '../../Core/limits';
+import {
+  LINE_ITEM_LIMIT_MESSAGE,
+  MAX_LINE_ITEM_COUNT,
+} from '../../Core/limits';
 import { getNextLineSort } from '../../Core/lineItemRules';
 import LineItemsCard from './LineItemsCard';
 import LineItemSheet from './LineItemSheet';
@@ -29,7 +32,7 @@ const LineItemsEditor = ({ lineItems, totals, onChange }) => {
     if (lineItems.length >= MAX_LINE_ITEM_COUNT) {
       showToast({
         tone: 'warning',
-        message: `You can have up to ${MAX_LINE_ITEM_COUNT} line items.`,
+        message: LINE_ITEM_LIMIT_MESSAGE,
       });
     } else {
       setSheet({});

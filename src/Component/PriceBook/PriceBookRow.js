@@ -1,4 +1,5 @@
 import { AppText, ListRow } from '../../Control';
+import { joinLabel } from '../../Core/text';
 import { useMoney } from '../../Hooks/useMoney';
 import SyncMark, { useSyncLabel } from '../Sync/SyncMark';
 
@@ -13,9 +14,7 @@ const PriceBookRow = ({ item, onPress }) => {
       titleVariant="body"
       subtitle={subtitle}
       trailing={<AppText variant="bodyStrong">{price}</AppText>}
-      label={[item.description, subtitle, syncLabel, price]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabel(item.description, subtitle, syncLabel, price)}
       onPress={onPress}
     >
       <SyncMark recordId={item.id} />

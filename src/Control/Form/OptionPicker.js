@@ -28,7 +28,7 @@ const IndexedPicker = ({
 );
 
 /** The iOS Picker is an inline wheel, so it opens in a sheet. */
-const WheelPicker = ({ disabled, children, ...pickerProps }) => {
+const WheelPicker = ({ children, ...pickerProps }) => {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const { label, options, selectedIndex } = pickerProps;
@@ -39,7 +39,6 @@ const WheelPicker = ({ disabled, children, ...pickerProps }) => {
       <Touchable
         role="button"
         label={`${label}, ${options[selectedIndex].label}`}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
       >
         {children}
@@ -59,17 +58,13 @@ const WheelPicker = ({ disabled, children, ...pickerProps }) => {
 };
 
 /** Elsewhere the Picker opens its own dialog, so it lies unseen over children. */
-const DialogPicker = ({ disabled, children, ...pickerProps }) => {
+const DialogPicker = ({ children, ...pickerProps }) => {
   const styles = useStyles();
 
   return (
     <View>
       <View aria-hidden>{children}</View>
-      <IndexedPicker
-        enabled={!disabled}
-        style={styles.overlay}
-        {...pickerProps}
-      />
+      <IndexedPicker style={styles.overlay} {...pickerProps} />
     </View>
   );
 };

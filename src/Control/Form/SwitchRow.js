@@ -3,11 +3,11 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET, useColors } from '../../Themes';
 import AppText from '../AppText';
 
-const SwitchRow = ({ label, hint, value, onChange, disabled, style }) => {
+const SwitchRow = ({ label, hint, value, onChange }) => {
   const colors = useColors();
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <View style={styles.text}>
         <AppText aria-hidden>{label}</AppText>
         {Boolean(hint) && (
@@ -19,7 +19,6 @@ const SwitchRow = ({ label, hint, value, onChange, disabled, style }) => {
       <Switch
         aria-label={label}
         value={value}
-        disabled={disabled}
         color={colors.primary}
         {...(Platform.OS !== 'ios' && {
           thumbColor: value ? colors.primary : colors.inputBorder,

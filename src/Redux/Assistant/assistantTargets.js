@@ -1,6 +1,7 @@
 import { buildInsert, buildUpdate } from '../../Core/changes';
 import { formatDocumentNumber } from '../../Core/documents';
 import {
+  LINE_ITEM_LIMIT_MESSAGE,
   MAX_LINE_ITEM_COUNT,
   MAX_TEXT_LENGTH,
   validateLength,
@@ -100,7 +101,7 @@ export const addLineItems =
   ({ parentType, parent }, lineItems) =>
   async dispatch => {
     if (parent.lineItems.length + lineItems.length > MAX_LINE_ITEM_COUNT) {
-      throw new Error(`You can have up to ${MAX_LINE_ITEM_COUNT} line items.`);
+      throw new Error(LINE_ITEM_LIMIT_MESSAGE);
     }
     const firstSort = getNextLineSort(parent.lineItems);
     const changes = lineItems.map((lineItem, index) =>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, SplitRow } from '../../../Control';
-import { formatDecimal } from '../../../Core/decimal';
+import { formatLineQuantity } from '../../../Core/documentText';
 import { useMoney } from '../../../Hooks/useMoney';
 
 const SuggestedLine = ({ lineItem }) => {
-  const { formatMoney } = useMoney();
+  const { organisation } = useMoney();
 
   return (
     <SplitRow>
@@ -12,7 +12,7 @@ const SuggestedLine = ({ lineItem }) => {
         <AppText>{lineItem.description}</AppText>
       </View>
       <AppText variant="caption" color="textMuted">
-        {`${formatDecimal(lineItem.quantity)} × ${formatMoney(lineItem.unitPriceCents)}`}
+        {formatLineQuantity(lineItem, organisation)}
       </AppText>
     </SplitRow>
   );

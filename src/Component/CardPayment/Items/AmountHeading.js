@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../../Control';
+import { joinDetails } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import {
   selectClientById,
@@ -14,7 +15,7 @@ const LONG_AMOUNT_LENGTH = 9;
 const selectInvoiceLabel = (state, invoiceId) => {
   const invoice = selectInvoiceById(state, invoiceId);
   const client = invoice && selectClientById(state, invoice.clientId);
-  return [client?.name, invoice?.number].filter(Boolean).join(' · ');
+  return joinDetails(client?.name, invoice?.number);
 };
 
 const AmountHeading = ({ invoiceId, amountCents, caption }) => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import { Avatar, ListRow, StatusChip } from '../../../Control';
+import { joinLabel } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useToday } from '../../../Hooks/useToday';
 import {
@@ -57,9 +58,7 @@ const ClientRow = ({ client, onSelect }) => {
     <ListRow
       title={client.name}
       subtitle={subtitle}
-      label={[client.name, subtitle, status?.label, syncLabel]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabel(client.name, subtitle, status?.label, syncLabel)}
       leading={<Avatar name={client.name} />}
       trailing={status && <StatusChip {...status} />}
       stacksWhenNarrow

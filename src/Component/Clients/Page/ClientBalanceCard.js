@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Card, SplitRow, StatusChip } from '../../../Control';
+import { joinLabel } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useToday } from '../../../Hooks/useToday';
 import {
@@ -25,11 +26,7 @@ const ClientBalanceCard = ({ clientId }) => {
     overdueCents > 0 && `${formatMoney(overdueCents)} overdue`;
 
   return (
-    <Card
-      label={[title, formatMoney(balanceCents), overdueText]
-        .filter(Boolean)
-        .join(', ')}
-    >
+    <Card label={joinLabel(title, formatMoney(balanceCents), overdueText)}>
       <SplitRow>
         <View style={styles.amount}>
           <AppText variant="caption" color="textMuted">

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, ProgressBar, SplitRow, Touchable } from '../../../Control';
+import { joinLabel } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { SPACING } from '../../../Themes';
 
@@ -11,7 +12,7 @@ const BarRow = ({ title, detail, cents, maxCents, color, onPress }) => {
   return (
     <Touchable
       role="button"
-      label={[title, detail, amount].filter(Boolean).join(', ')}
+      label={joinLabel(title, detail, amount)}
       onPress={onPress}
       style={styles.row}
     >

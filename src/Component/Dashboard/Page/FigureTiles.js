@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, Icon } from '../../../Control';
 import { listDashboardFigures } from '../../../Core/dashboardRules';
+import { joinLabel } from '../../../Core/text';
 import { useTextScale } from '../../../Hooks';
 import { useMoney } from '../../../Hooks/useMoney';
 import { SPACING } from '../../../Themes';
@@ -18,9 +19,7 @@ const FigureTile = ({ label, text, changePercent, note }) => {
 
   return (
     <Card
-      label={[`${label} ${text}`, change?.spokenText]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabel(`${label} ${text}`, change?.spokenText)}
       style={[styles.tile, { minWidth }]}
     >
       <AppText variant="caption" color="textMuted">

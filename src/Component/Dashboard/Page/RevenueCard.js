@@ -7,6 +7,7 @@ import {
   findBestDay,
 } from '../../../Core/dashboardRules';
 import { formatDayAs } from '../../../Core/dateFormat';
+import { joinLabel } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { SPACING } from '../../../Themes';
 import HeadlineAmount from '../../Documents/Items/HeadlineAmount';
@@ -31,9 +32,10 @@ const RevenueCard = ({ dashboard }) => {
       <View
         accessible
         role="group"
-        aria-label={[`Revenue collected ${amount}`, change?.spokenText]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinLabel(
+          `Revenue collected ${amount}`,
+          change?.spokenText,
+        )}
       >
         <HeadlineAmount
           label="Revenue collected"

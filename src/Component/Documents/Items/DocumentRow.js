@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import { AppText, ListRow, StatusChip } from '../../../Control';
 import { formatDocumentNumber } from '../../../Core/documents';
+import { joinLabel } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { selectClientById } from '../../../Redux/Records/recordSelectors';
 import SyncMark, { useSyncLabel } from '../../Sync/SyncMark';
@@ -29,9 +30,13 @@ const DocumentRow = ({
     <ListRow
       title={title}
       subtitle={subtitleParts.join(' · ')}
-      label={[title, ...subtitleParts, syncLabel, amount, statusChip.label]
-        .filter(Boolean)
-        .join(', ')}
+      label={joinLabel(
+        title,
+        ...subtitleParts,
+        syncLabel,
+        amount,
+        statusChip.label,
+      )}
       trailing={
         <>
           <AppText

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, SplitRow } from '../../../Control';
+import { joinLabel } from '../../../Core/text';
 import { useAnnouncement } from '../../../Hooks';
 import { useMoney } from '../../../Hooks/useMoney';
 import { SPACING } from '../../../Themes';
@@ -28,9 +29,7 @@ const DocumentSummaryCard = ({
       <View
         accessible
         role="group"
-        aria-label={[status, title, leftCaption, rightCaption]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinLabel(status, title, leftCaption, rightCaption)}
         style={styles.content}
       >
         <HeadlineAmount label={label} amount={amount} chip={statusChip} />

@@ -5,12 +5,12 @@ import {
   AmountField,
   Button,
   ButtonRow,
-  Card,
   DateField,
+  FormCard,
   SectionHeading,
   TextField,
 } from '../../../Control';
-import { MAX_TEXT_LENGTH, validateLength } from '../../../Core/limits';
+import { TEXT_RULES } from '../../../Core/limits';
 import { validateDiscount, validateTaxRate } from '../../../Core/lineItemRules';
 import { calculateSubtotalCents } from '../../../Core/totals';
 import { useMoney } from '../../../Hooks/useMoney';
@@ -25,7 +25,7 @@ const DocumentTermsFields = ({ form: { control, setValue }, dateField }) => {
   return (
     <>
       <SectionHeading title="Details" />
-      <Card style={styles.fields}>
+      <FormCard>
         <ButtonRow>
           <AmountField
             control={control}
@@ -74,15 +74,14 @@ const DocumentTermsFields = ({ form: { control, setValue }, dateField }) => {
           label="Message to client"
           placeholder="Optional"
           multiline
-          rules={{ validate: text => validateLength(text, MAX_TEXT_LENGTH) }}
+          rules={TEXT_RULES}
         />
-      </Card>
+      </FormCard>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.lg },
   reset: { alignSelf: 'flex-start', marginBottom: -SPACING.md },
 });
 

@@ -7,8 +7,8 @@ import { useSelector } from 'react-redux';
 import {
   AppText,
   Button,
-  Card,
   FieldFrame,
+  FormCard,
   Header,
   Notice,
   Screen,
@@ -18,7 +18,7 @@ import {
   TextField,
   useDiscardGuard,
 } from '../../../Control';
-import { MAX_NAME_LENGTH, validateLength } from '../../../Core/limits';
+import { validateRequiredName } from '../../../Core/limits';
 import { isSignatureDrawn } from '../../../Core/signature';
 import { useAction } from '../../../Hooks/useAction';
 import { useMoney } from '../../../Hooks/useMoney';
@@ -35,9 +35,7 @@ const METHOD_OPTIONS = [
 ];
 
 const validateSignerName = text =>
-  text.trim() === ''
-    ? 'Enter your name.'
-    : validateLength(text.trim(), MAX_NAME_LENGTH);
+  validateRequiredName(text, 'Enter your name.');
 
 /** The screen that is handed to the client. */
 const SignatureForm = ({ estimate }) => {
@@ -95,7 +93,7 @@ const SignatureForm = ({ estimate }) => {
           message={`${estimate.signerName} has approved this estimate.`}
         />
       )}
-      <Card style={styles.fields}>
+      <FormCard>
         <View style={styles.terms}>
           <AppText variant="subtitle">{estimate.title || 'Estimate'}</AppText>
           <AppText color="textMuted">
@@ -141,7 +139,7 @@ const SignatureForm = ({ estimate }) => {
           returnKeyType="done"
           rules={{ validate: validateSignerName }}
         />
-      </Card>
+      </FormCard>
       <SectionHeading title="What you're approving" />
       <LineItemsCard lineItems={estimate.lineItems} totals={estimate} />
       <MessageSection message={estimate.message} />
@@ -150,7 +148,6 @@ const SignatureForm = ({ estimate }) => {
 };
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.lg },
   terms: { gap: SPACING.xs },
   clear: { position: 'absolute', top: 0, right: SPACING.sm },
 });

@@ -5,7 +5,7 @@ import { AppText, Avatar, ListRow, StatusChip } from '../../../Control';
 import { formatRelativeDay } from '../../../Core/dateFormat';
 import { getDay } from '../../../Core/dates';
 import { formatPaymentMethod } from '../../../Core/paymentRules';
-import { joinDetails } from '../../../Core/text';
+import { joinDetails, joinLabel } from '../../../Core/text';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectMemberById } from '../../../Redux/Records/recordSelectors';
@@ -62,16 +62,14 @@ const PaymentRow = ({ payment, onPress }) => {
       title={title}
       titleVariant="body"
       subtitle={subtitle}
-      label={[
+      label={joinLabel(
         title,
         subtitle,
         payment.reversalReason,
         syncLabel,
         amount,
         statusChip?.label,
-      ]
-        .filter(Boolean)
-        .join(', ')}
+      )}
       stacksWhenNarrow={Boolean(payment.refundStatus)}
       hasChevron={Boolean(onPress)}
       trailing={

@@ -3,10 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { ListCard, MenuSheet, Notice, SectionHeading } from '../../../Control';
 import { isPaymentSucceeded } from '../../../Core/invoiceRules';
-import {
-  canReversePayment,
-  formatPaymentMethod,
-} from '../../../Core/paymentRules';
+import { canReversePayment, formatPayment } from '../../../Core/paymentRules';
 import { useMoney } from '../../../Hooks/useMoney';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import {
@@ -30,7 +27,7 @@ const listReversalReasons = ({ method }) => [
 const PaymentsSection = ({ invoice }) => {
   const dispatch = useDispatch();
   const runAction = useAction();
-  const { formatMoney } = useMoney();
+  const { organisation } = useMoney();
   const viewer = {
     memberId: useSelector(selectCurrentMember).id,
     isManager: useSelector(selectIsManager),
@@ -43,9 +40,6 @@ const PaymentsSection = ({ invoice }) => {
   if (invoice.payments.length === 0) {
     return null;
   }
-
-  const formatPayment = payment =>
-    `${formatPaymentMethod(payment)} · ${formatMoney(payment.amountCents)}`;
 
   const listMenuItems = payment => [
     {
@@ -92,7 +86,7 @@ const PaymentsSection = ({ invoice }) => {
       )}
       {menuPayment && (
         <MenuSheet
-          title={formatPayment(menuPayment)}
+          title={formatPayment(menuPayment, organisation)}
           items={listMenuItems(menuPayment)}
           onClose={() => setMenuPayment(null)}
         />
@@ -100,7 +94,7 @@ const PaymentsSection = ({ invoice }) => {
       {reversedPayment && (
         <ReasonSheet
           title="Reverse payment"
-          subtitle={formatPayment(reversedPayment)}
+          subtitle={formatPayment(reversedPayment, organisation)}
           hint="It stays in the history, and the amount is due again."
           usualReasons={listReversalReasons(reversedPayment)}
           submitLabel="Reverse payment"

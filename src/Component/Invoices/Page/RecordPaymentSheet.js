@@ -12,7 +12,7 @@ import {
 } from '../../../Control';
 import { getNoonDate } from '../../../Core/dates';
 import { getBalanceCents } from '../../../Core/invoiceRules';
-import { MAX_NAME_LENGTH, validateLength } from '../../../Core/limits';
+import { NAME_RULES } from '../../../Core/limits';
 import {
   PAYMENT_METHOD_LABELS,
   PENDING_CARD_MESSAGE,
@@ -112,7 +112,7 @@ const RecordPaymentSheet = ({ invoice, onClose }) => {
           control={control}
           name="reference"
           returnKeyType="done"
-          rules={{ validate: text => validateLength(text, MAX_NAME_LENGTH) }}
+          rules={NAME_RULES}
           {...referenceField}
         />
       )}

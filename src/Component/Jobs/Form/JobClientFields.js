@@ -2,7 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { FilterChips, TextField } from '../../../Control';
+import { FilterChips, FormCard, TextField } from '../../../Control';
 import { CLIENT_RULES } from '../../../Core/clientForm';
 import { buildAddressValues } from '../../../Core/jobForm';
 import { selectEstimatesByJob } from '../../../Redux/Estimates/estimateSelectors';
@@ -10,8 +10,7 @@ import { selectInvoicesByJob } from '../../../Redux/Invoices/invoiceSelectors';
 import { selectClientById } from '../../../Redux/Records/recordSelectors';
 import { SPACING } from '../../../Themes';
 import ClientField from '../../Clients/ClientField';
-import FormCard from './FormCard';
-import { setFormValues } from './formRules';
+import { setFormValues } from './setFormValues';
 
 const listAddresses = client =>
   client

@@ -2,6 +2,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import {
   FieldFrame,
+  FormCard,
   Notice,
   PickerField,
   SectionHeading,
@@ -12,7 +13,6 @@ import { useAnnouncement } from '../../../Hooks';
 import { useAssigneeOptions } from '../useAssigneeOptions';
 import { useOverlapMessage } from '../useOverlapMessage';
 import DateTimeRow from './DateTimeRow';
-import FormCard from './FormCard';
 import RepeatField from './RepeatField';
 import { useTimeFields } from './useTimeFields';
 

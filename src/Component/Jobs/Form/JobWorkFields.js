@@ -2,12 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
-import { PickerField, SectionHeading, TextField } from '../../../Control';
+import {
+  FormCard,
+  PickerField,
+  SectionHeading,
+  TextField,
+} from '../../../Control';
 import { getDefaultTitle } from '../../../Core/jobForm';
+import { NAME_RULES, TEXT_RULES } from '../../../Core/limits';
 import { selectOrganisation } from '../../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../../routeNames';
-import FormCard from './FormCard';
-import { NAME_RULES, TEXT_RULES } from './formRules';
 
 const JobWorkFields = () => {
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ import {
   TIME_FIELD_NAMES,
 } from '../../../Core/jobForm';
 import { useTimeZone } from '../../../Hooks/useToday';
-import { setFormValues } from './formRules';
+import { setFormValues } from './setFormValues';
 
 /**
  * Keeps the end in step with the start. Moving the start keeps the duration,

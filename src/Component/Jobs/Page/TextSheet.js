@@ -2,7 +2,7 @@ import { useForm } from 'react-hook-form';
 
 import { TextField } from '../../../Control';
 import FormSheet from '../../../Control/Sheet/FormSheet';
-import { TEXT_RULES } from '../Form/formRules';
+import { TEXT_RULES } from '../../../Core/limits';
 
 /** Edits one long text and passes it, trimmed, to onSave. With emptyMessage the text is required. */
 const TextSheet = ({

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { SPACING } from '../../Themes';
+import Card from '../Card';
 
-import { Card } from '../../../Control';
-import { SPACING } from '../../../Themes';
-
+/** A Card with the spacing of form fields. */
 const FormCard = ({ children }) => <Card style={styles.card}>{children}</Card>;
 
 const styles = StyleSheet.create({
