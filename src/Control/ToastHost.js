@@ -19,8 +19,10 @@ const NO_ANIMATION = { type: 'timing', duration: 0 };
 const ToastMessage = ({ message, tone, actionLabel, onAction }) => {
   const styles = useStyles();
   // The library avoids the keyboard only on iOS, and there it covers the action bar.
-  const marginBottom = useKeyboardOverlap();
+  const keyboardOverlap = useKeyboardOverlap();
   const isLargeText = useIsLargeText();
+  const marginBottom =
+    keyboardOverlap + (isLargeText ? STACKED_BUTTON_HEIGHT : 0);
 
   const handleAction = () => {
     Toast.hide();
@@ -99,7 +101,6 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     rowGap: 0,
-    marginBottom: STACKED_BUTTON_HEIGHT,
   },
   fullWidthMessage: { flexGrow: 1, flexBasis: '80%' },
   action: {
