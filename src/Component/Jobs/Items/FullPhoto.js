@@ -19,6 +19,7 @@ const FullPhoto = ({ photoId, label, onPrevious, onNext }) => {
   if (hasFailed) {
     return (
       <ErrorState
+        title="Couldn't load the photo"
         message="This photo isn't on this phone yet. Check your connection and try again."
         onRetry={retry}
       />
