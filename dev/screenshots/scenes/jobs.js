@@ -102,6 +102,12 @@ export default [
     await addOfflinePhotos(device);
     await device.tap('Photo 1 of 2');
   }),
+  buildScene('photo-viewer-failed', 'technician', async device => {
+    await addOfflinePhotos(device);
+    await device.page.evaluate(() => caches.delete('fileStore'));
+    await device.tap('Photo 1 of 2');
+    await device.page.getByText("This photo isn't on this phone").waitFor();
+  }),
   buildScene('detail-cancel', 'technician', async device => {
     await openJob(device, IN_PROGRESS_JOB);
     await device.tap('More actions');

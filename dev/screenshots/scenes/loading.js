@@ -10,7 +10,7 @@ import {
 
 const COLLECTIONS = ['clients', 'jobs', 'invoices', 'estimates'];
 
-/** Signs in with a first sync page that has only `loadedCollections`. The second page never arrives. */
+/** Signs in with a first sync page that has only `loadedCollections`. The next page's request waits in fixture.heldRoute. */
 const signInWith =
   (...loadedCollections) =>
   async ({ page, fixture }) => {
@@ -21,10 +21,18 @@ const signInWith =
           name => (json[name] = []),
         );
         await route.fulfill({ json: { ...json, hasMore: true } });
+      } else {
+        fixture.heldRoute = route;
       }
     });
     await submitSignIn(page, fixture.owner);
   };
+
+const sendJobTombstone = async ({ fixture: { heldRoute, job } }) => {
+  const json = await (await heldRoute.fetch()).json();
+  const tombstones = [{ table: 'jobs', id: job.id }];
+  await heldRoute.fulfill({ json: { ...json, tombstones, hasMore: true } });
+};
 
 const holdRequests =
   pattern =>
@@ -56,6 +64,7 @@ export default [
     holdRequests(/\/dashboard\?/),
     openFromMore('Dashboard'),
   ),
+  buildScene('job', OPEN_JOB, sendJobTombstone),
   buildScene('client', OPEN_JOB, /^Client, /),
   buildScene('invoice', holdRequests('**/invoices/*'), OPEN_INVOICE),
   buildStepScene(

@@ -1,4 +1,5 @@
 import { prepareBillingMember } from '../billingBusiness';
+import { createSingleJobBusiness } from '../singleJobBusiness';
 import {
   buildStepScene,
   fillSearch,
@@ -15,7 +16,33 @@ const OPEN_UNAPPLIED = [/^Needs attention/, /^1 unapplied payment/];
 const OPEN_SERVICE_TYPES = [...openFromMore('Settings'), 'Service types'];
 const OPEN_INVOICE = [openTab('Invoices'), /^Dana Reyes, INV/];
 
+/** The approved estimate's lines differ from those of its job, which has no invoice. */
+const prepareRevisedEstimate = async context => {
+  const { owner, client, job, invoice } =
+    await createSingleJobBusiness(context);
+  await owner.api.patch(`/invoices/${invoice.id}`, { status: 'void' });
+  const estimate = await owner.api.post('/estimates', {
+    clientId: client.id,
+    jobId: job.id,
+    lineItems: [
+      { description: 'New furnace', quantity: 1, unitPriceCents: 420_000 },
+    ],
+  });
+  await owner.api.patch(`/estimates/${estimate.id}`, {
+    status: 'approved',
+    signerName: client.name,
+  });
+  return { member: owner };
+};
+
 export default [
+  buildStepScene(
+    'replace-lines',
+    { prepare: prepareRevisedEstimate },
+    openFromMore('Estimates'),
+    /EST-0002/,
+    'Add to this job',
+  ),
   buildScene('estimate-menu', OPEN_ESTIMATE, 'More actions'),
   buildScene(
     'estimate-decline',

@@ -2,7 +2,19 @@ import { submitSignIn } from '../../browser/device';
 import { UNAFFILIATED_LOGIN } from '../../seed/logins';
 import { TEST_PASSWORD } from '../../stack/accounts';
 
+/** Runs in the page. Makes the secure store's stand-in never answer. */
+const holdSecureStore = () => {
+  Storage.prototype.getItem = () => new Promise(() => {});
+};
+
 export default [
+  {
+    name: 'launch',
+    arrange: async ({ page }) => {
+      await page.addInitScript(holdSecureStore);
+      await page.reload();
+    },
+  },
   { name: 'form', arrange: ({ page }) => page.getByLabel('Email').waitFor() },
   {
     name: 'no-organisation',
@@ -28,5 +40,13 @@ export default [
   {
     name: 'hosted-page',
     arrange: ({ device }) => device.tap('Use the sign-in page'),
+  },
+  {
+    name: 'hosted-page-failed',
+    arrange: async ({ device, page }) => {
+      await page.route('**/app/sign-in*', route => route.abort());
+      await device.tap('Use the sign-in page');
+      await page.getByText("Couldn't sign in").waitFor();
+    },
   },
 ];

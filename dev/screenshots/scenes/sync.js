@@ -32,6 +32,16 @@ const signInWithSyncRoute = async ({ page, seed }, handleRoute) => {
   await submitSignIn(page, seed.members.owner);
 };
 
+const deactivateWithUnsyncedWork = async context => {
+  const { device, page, fixture } = context;
+  await workOffline(context);
+  await fixture.owner.api.patch(`/members/${fixture.member.id}`, {
+    active: false,
+  });
+  await device.setOffline(false);
+  await page.getByText('Signed out').waitFor();
+};
+
 export default [
   { name: 'offline', prepare, arrange: workOffline },
   {
@@ -73,17 +83,13 @@ export default [
       await device.tap(/sync notice/);
     },
   },
+  { name: 'inactive', prepare, arrange: deactivateWithUnsyncedWork },
   {
-    name: 'inactive',
+    name: 'inactive-close',
     prepare,
     arrange: async context => {
-      const { device, page, fixture } = context;
-      await workOffline(context);
-      await fixture.owner.api.patch(`/members/${fixture.member.id}`, {
-        active: false,
-      });
-      await device.setOffline(false);
-      await page.getByText('Signed out').waitFor();
+      await deactivateWithUnsyncedWork(context);
+      await context.device.tap(/^Close/);
     },
   },
   {
