@@ -1,6 +1,6 @@
 import { formatCoordinates, parseCoordinates } from './coordinates';
 import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH, validateLength } from './limits';
-import { normalizeText } from './search';
+import { normaliseText } from './search';
 
 const MAX_PHONE_LENGTH = 50;
 const MAX_EMAIL_LENGTH = 254;
@@ -14,8 +14,8 @@ const EMAIL_PATTERN = /^[^\s@<>(),;:"]+@[^\s@<>(),;:"]+\.[^\s@<>(),;:".]+$/;
 export const parseTags = text => {
   const tagsByKey = new Map();
   for (const tag of text.split(',').map(part => part.trim())) {
-    if (tag && !tagsByKey.has(normalizeText(tag))) {
-      tagsByKey.set(normalizeText(tag), tag);
+    if (tag && !tagsByKey.has(normaliseText(tag))) {
+      tagsByKey.set(normaliseText(tag), tag);
     }
   }
   return [...tagsByKey.values()];

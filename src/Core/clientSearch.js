@@ -2,8 +2,8 @@ import {
   buildMatcher,
   createSearchIndex,
   isSamePhone,
-  normalizePhone,
-  normalizeText,
+  normalisePhone,
+  normaliseText,
 } from './search';
 
 const LETTER_PATTERN = /^\p{L}/u;
@@ -48,7 +48,7 @@ export const groupClientsByInitial = sortedClients => {
 /** Returns the matches in sortedClients: names that start with query, then other name matches, then the rest. */
 export const searchClients = (sortedClients, query) => {
   const isMatch = buildMatcher(query);
-  const namePrefix = normalizeText(query.trim());
+  const namePrefix = normaliseText(query.trim());
   const [prefixMatches, nameMatches, otherMatches] = [[], [], []];
 
   for (const client of sortedClients) {
@@ -69,7 +69,7 @@ export const searchClients = (sortedClients, query) => {
 
 /** Returns { client, field } for a client other than `id` with the same phone or email, or null. */
 export const findDuplicateClient = (clients, { id, phone, email }) => {
-  const digits = normalizePhone(phone ?? '');
+  const digits = normalisePhone(phone ?? '');
   const lowerEmail = email?.trim().toLowerCase();
 
   for (const client of clients) {

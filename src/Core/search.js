@@ -22,7 +22,7 @@ const MIN_PHONE_LENGTH = 7;
 const COUNTRY_CODE_LENGTHS = [1, 2, 3];
 
 /** Returns text in lower case, without accents or apostrophes. */
-export const normalizeText = text => {
+export const normaliseText = text => {
   const lowerText = text.toLowerCase().replace(APOSTROPHE_PATTERN, '');
   return NON_ASCII_PATTERN.test(lowerText)
     ? lowerText
@@ -33,10 +33,10 @@ export const normalizeText = text => {
 };
 
 /** Returns the digits of phone without a trunk prefix (leading zeros). */
-export const normalizePhone = phone =>
+export const normalisePhone = phone =>
   phone.replace(/\D/g, '').replace(/^0+/, '');
 
-/** Compares two normalizePhone results, either of which may have a country code. */
+/** Compares two normalisePhone results, either of which may have a country code. */
 export const isSamePhone = (firstDigits, secondDigits) =>
   Math.min(firstDigits.length, secondDigits.length) >= MIN_PHONE_LENGTH &&
   Math.abs(firstDigits.length - secondDigits.length) <=
@@ -52,7 +52,7 @@ const buildPhoneMatcher = query => {
   ) {
     return null;
   }
-  const significantDigits = normalizePhone(query);
+  const significantDigits = normalisePhone(query);
   const nationalPrefixes = (query.startsWith('+') ? COUNTRY_CODE_LENGTHS : [])
     .map(length => digits.slice(length))
     .concat(significantDigits)
@@ -70,7 +70,7 @@ const buildPhoneMatcher = query => {
  * or that contains every word of query. relatedDocument counts as part of it.
  */
 export const buildMatcher = query => {
-  const words = normalizeText(query)
+  const words = normaliseText(query)
     .split(/[\s,]+/)
     .filter(Boolean);
   const matchesPhone = buildPhoneMatcher(query.trim());
@@ -104,8 +104,8 @@ export const createSearchIndex = getFields => {
     if (!document) {
       const { texts, phone } = getFields(record);
       document = {
-        text: normalizeText(texts.filter(Boolean).join(' ')),
-        phone: phone ? normalizePhone(phone) : '',
+        text: normaliseText(texts.filter(Boolean).join(' ')),
+        phone: phone ? normalisePhone(phone) : '',
       };
       documents.set(record, document);
     }

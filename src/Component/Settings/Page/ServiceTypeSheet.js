@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { FormSheet, TextField } from '../../../Control';
 import { MAX_NAME_LENGTH, validateLength } from '../../../Core/limits';
-import { normalizeText } from '../../../Core/search';
+import { normaliseText } from '../../../Core/search';
 
 const validateName = (name, otherNames) => {
   if (name === '') {
@@ -9,7 +9,7 @@ const validateName = (name, otherNames) => {
   }
   if (
     otherNames.some(
-      otherName => normalizeText(otherName) === normalizeText(name),
+      otherName => normaliseText(otherName) === normaliseText(name),
     )
   ) {
     return 'That service type is already in the list.';
