@@ -6,13 +6,13 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 /** actions is [{ icon, label, onPress, disabled? }]; falsy entries are skipped. */
-const ActionTiles = ({ actions, style }) => {
+const ActionTiles = ({ actions }) => {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrow();
 
   return (
-    <View style={[styles.tiles, style]}>
+    <View style={styles.tiles}>
       {actions.filter(Boolean).map(({ icon, label, onPress, disabled }) => {
         const color = disabled ? 'inputBorder' : 'info';
         return (

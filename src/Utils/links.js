@@ -3,13 +3,16 @@ import { showToast } from '../Control/toast';
 import { hasCoordinates } from '../Core/distance';
 
 /** Opens url in another app, and shows failureMessage when none handles it. */
-export const openLink = async (url, failureMessage) => {
+const openLink = async (url, failureMessage) => {
   try {
     await Linking.openURL(url);
   } catch {
     showToast({ tone: 'danger', message: failureMessage });
   }
 };
+
+export const openWebPage = url =>
+  openLink(url, 'No browser is installed on this device.');
 
 // Digits of an extension ("555-0142 x12") must not join the number.
 const getDialableNumber = phone =>

@@ -14,7 +14,7 @@ import {
   selectOrganisation,
 } from '../../../Redux/Records/recordSelectors';
 import { ROUTES } from '../../../routeNames';
-import { openLink } from '../../../Utils/links';
+import { openWebPage } from '../../../Utils/links';
 import TaxRateSheet from './TaxRateSheet';
 
 const CardAcceptanceRow = ({ isEnabled, isEligible }) => {
@@ -60,8 +60,7 @@ const BusinessSection = ({ member }) => {
       title: 'Business website',
       subtitle: 'Team, logo, reminders, import and export',
       role: 'link',
-      onPress: () =>
-        openLink(serverUrl, 'No browser is installed on this device.'),
+      onPress: () => openWebPage(serverUrl),
     },
   ];
 

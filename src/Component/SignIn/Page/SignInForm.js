@@ -15,7 +15,7 @@ import { selectSignOutMessage } from '../../../Redux/Session/sessionSelectors';
 import { signIn } from '../../../Redux/Session/sessionThunks';
 import { ROUTES } from '../../../routeNames';
 import { SPACING } from '../../../Themes';
-import { openLink } from '../../../Utils/links';
+import { openWebPage } from '../../../Utils/links';
 
 const EMAIL_RULES = {
   validate: email => email.trim() !== '' || 'Enter your email.',
@@ -36,17 +36,13 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
 
   const submit = handleSubmit(async ({ email, password }) => {
     try {
-      await dispatch(signIn({ email: email.trim(), password }));
+      await dispatch(signIn({ email, password }));
     } catch (error) {
       setError('root', { message: error.message });
     }
   });
 
-  const openPasswordReset = () =>
-    openLink(
-      `${serverUrl}/forgot-password`,
-      'No browser is installed on this device.',
-    );
+  const openPasswordReset = () => openWebPage(`${serverUrl}/forgot-password`);
 
   return (
     <Card style={styles.card}>
