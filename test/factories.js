@@ -130,15 +130,6 @@ export const buildJob = overrides =>
     ...overrides,
   });
 
-export const buildNote = overrides => ({
-  id: createId(),
-  jobId: createId(),
-  authorId: createId(),
-  body: 'Replaced the flame sensor.',
-  createdAt: TIMESTAMP,
-  ...overrides,
-});
-
 export const buildPhoto = overrides => ({
   id: createId(),
   jobId: createId(),
