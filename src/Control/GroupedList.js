@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useWindow } from '../Context';
 import { useBottomInset } from '../Hooks';
 import { createStyles, FAB_SIZE, RADIUS, SPACING } from '../Themes';
 import Divider from './Divider';
@@ -42,7 +43,8 @@ const GroupedList = ({
     () => sections ?? [{ key: 'items', data }],
     [data, sections],
   );
-  const entries = useListEntries(allSections, scrollResetKey);
+  const [height, setHeight] = useState(useWindow().height);
+  const entries = useListEntries(allSections, scrollResetKey, height);
 
   const listRef = useRef(null);
 
@@ -93,6 +95,7 @@ const GroupedList = ({
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       overrideProps={OVERRIDE_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

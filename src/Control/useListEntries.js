@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useWindow } from '../Context';
 
 // Rows of two lines are the lowest that a filtered list holds.
 const MIN_ROW_HEIGHT = 64;
@@ -21,9 +20,9 @@ const flattenSections = (sections, maxCount) => {
 };
 
 /** Returns the list's entries. While scrollResetKey keeps changing, as with each keystroke, only a screenful of them. */
-export const useListEntries = (sections, scrollResetKey) => {
+export const useListEntries = (sections, scrollResetKey, listHeight) => {
   const [settledKey, setSettledKey] = useState(scrollResetKey);
-  const screenfulCount = Math.ceil(useWindow().height / MIN_ROW_HEIGHT);
+  const screenfulCount = Math.ceil(listHeight / MIN_ROW_HEIGHT);
   const maxCount = scrollResetKey === settledKey ? Infinity : screenfulCount;
   const entries = useMemo(
     () => flattenSections(sections, maxCount),

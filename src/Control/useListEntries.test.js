@@ -1,25 +1,18 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-import { WindowProvider } from '../Context';
 import { useListEntries } from './useListEntries';
 
+const LIST_HEIGHT = 640;
 const ROW_COUNT = 1000;
 const SECTIONS = [
   { key: 'rows', data: Array.from({ length: ROW_COUNT }, (_, id) => ({ id })) },
 ];
 
 const renderEntries = () =>
-  renderHook(query => useListEntries(SECTIONS, query), {
+  renderHook(query => useListEntries(SECTIONS, query, LIST_HEIGHT), {
     initialProps: '',
-    wrapper: WindowProvider,
   });
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  Dimensions.set({
-    window: { width: 360, height: 640, scale: 2, fontScale: 1 },
-  });
-});
+beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => jest.useRealTimers());
 
