@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import { openSocket } from './API/socket';
 import { createStore } from './Redux/createStore';
 
+const IDLE_TIMEOUT_MS = 100;
+
 const subscribeToNetwork = listener => {
   // NetInfo's reachability test calls a third-party host. The sync requests test the only host that matters.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -26,6 +28,8 @@ export const createAppStore = platform =>
     createStorage: createAsyncStorage,
     fetch: request => fetch(request),
     openSocket,
+    runWhenIdle: task =>
+      requestIdleCallback(task, { timeout: IDLE_TIMEOUT_MS }),
     subscribeToNetwork,
     subscribeToAppState,
   });

@@ -49,6 +49,7 @@ export const createDevice = ({
       },
       createStorage: name => guardMethods(storage.createStorage(name)),
       openSocket,
+      runWhenIdle: task => task(),
       subscribeToNetwork: listener => {
         launched.onNetworkChange = listener;
         listener(isOnline);

@@ -38,6 +38,7 @@ export const createTestStore = ({
     platform,
     fetch,
     createStorage: storage.createStorage,
+    runWhenIdle: task => task(),
   });
   store.dispatch(preferencesChanged({ serverUrl: SERVER_URL }));
   store.dispatch(syncStatusChanged({ isOnline }));

@@ -14,6 +14,7 @@ import { createSyncEngine } from './Sync/syncEngine';
  * @param {(name: string) => object} sources.createStorage Returns an AsyncStorage database.
  * @param {typeof fetch} sources.fetch
  * @param {typeof import('../API/socket').openSocket} sources.openSocket
+ * @param {(task: () => void) => void} sources.runWhenIdle Runs task after the pending frame is drawn.
  * @param {(listener: (isOnline: boolean) => void) => () => void} sources.subscribeToNetwork
  * @param {(listener: (isForeground: boolean) => void) => () => void} sources.subscribeToAppState
  */

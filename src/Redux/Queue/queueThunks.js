@@ -13,13 +13,14 @@ const selectRequiredAccount = state => {
 const createDurableUpdate =
   (storageMethod, createAction) =>
   items =>
-  async (dispatch, getState, { storage, syncEngine }) => {
+  async (dispatch, getState, { runWhenIdle, storage, syncEngine }) => {
     const account = selectRequiredAccount(getState());
     const { queue } = storage.getMemberStorage(account);
     await requireWrite(queue[storageMethod](items));
     if (getState().session.account === account) {
       dispatch(createAction(items));
-      syncEngine.sendQueue();
+      // The request and its answer must not delay the frame that shows the change.
+      runWhenIdle(syncEngine.sendQueue);
     }
   };
 
