@@ -5,6 +5,7 @@ import { useWindow } from '../Context';
 import { useBottomInset } from '../Hooks';
 import { createStyles, FAB_SIZE, RADIUS, SPACING } from '../Themes';
 import Divider from './Divider';
+import ListCell from './ListCell';
 import SectionHeading from './SectionHeading';
 import { useListEntries } from './useListEntries';
 
@@ -94,6 +95,7 @@ const GroupedList = ({
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
+      CellRendererComponent={ListCell}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       overrideProps={OVERRIDE_PROPS}
