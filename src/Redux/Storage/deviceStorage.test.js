@@ -10,7 +10,12 @@ import {
   selectMemberValue,
 } from '../MemberValues/memberValues';
 import { savePreference, selectAppearance } from '../Preferences/preferences';
-import { selectUnreadableCount } from '../Queue/queueSelectors';
+import {
+  selectFlaggedChanges,
+  selectNotices,
+  selectUnreadableCount,
+} from '../Queue/queueSelectors';
+import { removeQueueItems } from '../Queue/queueThunks';
 import {
   selectClients,
   selectJobById,
@@ -143,6 +148,58 @@ test('an applied change stays stored while the record that contains it cannot be
   await restartOffline(device);
 
   expect(device.select(selectJobById, job.id).title).toBe('Boiler leak');
+});
+
+describe('an answer that arrives while the disk is full', () => {
+  const receiveOnFullDisk = async result => {
+    const job = buildJob();
+    const { device, server } = await startSyncedDevice({ jobs: [job] });
+    server.answerChange = () => {
+      device.storage.setIsFull(true);
+      return result;
+    };
+    await device.queue(renameJob(job));
+    await device.sync();
+    device.storage.setIsFull(false);
+    return device;
+  };
+  const REJECTION = {
+    status: 'rejected',
+    error: { code: 'not_found', message: 'Not found.' },
+  };
+
+  test('keeps its change in review after a restart, once there was room', async () => {
+    const device = await receiveOnFullDisk(REJECTION);
+
+    await device.sync();
+    await restartOffline(device);
+
+    expect(device.select(selectFlaggedChanges)).toHaveLength(1);
+  });
+
+  test('keeps its conflict notice after a restart, once there was room', async () => {
+    const device = await receiveOnFullDisk({
+      status: 'applied',
+      conflict: true,
+      conflicts: [],
+    });
+
+    await device.sync();
+    await restartOffline(device);
+
+    expect(device.select(selectNotices)).toHaveLength(1);
+  });
+
+  test('does not bring back a change that was discarded meanwhile', async () => {
+    const device = await receiveOnFullDisk(REJECTION);
+    const changes = device.select(selectFlaggedChanges);
+    await device.dispatch(removeQueueItems({ changes }));
+
+    await device.sync();
+    await restartOffline(device);
+
+    expect(device.select(selectUnsentCount)).toBe(0);
+  });
 });
 
 test('preferences and member values survive a restart', async () => {

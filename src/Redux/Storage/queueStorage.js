@@ -1,5 +1,10 @@
 import { createMutex } from '../../Core/mutex';
-import { parseStoredText, readEntries, removeKeys } from './batches';
+import {
+  parseStoredText,
+  readEntries,
+  removeKeys,
+  splitIntoBatches,
+} from './batches';
 
 const QUEUE_FORMAT_VERSION = 1;
 
@@ -13,6 +18,11 @@ const getNoticeKey = notice => NOTICE_PREFIX + notice.id;
 const serialize = value =>
   JSON.stringify({ formatVersion: QUEUE_FORMAT_VERSION, value });
 
+const buildEntries = ({ changes = [], notices = [] }) => [
+  ...changes.map(change => [getChangeKey(change), serialize(change)]),
+  ...notices.map(notice => [getNoticeKey(notice), serialize(notice)]),
+];
+
 const listReadableValues = entries =>
   entries
     .map(([, text]) => parseStoredText(text))
@@ -23,8 +33,22 @@ const listReadableValues = entries =>
 export const createQueueStorage = storage => {
   const runExclusively = createMutex();
   let lastSequence = 0;
+  // The entries of a failed saveResults, by key. A later write or removal of a key supersedes its entry.
+  const dirtyEntries = new Map();
+
+  const writeEntries = async entries => {
+    await storage.setMany(Object.fromEntries(entries));
+    entries.forEach(([key]) => dirtyEntries.delete(key));
+  };
+
+  const writeDirtyEntries = async () => {
+    for (const batch of splitIntoBatches([...dirtyEntries])) {
+      await writeEntries(batch);
+    }
+  };
 
   const load = async () => {
+    dirtyEntries.clear();
     const entries = await readEntries(storage, await storage.getAllKeys());
     const filterEntries = prefix =>
       entries.filter(([key]) => key.startsWith(prefix));
@@ -49,22 +73,25 @@ export const createQueueStorage = storage => {
     allocateSequence: () => ++lastSequence,
 
     /** Writes all of the changes and notices or none. */
-    save: ({ changes = [], notices = [] }) =>
-      runExclusively(() =>
-        storage.setMany(
-          Object.fromEntries([
-            ...changes.map(change => [getChangeKey(change), serialize(change)]),
-            ...notices.map(notice => [getNoticeKey(notice), serialize(notice)]),
-          ]),
-        ),
-      ),
+    save: items => runExclusively(() => writeEntries(buildEntries(items))),
+
+    /** Writes the server's answers. When that fails, it rejects and keeps them for flush. */
+    saveResults: items =>
+      runExclusively(() => {
+        buildEntries(items).forEach(entry => dirtyEntries.set(...entry));
+        return writeDirtyEntries();
+      }),
+
+    flush: () => runExclusively(writeDirtyEntries),
 
     remove: ({ changes = [], notices = [] }) =>
-      runExclusively(() =>
-        removeKeys(storage, [
+      runExclusively(async () => {
+        const keys = [
           ...changes.map(getChangeKey),
           ...notices.map(getNoticeKey),
-        ]),
-      ),
+        ];
+        await removeKeys(storage, keys);
+        keys.forEach(key => dirtyEntries.delete(key));
+      }),
   };
 };

@@ -34,11 +34,11 @@ const getNoticeType = result => {
   return result.conflict ? 'conflict' : null;
 };
 
-/** Shows the server's verdicts even when storage fails: after a restart, a resent change gets the same answer. */
+/** Shows the server's verdicts even when storage fails. The next sync stores them; a restart before it resends the changes. */
 const saveItems = async (session, items) => {
   session.dispatch(queueItemsSaved(items));
   try {
-    await session.storage.queue.save(items);
+    await session.storage.queue.saveResults(items);
   } catch {
     session.dispatch(syncStatusChanged({ isStorageFailing: true }));
   }

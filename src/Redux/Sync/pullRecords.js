@@ -48,6 +48,7 @@ export const createPuller = session => {
     const { records, sync } = session.getState();
     try {
       await session.storage.cache.save(records.confirmed, sync.metadata);
+      await session.storage.queue.flush();
       await session.storage.queue.remove({ changes: storedRetiredChanges });
       storedRetiredChanges = [];
       session.dispatch(syncStatusChanged({ isStorageFailing: false }));
