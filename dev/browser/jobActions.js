@@ -38,7 +38,7 @@ export const addLineItem = async (
   await dialog.getByLabel('Quantity').fill(quantity);
   await dialog.getByLabel('Unit price').fill(unitPrice);
   await dialog.getByRole('button', { name: 'Add line' }).click();
-  await dialog.waitFor({ state: 'hidden' });
+  await dialog.first().waitFor({ state: 'hidden' });
 };
 
 export const addNote = async (device, text) => {
