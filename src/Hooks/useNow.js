@@ -7,7 +7,8 @@ const listeners = new Set();
 let timerId;
 let appStateSubscription;
 
-export const getCurrentMinute = () => Date.now() - (Date.now() % MINUTE_MS);
+export const getCurrentMinute = () =>
+  Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
 
 const scheduleTick = () => {
   clearTimeout(timerId);
