@@ -1,6 +1,23 @@
 const PORTABLE_DIRECTORIES = ['src/API', 'src/Core', 'src/Redux'];
 const TEST_FILES = ['**/*.test.js', 'test/**/*.js'];
 
+// React Compiler skips or miscompiles a component that breaks one of these.
+const COMPILER_RULES = {
+  'react-hooks/globals': 'error',
+  'react-hooks/immutability': 'error',
+  'react-hooks/incompatible-library': 'error',
+  'react-hooks/preserve-manual-memoization': 'error',
+  'react-hooks/purity': 'error',
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'Identifier[name="formState"]',
+      message:
+        'Use useFormState: useForm mutates formState on one object, so a compiled component keeps a stale value.',
+    },
+  ],
+};
+
 const restrictImports = zones => ['error', { basePath: __dirname, zones }];
 
 module.exports = {
@@ -21,6 +38,7 @@ module.exports = {
       files: ['App.js', 'index.js', 'src/**/*.js'],
       excludedFiles: TEST_FILES,
       rules: {
+        ...COMPILER_RULES,
         'import/no-restricted-paths': restrictImports([
           { target: ['App.js', 'index.js', 'src'], from: ['dev', 'test'] },
           {

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { joinLabel } from '../Core/text';
 import { useIsLargeText, useIsNarrow } from '../Hooks';
 import { createStyles, SPACING } from '../Themes';
 import AppText from './AppText';
@@ -23,7 +24,7 @@ const ListRow = ({
   hasChevron = false,
   stacksWhenNarrow = false,
   truncates = true,
-  label = [title, subtitle, value].filter(Boolean).join(', '),
+  label,
   onPress,
   style,
   children,
@@ -81,7 +82,7 @@ const ListRow = ({
   }
   return (
     <Touchable
-      label={label}
+      label={label ?? joinLabel(title, subtitle, value)}
       onPress={onPress}
       style={[styles.row, style]}
       pressedStyle={styles.pressed}

@@ -17,16 +17,18 @@ const FADE_DURATION_MS = 750;
 const Pulse = ({ style, ...viewProps }) => {
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
-  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.value }));
+  const opacityStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.value = isMotionReduced
-      ? 1
-      : withRepeat(
-          withTiming(MIN_OPACITY, { duration: FADE_DURATION_MS }),
-          -1,
-          true,
-        );
+    opacity.set(
+      isMotionReduced
+        ? 1
+        : withRepeat(
+            withTiming(MIN_OPACITY, { duration: FADE_DURATION_MS }),
+            -1,
+            true,
+          ),
+    );
   }, [isMotionReduced, opacity]);
 
   return <Animated.View style={[style, opacityStyle]} {...viewProps} />;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import {
   Button,
@@ -42,8 +42,10 @@ const ClientForm = ({ clientId, query, navigation }) => {
       ? buildClientValues(client)
       : buildValuesFromQuery(query),
   });
-  const { control, handleSubmit, formState } = form;
-  const allowLeave = useDiscardGuard(formState.isDirty);
+  const { control, handleSubmit } = form;
+  const { isDirty, dirtyFields } = useFormState({ control });
+  const isContactEdited = Boolean(dirtyFields.phone || dirtyFields.email);
+  const allowLeave = useDiscardGuard(isDirty);
 
   const save = async values => {
     if (client) {
@@ -70,9 +72,7 @@ const ClientForm = ({ clientId, query, navigation }) => {
     >
       <FormCard>
         <ContactFields control={control} autoFocus={!client} />
-        {(!client ||
-          formState.dirtyFields.phone ||
-          formState.dirtyFields.email) && (
+        {(!client || isContactEdited) && (
           <DuplicateNotice
             control={control}
             clientId={client?.id}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -81,10 +81,10 @@ const ClientList = ({ onSelect, onCreate }) => {
 const ClientPickerSheet = ({ onSelect, onClose }) => {
   const dispatch = useDispatch();
   const [isCreating, setIsCreating] = useState(false);
-  const { control, handleSubmit, reset, setError, formState } = useForm({
+  const { control, handleSubmit, reset, setError } = useForm({
     defaultValues: buildClientValues(),
   });
-  const { isDirty, errors } = formState;
+  const { isDirty, errors } = useFormState({ control });
   const showError = error => setError('root', { message: error.message });
 
   const startCreating = query => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useStore } from 'react-redux';
 
 import { useDiscardGuard } from '../../Control';
@@ -53,7 +53,8 @@ export const useDocumentForm = (
     ...formStart,
     textFieldNames: TEXT_FIELD_NAMES,
   });
-  const allowLeave = useDiscardGuard(form.formState.isDirty, {
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeave = useDiscardGuard(isDirty, {
     onDiscard: draft.clearDraft,
   });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import {
@@ -54,7 +54,7 @@ const JobFormScreen = ({ route }) => {
     return status && { status, invoiceId };
   }, shallowEqual);
   const form = useForm({ defaultValues: formStart.defaultValues });
-  const { isDirty } = form.formState;
+  const { isDirty } = useFormState({ control: form.control });
   const draft = useFormDraft(form, {
     ...formStart,
     record: job,

@@ -1,5 +1,6 @@
 import { formatFieldDay, formatRelativeDay } from '../../Core/dateFormat';
-import { getDay, getDayBounds, getNoonDate, getToday } from '../../Core/dates';
+import { getDay, getDayBounds, getNoonDate } from '../../Core/dates';
+import { useNow } from '../../Hooks/useNow';
 import DateTimeInput from './DateTimeInput';
 import { useField } from './useField';
 
@@ -21,7 +22,7 @@ const DateField = ({
     rules,
     onChange,
   });
-  const today = getToday(timeZone);
+  const today = getDay(useNow(), timeZone);
   const formatText = isCompact ? formatRelativeDay : formatFieldDay;
   const pickerProps = {
     mode: 'date',

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import Input from './Input';
 import { useField } from './useField';
 
@@ -16,21 +15,17 @@ const TextField = ({
     rules,
     onChange,
   });
-  const markTouched = field.onBlur;
+  const { ref, value, onBlur: markTouched } = field;
 
-  // A submit renders every field of the form. With stable handlers, an unchanged Input is skipped.
-  const handleBlur = useCallback(
-    event => {
-      markTouched();
-      onBlur?.(event);
-    },
-    [markTouched, onBlur],
-  );
+  const handleBlur = event => {
+    markTouched();
+    onBlur?.(event);
+  };
 
   return (
     <Input
-      ref={field.ref}
-      value={field.value ?? ''}
+      ref={ref}
+      value={value ?? ''}
       error={error}
       onChangeText={setValue}
       onBlur={handleBlur}

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useController } from 'react-hook-form';
 
 /** useController with the error as text, and onChange called after each change. */
@@ -6,13 +5,10 @@ export const useField = ({ control, name, rules, onChange }) => {
   const { field, fieldState } = useController({ control, name, rules });
   const setFieldValue = field.onChange;
 
-  const setValue = useCallback(
-    value => {
-      setFieldValue(value);
-      onChange?.(value);
-    },
-    [onChange, setFieldValue],
-  );
+  const setValue = value => {
+    setFieldValue(value);
+    onChange?.(value);
+  };
 
   return { field, setValue, error: fieldState.error?.message };
 };

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
 import { saveMemberValue } from '../../Redux/MemberValues/memberValues';
@@ -15,6 +16,7 @@ export const useFormDraft = (
   { draftKey, record, draftValues, restoresDraft = true, textFieldNames },
 ) => {
   const dispatch = useDispatch();
+  const { isDirty } = useFormState({ control: form.control });
   const timeoutIdRef = useRef();
   const [draftState, setDraftState] = useState(draftValues ? 'offered' : null);
 
@@ -41,14 +43,15 @@ export const useFormDraft = (
     restoreOnMount();
   }, []);
 
+  const saveDraft = useEffectEvent(() =>
+    dispatch(
+      saveMemberValue(
+        draftKey,
+        isDirty ? { record, values: form.getValues() } : null,
+      ),
+    ),
+  );
   useEffect(() => {
-    const saveDraft = () =>
-      dispatch(
-        saveMemberValue(
-          draftKey,
-          form.formState.isDirty ? { record, values: form.getValues() } : null,
-        ),
-      );
     const subscription = form.watch((values, { name }) => {
       if (name) {
         clearTimeout(timeoutIdRef.current);
@@ -62,7 +65,7 @@ export const useFormDraft = (
       subscription.unsubscribe();
       clearTimeout(timeoutIdRef.current);
     };
-  }, [dispatch, draftKey, form, record, textFieldNames]);
+  }, [form, textFieldNames]);
 
   return { draftState, restoreDraft, clearDraft, startOver };
 };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import Button from '../Button';
 import Sheet from './Sheet';
@@ -14,6 +15,7 @@ const FormSheet = ({
   children,
   ...sheetProps
 }) => {
+  const { isDirty } = useFormState({ control: form.control });
   const [saveError, setSaveError] = useState(null);
 
   const submit = form.handleSubmit(async values => {
@@ -28,7 +30,7 @@ const FormSheet = ({
 
   return (
     <Sheet
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       errorMessage={saveError}
       onClose={onClose}
       footer={

@@ -9,7 +9,7 @@ export const useSheetAction = (onClose, defaultAction) => {
   const actionRef = useRef(null);
 
   const closeWithAction = action => {
-    actionRef.current ??= action;
+    actionRef.current = actionRef.current ?? action;
     frameRef.current.hide();
   };
 

@@ -31,17 +31,18 @@ const ReaderEmblem = ({ icon, tone, isPulsing, isBusy }) => {
 
   const scale = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.value }],
+    transform: [{ scale: scale.get() }],
   }));
   useEffect(() => {
-    scale.value =
+    scale.set(
       isPulsing && !isMotionReduced
         ? withRepeat(
             withTiming(0.88, { duration: PULSE_DURATION_MS }),
             -1,
             true,
           )
-        : 1;
+        : 1,
+    );
   }, [isPulsing, isMotionReduced, scale]);
 
   return (

@@ -1,3 +1,4 @@
+import { useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../../Control';
 import { CLIENT_RULES } from '../../../Core/clientForm';
@@ -9,12 +10,13 @@ const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 /** The address, accessNotes and coordinates fields of form, a useForm result. */
 const AddressFields = ({ form, isRequired = false }) => {
-  const { control, getValues, setValue, formState } = form;
+  const { control, getValues, setValue } = form;
+  const { defaultValues } = useFormState({ control });
 
   // Stored coordinates belong to the stored address. Newly entered ones are kept.
   const handleAddressChange = address => {
     const { address: storedAddress, coordinates: storedCoordinates } =
-      formState.defaultValues;
+      defaultValues;
     if (
       storedAddress &&
       ['', storedCoordinates].includes(getValues('coordinates'))

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { Button, Sheet, TextField } from '../../../Control';
 import { CLIENT_RULES } from '../../../Core/clientForm';
 import AddressFields from './AddressFields';
@@ -6,11 +6,12 @@ import AddressFields from './AddressFields';
 /** Edits one additional address. onRemove is absent for a new one. */
 const AddressSheet = ({ values, onSave, onRemove, onClose }) => {
   const form = useForm({ defaultValues: values });
+  const { isDirty } = useFormState({ control: form.control });
 
   return (
     <Sheet
       title={onRemove ? 'Edit address' : 'Add address'}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       onClose={onClose}
       footer={
         <>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -48,11 +48,12 @@ const SignatureForm = ({ estimate }) => {
   const [method, setMethod] = useState('draw');
   const [path, setPath] = useState('');
   const form = useForm({ defaultValues: { signerName: clientName } });
+  const { isSubmitted } = useFormState({ control: form.control });
   const allowLeave = useDiscardGuard(path !== '');
   const total = formatMoney(estimate.totalCents);
   const isDrawing = method === 'draw';
   const isUnsigned = isDrawing && !isSignatureDrawn(path);
-  const hasPadError = isUnsigned && form.formState.isSubmitted;
+  const hasPadError = isUnsigned && isSubmitted;
 
   // A typed name is the signature, so it is never filled in for the client.
   const changeMethod = value => {

@@ -24,7 +24,7 @@ const InvoiceSummaryCard = ({ invoice }) => {
     totalCents === 0 && invoice.depositCreditCents > 0
       ? 'Covered by the deposit'
       : `${formatMoney(paidCents)} of ${formatMoney(totalCents)} paid`;
-  const [leftCaption, rightCaption] = {
+  const captionsByStatus = {
     draft: [
       `Created ${formatInlineDay(getDay(invoice.createdAt, timeZone), today)}`,
       dueCaption,
@@ -38,7 +38,11 @@ const InvoiceSummaryCard = ({ invoice }) => {
       paidCents > 0
         ? [paidCaption, `${dueCaption} · ${timing}`]
         : [dueCaption, timing],
-  }[status] ?? [paidCaption, timing];
+  };
+  const [leftCaption, rightCaption] = captionsByStatus[status] ?? [
+    paidCaption,
+    timing,
+  ];
 
   return (
     <DocumentSummaryCard

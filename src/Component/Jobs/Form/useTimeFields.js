@@ -41,7 +41,7 @@ export const useTimeFields = isNewJob => {
   };
 
   const handleEndTimeChange = nextTime => {
-    lastChoiceRef.current ??= 'endFirst';
+    lastChoiceRef.current = lastChoiceRef.current ?? 'endFirst';
     // A job lasts at most a day, so an end later than the start time is on the start's day.
     // A new job's default end can also fall after midnight without the user meaning it.
     const hasDefaultEndDay = isNewJob && lastChoiceRef.current === 'endFirst';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -27,10 +27,11 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
   const navigation = useNavigation();
   const signOutMessage = useSelector(selectSignOutMessage);
   const [isPasswordShown, setIsPasswordShown] = useState(false);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     defaultValues: { email: '', password: '' },
   });
-  const errorMessage = formState.errors.root?.message;
+  const { errors, isSubmitting } = useFormState({ control });
+  const errorMessage = errors.root?.message;
 
   const requireServer = action => (serverUrl ? action : onServerRequired);
 
@@ -74,9 +75,7 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
           autoComplete="current-password"
           autoCorrect={false}
           returnKeyType="go"
-          onSubmitEditing={
-            formState.isSubmitting ? undefined : requireServer(submit)
-          }
+          onSubmitEditing={isSubmitting ? undefined : requireServer(submit)}
           trailing={
             <IconButton
               icon={isPasswordShown ? 'eye-off-outline' : 'eye-outline'}
@@ -95,7 +94,7 @@ const SignInForm = ({ serverUrl, onServerRequired }) => {
       </View>
       <Button
         label="Sign in"
-        loading={formState.isSubmitting}
+        loading={isSubmitting}
         onPress={requireServer(submit)}
       />
       <Button

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Notice, Sheet, TextField } from '../../../Control';
 import { describeFailure } from '../../../Core/changeDescription';
@@ -32,11 +32,13 @@ const EditChangeSheet = ({ change, onClose }) => {
     Object.fromEntries(
       fields.map(item => [item.field, getValue(item, INPUT_TYPES[item.type])]),
     );
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     defaultValues: mapFields(({ value }, { format }) =>
       value === null ? '' : format(value, organisation),
     ),
   });
+  const { isDirty, errors } = useFormState({ control });
+  const saveError = errors.root?.message;
 
   const saveChange = async texts => {
     const values = mapFields(({ field }, { parse }) =>
@@ -54,15 +56,15 @@ const EditChangeSheet = ({ change, onClose }) => {
     <Sheet
       title="Edit change"
       subtitle={change.label}
-      isDirty={formState.isDirty}
+      isDirty={isDirty}
       onClose={onClose}
       footer={
         <Button label="Save and sync" onPress={handleSubmit(saveChange)} />
       }
     >
       <Notice
-        tone={formState.errors.root ? 'danger' : 'warning'}
-        message={formState.errors.root?.message ?? describeFailure(change)}
+        tone={saveError ? 'danger' : 'warning'}
+        message={saveError ?? describeFailure(change)}
       />
       {fields.map(({ field, label, type }) => (
         <TextField
