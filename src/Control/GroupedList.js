@@ -45,7 +45,11 @@ const GroupedList = ({
     [data, sections],
   );
   const [height, setHeight] = useState(useWindow().height);
-  const entries = useListEntries(allSections, scrollResetKey, height);
+  const { entries, showAllEntries } = useListEntries(
+    allSections,
+    scrollResetKey,
+    height,
+  );
 
   const listRef = useRef(null);
 
@@ -98,6 +102,7 @@ const GroupedList = ({
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      onScrollBeginDrag={showAllEntries}
       overrideProps={OVERRIDE_PROPS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

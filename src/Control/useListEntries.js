@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 // Rows of two lines are the lowest that a filtered list holds.
 const MIN_ROW_HEIGHT = 64;
-const TYPING_PAUSE_MS = 400;
+const TYPING_PAUSE_MS = 1000;
 
 const flattenSections = (sections, maxCount) => {
   const entries = [];
@@ -19,11 +19,17 @@ const flattenSections = (sections, maxCount) => {
   return entries;
 };
 
-/** Returns the list's entries. While scrollResetKey keeps changing, as with each keystroke, only a screenful of them. */
+/**
+ * Returns the list's entries. After each new scrollResetKey, as with a keystroke, it returns only a
+ * screenful of them, until typing pauses or showAllEntries is called.
+ */
 export const useListEntries = (sections, scrollResetKey, listHeight) => {
-  const [settledKey, setSettledKey] = useState(scrollResetKey);
+  const [settledKey, setSettledKey] = useState(null);
   const screenfulCount = Math.ceil(listHeight / MIN_ROW_HEIGHT);
-  const maxCount = scrollResetKey === settledKey ? Infinity : screenfulCount;
+  const maxCount =
+    scrollResetKey === undefined || scrollResetKey === settledKey
+      ? Infinity
+      : screenfulCount;
   const entries = useMemo(
     () => flattenSections(sections, maxCount),
     [maxCount, sections],
@@ -40,5 +46,5 @@ export const useListEntries = (sections, scrollResetKey, listHeight) => {
     }
   }, [isTruncated, scrollResetKey]);
 
-  return entries;
+  return { entries, showAllEntries: () => setSettledKey(scrollResetKey) };
 };

@@ -7,32 +7,46 @@ const SECTIONS = [
   { key: 'rows', data: Array.from({ length: ROW_COUNT }, (_, id) => ({ id })) },
 ];
 
-const renderEntries = () =>
+const renderEntries = initialQuery =>
   renderHook(query => useListEntries(SECTIONS, query, LIST_HEIGHT), {
-    initialProps: '',
+    initialProps: initialQuery,
   });
+
+const passTypingPause = () => act(() => jest.runOnlyPendingTimers());
 
 beforeEach(() => jest.useFakeTimers());
 
 afterEach(() => jest.useRealTimers());
 
-test('a list starts with every row', () => {
-  expect(renderEntries().result.current).toHaveLength(ROW_COUNT);
+test('a list without a filter starts with every row', () => {
+  expect(renderEntries().result.current.entries).toHaveLength(ROW_COUNT);
+});
+
+test('the first results of a search are one screenful of rows', () => {
+  expect(renderEntries('a').result.current.entries).toHaveLength(10);
 });
 
 test('a keystroke lists one screenful of rows', () => {
-  const { result, rerender } = renderEntries();
+  const { result, rerender } = renderEntries('');
+  passTypingPause();
 
   rerender('a');
 
-  expect(result.current).toHaveLength(10);
+  expect(result.current.entries).toHaveLength(10);
 });
 
 test('every row is listed when typing pauses', () => {
-  const { result, rerender } = renderEntries();
-  rerender('a');
+  const { result } = renderEntries('a');
 
-  act(() => jest.runOnlyPendingTimers());
+  passTypingPause();
 
-  expect(result.current).toHaveLength(ROW_COUNT);
+  expect(result.current.entries).toHaveLength(ROW_COUNT);
+});
+
+test('showAllEntries lists every row without a pause', () => {
+  const { result } = renderEntries('a');
+
+  act(() => result.current.showAllEntries());
+
+  expect(result.current.entries).toHaveLength(ROW_COUNT);
 });

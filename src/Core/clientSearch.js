@@ -45,15 +45,25 @@ export const groupClientsByInitial = sortedClients => {
   return [...sections.values(), { title: '#', data: otherClients }];
 };
 
-/** Returns the matches in sortedClients: names that start with query, then other name matches, then the rest. */
+// Keyed by the clients array, so a keystroke reads a flat array and looks nothing up.
+const documentsByClients = new WeakMap();
+
+const listClientDocuments = clients => {
+  if (!documentsByClients.has(clients)) {
+    documentsByClients.set(clients, clients.map(getClientDocument));
+  }
+  return documentsByClients.get(clients);
+};
+
+/** Returns the matches in the immutable sortedClients: names that start with query, then other name matches, then the rest. */
 export const searchClients = (sortedClients, query) => {
   const isMatch = buildMatcher(query);
   const namePrefix = normaliseText(query.trim());
   const [prefixMatches, nameMatches, otherMatches] = [[], [], []];
 
-  for (const client of sortedClients) {
-    const document = getClientDocument(client);
+  listClientDocuments(sortedClients).forEach((document, clientIndex) => {
     if (isMatch(document)) {
+      const client = sortedClients[clientIndex];
       const index = document.text.indexOf(namePrefix);
       if (index === 0) {
         prefixMatches.push(client);
@@ -63,7 +73,7 @@ export const searchClients = (sortedClients, query) => {
         otherMatches.push(client);
       }
     }
-  }
+  });
   return prefixMatches.concat(nameMatches, otherMatches);
 };
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -23,8 +23,6 @@ import AssigneeFilter from './Items/AssigneeFilter';
 import JobRow from './Items/JobRow';
 import { useJobSections } from './useJobSections';
 
-const NO_CRITERIA = { filter: 'all', assigneeFilter: ALL_ASSIGNEES, query: '' };
-
 /** The filter that the screen was opened with comes first, so that it is not scrolled out of view. */
 const buildFilterOptions = initialFilter =>
   [...new Set(['all', initialFilter, ...Object.keys(JOB_FILTERS)])].map(
@@ -40,15 +38,26 @@ const JobsScreen = ({ route }) => {
   const navigation = useNavigation();
   const isLoading = useSelector(selectIsLoading);
   const initialFilter = route.params?.filter ?? 'all';
-  const [criteria, setCriteria] = useState({
-    ...NO_CRITERIA,
-    filter: initialFilter,
-  });
-  const { sections, jobCount } = useJobSections(criteria);
-  const criteriaKey = JSON.stringify(criteria);
-  const bindCriterion = name => value =>
-    setCriteria({ ...criteria, [name]: value });
+  const [filter, setFilter] = useState(initialFilter);
+  const [assigneeFilter, setAssigneeFilter] = useState(ALL_ASSIGNEES);
+  const [query, setQuery] = useState('');
+  const searchedQuery = useDeferredValue(query.trim());
+  const { sections, jobCount } = useJobSections(
+    filter,
+    assigneeFilter,
+    searchedQuery,
+  );
+  const isFiltered =
+    filter !== 'all' ||
+    assigneeFilter !== ALL_ASSIGNEES ||
+    searchedQuery !== '';
   const openNewJob = () => navigation.navigate(ROUTES.JOB_FORM);
+
+  const showAllJobs = () => {
+    setFilter('all');
+    setAssigneeFilter(ALL_ASSIGNEES);
+    setQuery('');
+  };
 
   const renderList = () => {
     if (jobCount > 0) {
@@ -56,7 +65,7 @@ const JobsScreen = ({ route }) => {
         <GroupedList
           sections={sections}
           renderItem={renderJob}
-          scrollResetKey={criteriaKey}
+          scrollResetKey={`${filter}:${assigneeFilter}:${searchedQuery}`}
           hasFab
           contentContainerStyle={styles.list}
         />
@@ -65,7 +74,7 @@ const JobsScreen = ({ route }) => {
     if (isLoading) {
       return <Skeleton />;
     }
-    return criteriaKey === JSON.stringify(NO_CRITERIA) ? (
+    return !isFiltered ? (
       <EmptyState
         icon="briefcase-outline"
         title="No jobs yet."
@@ -80,7 +89,7 @@ const JobsScreen = ({ route }) => {
         title="No jobs match."
         message="Finished jobs older than 90 days are on their client's page."
         actionLabel="Show all jobs"
-        onAction={() => setCriteria(NO_CRITERIA)}
+        onAction={showAllJobs}
       />
     );
   };
@@ -93,8 +102,8 @@ const JobsScreen = ({ route }) => {
           <SearchField
             label="Search jobs"
             placeholder="Title, client or address"
-            value={criteria.query}
-            onChangeText={bindCriterion('query')}
+            value={query}
+            onChangeText={setQuery}
           />
         </Header>
       }
@@ -103,15 +112,12 @@ const JobsScreen = ({ route }) => {
       <FilterChips
         label="Status"
         options={buildFilterOptions(initialFilter)}
-        value={criteria.filter}
-        onChange={bindCriterion('filter')}
+        value={filter}
+        onChange={setFilter}
         style={styles.chips}
       />
       <View style={styles.toolbar}>
-        <AssigneeFilter
-          value={criteria.assigneeFilter}
-          onChange={bindCriterion('assigneeFilter')}
-        />
+        <AssigneeFilter value={assigneeFilter} onChange={setAssigneeFilter} />
         <AppText variant="caption" color="textMuted" maxScale={1.6}>
           {!isLoading && formatCount(jobCount, 'job')}
         </AppText>

@@ -13,13 +13,12 @@ import {
 import { selectClients } from '../../Redux/Records/recordSelectors';
 
 /** The Jobs list's sections, for a key of JOB_FILTERS, an assignee filter and a search query. */
-export const useJobSections = ({ filter, assigneeFilter, query }) => {
+export const useJobSections = (filter, assigneeFilter, query) => {
   const today = useToday();
   const todayBounds = useSelector(state => selectDayBounds(state, today));
   const clients = useSelector(selectClients);
-  // Filtering a large table must delay neither typing nor a tap on a screen above this one.
+  // Filtering a large table must not delay a tap on a screen above this one.
   const sortedJobs = useDeferredValue(useSelector(selectSortedJobs));
-  const deferredQuery = useDeferredValue(query.trim());
 
   // The search index is cached for each array, so this one must not change with the query.
   const filteredJobs = useMemo(
@@ -32,12 +31,12 @@ export const useJobSections = ({ filter, assigneeFilter, query }) => {
   useSearchIndexing(indexJobs, filteredJobs, clients);
 
   return useMemo(() => {
-    const jobs = deferredQuery
-      ? searchJobs(filteredJobs, clients, deferredQuery)
+    const jobs = query
+      ? searchJobs(filteredJobs, clients, query)
       : filteredJobs;
     return {
       jobCount: jobs.length,
       sections: buildJobSections(jobs, todayBounds),
     };
-  }, [clients, deferredQuery, filteredJobs, todayBounds]);
+  }, [clients, query, filteredJobs, todayBounds]);
 };

@@ -1,5 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { confirmDiscard } from '../Sheet/ConfirmHost';
 
 /**
@@ -10,16 +10,23 @@ export const useDiscardGuard = (isDirty, { onDiscard } = {}) => {
   const navigation = useNavigation();
   const isLeaveAllowedRef = useRef(false);
 
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeaveAllowedRef.current) {
-      navigation.dispatch(data.action);
-    } else if (await confirmDiscard()) {
-      onDiscard?.();
-      navigation.dispatch(data.action);
+  const confirmLeave = useEffectEvent(async event => {
+    if (isDirty && !isLeaveAllowedRef.current) {
+      event.preventDefault();
+      if (await confirmDiscard()) {
+        onDiscard?.();
+        navigation.dispatch(event.data.action);
+      }
     }
   });
 
-  return useCallback(() => {
+  // usePreventRemove renders every navigator when isDirty changes, which only a native stack needs.
+  useEffect(
+    () => navigation.addListener('beforeRemove', confirmLeave),
+    [navigation],
+  );
+
+  return () => {
     isLeaveAllowedRef.current = true;
-  }, []);
+  };
 };

@@ -14,6 +14,8 @@ const UNKNOWN_ORGANISATION = {
   timezone: 'UTC',
 };
 
+const NO_CHANGES = [];
+
 export const selectNotices = state => state.queue.notices;
 
 /** Returns the number of stored changes that this version of the app cannot read. */
@@ -26,7 +28,10 @@ export const selectIsPhotoQueued = (state, photoId) =>
 
 export const selectFlaggedChanges = createSelector(
   [selectUnsentChanges],
-  changes => changes.filter(isChangeFlagged),
+  changes => {
+    const flaggedChanges = changes.filter(isChangeFlagged);
+    return flaggedChanges.length > 0 ? flaggedChanges : NO_CHANGES;
+  },
 );
 
 export const selectWaitingChanges = createSelector(
