@@ -2,10 +2,11 @@ import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../Control';
 import { createStyles, RADIUS, SPACING } from '../Themes';
 
-const TabBar = ({ state, descriptors, navigation, insets }) => {
+const Tab = ({ route, navigation, title, icon, isSelected }) => {
   const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textMuted';
 
-  const selectTab = (route, isSelected) => {
+  const selectTab = () => {
     const event = navigation.emit({
       type: 'tabPress',
       target: route.key,
@@ -15,6 +16,35 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
       navigation.navigate(route.name, route.params);
     }
   };
+
+  return (
+    <Touchable
+      role="tab"
+      label={title}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon name={icon} size={24} color={color} maxScale={1} />
+      </View>
+      <AppText
+        variant="chip"
+        color={color}
+        maxScale={1.15}
+        numberOfLines={1}
+        style={[styles.label, !isSelected && styles.unselectedLabel]}
+      >
+        {title}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const TabBar = ({ state, descriptors, navigation, insets }) => {
+  const styles = useStyles();
 
   return (
     <View
@@ -27,36 +57,15 @@ const TabBar = ({ state, descriptors, navigation, insets }) => {
       {state.routes.map((route, index) => {
         const { title, icon, selectedIcon } = descriptors[route.key].options;
         const isSelected = index === state.index;
-        const color = isSelected ? 'primary' : 'textMuted';
         return (
-          <Touchable
+          <Tab
             key={route.key}
-            role="tab"
-            label={title}
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={title}
-            onPress={() => selectTab(route, isSelected)}
-            style={styles.tab}
-          >
-            <View style={[styles.pill, isSelected && styles.selectedPill]}>
-              <Icon
-                name={isSelected ? selectedIcon : icon}
-                size={24}
-                color={color}
-                maxScale={1}
-              />
-            </View>
-            <AppText
-              variant="chip"
-              color={color}
-              maxScale={1.15}
-              numberOfLines={1}
-              style={[styles.label, !isSelected && styles.unselectedLabel]}
-            >
-              {title}
-            </AppText>
-          </Touchable>
+            route={route}
+            navigation={navigation}
+            title={title}
+            icon={isSelected ? selectedIcon : icon}
+            isSelected={isSelected}
+          />
         );
       })}
     </View>

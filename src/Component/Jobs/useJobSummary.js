@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 
-import { formatTimeRange } from '../../Core/dateFormat';
 import { JOB_STATUS_LABELS } from '../../Core/jobStatus';
-import { useTimeZone } from '../../Hooks/useToday';
 import {
   selectClientById,
   selectIsManager,
@@ -18,7 +16,6 @@ import { useSyncLabel } from '../Sync/SyncMark';
  */
 export const useJobSummary = job => {
   const navigation = useNavigation();
-  const timeRange = formatTimeRange(job.startAt, job.endAt, useTimeZone());
   const clientName = useSelector(
     state => selectClientById(state, job.clientId)?.name,
   );
@@ -30,7 +27,6 @@ export const useJobSummary = job => {
   const syncLabel = useSyncLabel(job.id);
 
   return {
-    timeRange,
     clientName,
     assigneeName,
     assigneeFirstName: assigneeName?.split(' ')[0],

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Button,
@@ -82,22 +83,13 @@ const SearchScreen = () => {
       ROW_RENDERERS[section.key](item)
     );
 
-  const renderContent = () => {
+  const renderEmptyState = () => {
     if (!searchedQuery) {
       return (
         <EmptyState
           icon="magnify"
           title="Find anything."
           message="Search by name, phone, address, job title or invoice number."
-        />
-      );
-    }
-    if (matchCount > 0) {
-      return (
-        <GroupedList
-          scrollResetKey={searchedQuery}
-          sections={sections}
-          renderItem={renderItem}
         />
       );
     }
@@ -126,7 +118,15 @@ const SearchScreen = () => {
         </Header>
       }
     >
-      {renderContent()}
+      {/* The list stays mounted without results, so that the first result does not wait for it. */}
+      <GroupedList
+        scrollResetKey={searchedQuery}
+        sections={sections}
+        renderItem={renderItem}
+      />
+      {matchCount === 0 && (
+        <View style={StyleSheet.absoluteFill}>{renderEmptyState()}</View>
+      )}
     </Screen>
   );
 };

@@ -22,7 +22,8 @@ const DateField = ({
     rules,
     onChange,
   });
-  const today = getDay(useNow(), timeZone);
+  const now = useNow();
+  const today = getDay(now, timeZone);
   const formatText = isCompact ? formatRelativeDay : formatFieldDay;
   const pickerProps = {
     mode: 'date',

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { AppText, ListRow } from '../../../Control';
-import { formatDateTime } from '../../../Core/dateFormat';
+import { formatDateTime, formatTimeRange } from '../../../Core/dateFormat';
 import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTimeZone, useToday } from '../../../Hooks/useToday';
 import { selectJobById } from '../../../Redux/Records/recordSelectors';
@@ -16,7 +16,7 @@ const JobRowContent = ({ job, showsClient, showsDay }) => {
   const summary = useJobSummary(job);
   const time = showsDay
     ? formatDateTime(job.startAt, timeZone, today)
-    : summary.timeRange;
+    : formatTimeRange(job.startAt, job.endAt, timeZone);
   return (
     <ListRow
       title={job.title}

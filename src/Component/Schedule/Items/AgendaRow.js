@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, ListRow } from '../../../Control';
-import { formatTime } from '../../../Core/dateFormat';
+import { formatTime, formatTimeRange } from '../../../Core/dateFormat';
 import { crossesMidnight } from '../../../Core/dates';
 import { joinDetails, joinLabel } from '../../../Core/text';
 import { useTextScale } from '../../../Hooks';
@@ -18,19 +18,14 @@ const TIME_COLUMN_WIDTH = 66;
 /** A compact row of the week view, with its times in a column of their own. */
 const AgendaRow = ({ job }) => {
   const timeZone = useTimeZone();
-  const {
-    clientName,
-    assigneeFirstName,
-    timeRange,
-    statusLabel,
-    syncLabel,
-    openJob,
-  } = useJobSummary(job);
+  const { clientName, assigneeFirstName, statusLabel, syncLabel, openJob } =
+    useJobSummary(job);
   const { icon, tone } = JOB_STATUS_APPEARANCE[job.status];
   const startTime = formatTime(job.startAt, timeZone);
   const endTime = formatTime(job.endAt, timeZone);
   const overnightRange =
-    crossesMidnight(job.startAt, job.endAt, timeZone) && timeRange;
+    crossesMidnight(job.startAt, job.endAt, timeZone) &&
+    formatTimeRange(job.startAt, job.endAt, timeZone);
   const minWidth = TIME_COLUMN_WIDTH * useTextScale();
 
   return (

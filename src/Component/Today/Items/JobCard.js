@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText, Card, SplitRow, Touchable } from '../../../Control';
+import { formatTimeRange } from '../../../Core/dateFormat';
 import { formatDistance } from '../../../Core/distance';
 import { joinLabel } from '../../../Core/text';
 import { useIsLargeText } from '../../../Hooks';
+import { useTimeZone } from '../../../Hooks/useToday';
 import { selectOrganisation } from '../../../Redux/Records/recordSelectors';
 import { SPACING } from '../../../Themes';
 import IconText from '../../Jobs/Items/IconText';
@@ -16,6 +18,7 @@ import JobCardActions from './JobCardActions';
 
 const JobCard = ({ job, position, isCurrent }) => {
   const summary = useJobSummary(job);
+  const timeRange = formatTimeRange(job.startAt, job.endAt, useTimeZone());
   const country = useSelector(state => selectOrganisation(state)?.country);
   const isLargeText = useIsLargeText();
   const distance = formatDistance(position, job, country);
@@ -25,7 +28,7 @@ const JobCard = ({ job, position, isCurrent }) => {
       <Touchable
         role="button"
         label={joinLabel(
-          summary.timeRange,
+          timeRange,
           summary.statusLabel,
           job.title,
           summary.clientName,
@@ -39,7 +42,7 @@ const JobCard = ({ job, position, isCurrent }) => {
       >
         <SplitRow style={styles.firstRow}>
           <AppText variant="labelStrong" style={styles.shrink}>
-            {summary.timeRange}
+            {timeRange}
           </AppText>
           <JobStatusChip status={job.status} />
         </SplitRow>
