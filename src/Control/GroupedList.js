@@ -15,6 +15,8 @@ const VISIBLE_POSITION_OPTIONS = { disabled: true };
 // FlashList's first render otherwise lays out two rows at a time.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 8 };
 
+const TWO_LINE_ROW_HEIGHT = 64;
+
 const getEntryType = ({ section, isHeading }) =>
   isHeading ? 'heading' : (section.itemType ?? 'row');
 
@@ -33,6 +35,7 @@ const GroupedList = ({
   hasFab = false,
   separateCards = false,
   inSheet = false,
+  minRowHeight = TWO_LINE_ROW_HEIGHT,
   scrollResetKey,
   contentContainerStyle,
   ...listProps
@@ -48,7 +51,7 @@ const GroupedList = ({
   const { entries, showAllEntries } = useListEntries(
     allSections,
     scrollResetKey,
-    height,
+    Math.ceil(height / minRowHeight),
   );
 
   const listRef = useRef(null);

@@ -1,7 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
 
-// Rows of two lines are the lowest that a filtered list holds.
-const MIN_ROW_HEIGHT = 64;
 const TYPING_PAUSE_MS = 1000;
 
 const flattenSections = (sections, maxCount) => {
@@ -20,12 +18,11 @@ const flattenSections = (sections, maxCount) => {
 };
 
 /**
- * Returns the list's entries. After each new scrollResetKey, as with a keystroke, it returns only a
- * screenful of them, until typing pauses or showAllEntries is called.
+ * Returns the list's entries. After each new scrollResetKey, as with a keystroke, it returns only
+ * screenfulCount of them, until typing pauses or showAllEntries is called.
  */
-export const useListEntries = (sections, scrollResetKey, listHeight) => {
+export const useListEntries = (sections, scrollResetKey, screenfulCount) => {
   const [settledKey, setSettledKey] = useState(null);
-  const screenfulCount = Math.ceil(listHeight / MIN_ROW_HEIGHT);
   const maxCount =
     scrollResetKey === undefined || scrollResetKey === settledKey
       ? Infinity

@@ -1,14 +1,14 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useListEntries } from './useListEntries';
 
-const LIST_HEIGHT = 640;
+const SCREENFUL_COUNT = 10;
 const ROW_COUNT = 1000;
 const SECTIONS = [
   { key: 'rows', data: Array.from({ length: ROW_COUNT }, (_, id) => ({ id })) },
 ];
 
 const renderEntries = initialQuery =>
-  renderHook(query => useListEntries(SECTIONS, query, LIST_HEIGHT), {
+  renderHook(query => useListEntries(SECTIONS, query, SCREENFUL_COUNT), {
     initialProps: initialQuery,
   });
 
@@ -23,7 +23,9 @@ test('a list without a filter starts with every row', () => {
 });
 
 test('the first results of a search are one screenful of rows', () => {
-  expect(renderEntries('a').result.current.entries).toHaveLength(10);
+  expect(renderEntries('a').result.current.entries).toHaveLength(
+    SCREENFUL_COUNT,
+  );
 });
 
 test('a keystroke lists one screenful of rows', () => {
@@ -32,7 +34,7 @@ test('a keystroke lists one screenful of rows', () => {
 
   rerender('a');
 
-  expect(result.current.entries).toHaveLength(10);
+  expect(result.current.entries).toHaveLength(SCREENFUL_COUNT);
 });
 
 test('every row is listed when typing pauses', () => {

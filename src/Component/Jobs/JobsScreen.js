@@ -23,6 +23,8 @@ import AssigneeFilter from './Items/AssigneeFilter';
 import JobRow from './Items/JobRow';
 import { useJobSections } from './useJobSections';
 
+const THREE_LINE_ROW_HEIGHT = 76;
+
 /** The filter that the screen was opened with comes first, so that it is not scrolled out of view. */
 const buildFilterOptions = initialFilter =>
   [...new Set(['all', initialFilter, ...Object.keys(JOB_FILTERS)])].map(
@@ -66,6 +68,7 @@ const JobsScreen = ({ route }) => {
           sections={sections}
           renderItem={renderJob}
           scrollResetKey={`${filter}:${assigneeFilter}:${searchedQuery}`}
+          minRowHeight={THREE_LINE_ROW_HEIGHT}
           hasFab
           contentContainerStyle={styles.list}
         />

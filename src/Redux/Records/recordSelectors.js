@@ -1,10 +1,10 @@
-import { isSameValue } from '../../Core/changes';
 import { mapCollections, updateCollections } from '../../Core/collections';
-import { computeEdits } from '../../Core/overlay/applyChanges';
+import { createOverlay } from '../../Core/overlay/createOverlay';
 import { listEffectiveChanges } from '../../Core/queueRules';
 import { createLatestSelector } from './createLatestSelector';
 
 const MANAGER_ROLES = ['owner', 'admin'];
+const NO_ACCOUNT = {};
 const NO_SERVICES = { mail: false, cardGateway: false, assistant: false };
 
 const selectAccount = state => state.session.account;
@@ -21,37 +21,20 @@ const selectBaseCollections = createLatestSelector(
     }),
 );
 
-const selectEdits = createLatestSelector(
+const applyQueue = createOverlay();
+
+const selectCollections = createLatestSelector(
   [selectBaseCollections, state => state.queue.changes, selectAccount],
   (collections, changes, account) =>
-    computeEdits(collections, listEffectiveChanges(changes), account ?? {}),
+    applyQueue(
+      collections,
+      listEffectiveChanges(changes),
+      account ?? NO_ACCOUNT,
+    ),
 );
 
-/**
- * Returns a selector of the collection's RecordMap with the queue applied. The overlay rebuilds every edited record
- * on each change, so an equal record, or an equal map, is replaced by its previous instance.
- */
-const createCollectionSelector = collection => {
-  let previousMap;
-  return createLatestSelector(
-    [selectBaseCollections, selectEdits],
-    (collections, { records, removedIds }) => {
-      const recordMap = collections[collection].update(
-        records[collection].map(record => {
-          const previousRecord = previousMap?.get(record.id);
-          return isSameValue(record, previousRecord) ? previousRecord : record;
-        }),
-        removedIds[collection],
-      );
-      if (!previousMap?.hasSameRecords(recordMap)) {
-        previousMap = recordMap;
-      }
-      return previousMap;
-    },
-  );
-};
-
-const collectionSelectors = mapCollections(createCollectionSelector);
+export const selectCollection = (state, collection) =>
+  selectCollections(state)[collection];
 
 export const {
   clients: selectClients,
@@ -61,10 +44,7 @@ export const {
   priceBookItems: selectPriceBookItems,
   unappliedPayments: selectUnappliedPayments,
   members: selectMembers,
-} = collectionSelectors;
-
-export const selectCollection = (state, collection) =>
-  collectionSelectors[collection](state);
+} = mapCollections(collection => state => selectCollection(state, collection));
 
 export const selectRecord = (state, collection, id) =>
   selectCollection(state, collection).get(id);
