@@ -1,8 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Pressable, Text } from 'react-native';
 
 const InvoiceButton = ({ invoice, onOpen }) => (
-  <Button title="Open" disabled={!invoice} onPress={() => onOpen(invoice.id)} />
+  <Pressable
+    role="button"
+    aria-label="Open"
+    disabled={!invoice}
+    onPress={() => onOpen(invoice.id)}
+  />
 );
 
 const Label = ({ onRender }) => {
