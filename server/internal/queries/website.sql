@@ -95,10 +95,11 @@ WHERE jobs.org_id = (SELECT get_org_id()) AND jobs.assignee_id = @member_id::uui
 ORDER BY jobs.start_at, jobs.id LIMIT 50;
 
 -- name: GetBusinessOverview :one
-SELECT (last_invoice_number + 1)::bigint AS next_invoice_number,
-  (SELECT count(*) FROM members WHERE members.org_id = counters.org_id AND members.active) AS member_count,
-  (SELECT count(*) FROM clients WHERE clients.org_id = counters.org_id) AS client_count
-FROM organisation_counters counters WHERE counters.org_id = (SELECT get_org_id());
+SELECT (SELECT count(*) FROM members WHERE members.org_id = (SELECT get_org_id()) AND members.active) AS member_count,
+  (SELECT count(*) FROM clients WHERE clients.org_id = (SELECT get_org_id())) AS client_count;
+
+-- name: GetNextInvoiceNumber :one
+SELECT (last_invoice_number + 1)::bigint FROM organisation_counters WHERE org_id = (SELECT get_org_id());
 
 -- name: RaiseNextInvoiceNumber :execrows
 UPDATE organisation_counters SET last_invoice_number = sqlc.arg(next_number)::bigint - 1

@@ -1,6 +1,11 @@
 package webpage
 
-import "net/url"
+import (
+	"html"
+	"html/template"
+	"net/url"
+	"strings"
+)
 
 // Form holds the values that a page's fields show, and the error of a rejected submission.
 type Form struct {
@@ -14,6 +19,24 @@ type Form struct {
 type Option struct {
 	Value string
 	Label string
+}
+
+// renderOptions returns the option elements of a select field. A template's range action takes several milliseconds
+// for the 900 countries, currencies and time zones of one page.
+func renderOptions(options []Option, selectedValue string) template.HTML {
+	var output strings.Builder
+	for _, option := range options {
+		output.WriteString(`<option value="`)
+		output.WriteString(html.EscapeString(option.Value))
+		output.WriteString(`"`)
+		if option.Value == selectedValue {
+			output.WriteString(" selected")
+		}
+		output.WriteString(">")
+		output.WriteString(html.EscapeString(option.Label))
+		output.WriteString("</option>")
+	}
+	return template.HTML(output.String()) //nolint:gosec // Value and Label are escaped above.
 }
 
 // GetError returns the error message of fieldName. An empty fieldName selects the error of the whole form.

@@ -17,7 +17,7 @@ import (
 var templateFiles embed.FS
 
 var baseTemplate = template.Must(template.New("").
-	Funcs(template.FuncMap{"getStaticURL": getStaticURL, "makeMap": makeMap}).
+	Funcs(template.FuncMap{"getStaticURL": getStaticURL, "makeMap": makeMap, "renderOptions": renderOptions}).
 	ParseFS(templateFiles, "templates/layout.html", "templates/fields.html"))
 
 var errorTemplates = MustParse(templateFiles, "templates/error.html", nil)

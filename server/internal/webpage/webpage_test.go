@@ -37,6 +37,15 @@ func TestInputEscapesItsValue(t *testing.T) {
 	assert.Contains(t, body, `value="&#34;A&#34; &lt;B&gt;"`)
 }
 
+func TestOptionsAreEscapedAndOnlyTheFormValueIsSelected(t *testing.T) {
+	options := []Option{{Value: "US", Label: "United States"}, {Value: `"><b>`, Label: "<A> & B"}}
+
+	body := renderBody(`{{renderOptions . "US"}}`, options).Body.String()
+
+	assert.Contains(t, body,
+		`<option value="US" selected>United States</option><option value="&#34;&gt;&lt;b&gt;">&lt;A&gt; &amp; B</option>`)
+}
+
 func TestInputShowsItsError(t *testing.T) {
 	body := renderNameInput(Form{ErrorField: "name", ErrorMessage: "Too long."})
 

@@ -31,11 +31,11 @@ func (s *server) showBusiness(r *request) error {
 		IsMailConfigured: s.Config.SMTP.IsConfigured(), IsCardGatewayConfigured: s.Config.CardGateway.IsConfigured(),
 	}
 	err := s.read(r, func(tx *database.Tx) error {
-		overview, err := tx.GetBusinessOverview(ctx)
+		nextInvoiceNumber, err := tx.GetNextInvoiceNumber(ctx)
 		if err != nil {
 			return err
 		}
-		fillBusinessForm(r.form, business, overview.NextInvoiceNumber)
+		fillBusinessForm(r.form, business, nextInvoiceNumber)
 		if data.IsCurrencyFixed, err = tx.HasNumberedDocuments(ctx); err != nil {
 			return err
 		}

@@ -41,14 +41,12 @@
 <div class="field">
   {{template "field-label" .}}
   <div class="select">
-    <select class="input"{{template "field-attributes" .}}>{{template "options" makeMap "Options" .Options "Value" (.Form.Get .Name)}}</select>
+    <select class="input"{{template "field-attributes" .}}>{{renderOptions .Options (.Form.Get .Name)}}</select>
     {{template "icon" "chevron-right"}}
   </div>
   {{template "field-description" .}}
 </div>
 {{end}}
-
-{{define "options"}}{{range .Options}}<option value="{{.Value}}"{{if eq .Value $.Value}} selected{{end}}>{{.Label}}</option>{{end}}{{end}}
 
 {{/* file also takes Accept and MaxMegabytes. */}}
 {{define "file"}}

@@ -57,7 +57,7 @@
             <span class="muted truncated">{{.Samples}}</span>
           </div>
           <div class="select">
-            <select class="input" id="column-{{.Index}}" name="column-{{.Index}}">{{template "options" makeMap "Options" $preview.TargetOptions "Value" .Target}}</select>
+            <select class="input" id="column-{{.Index}}" name="column-{{.Index}}">{{renderOptions $preview.TargetOptions .Target}}</select>
             {{template "icon" "chevron-right"}}
           </div>
         </li>
