@@ -67,10 +67,14 @@ func inspectImage(ctx context.Context, file io.ReadSeeker) (*inspectedImage, err
 	return result, nil
 }
 
-// buildThumbnail draws on white, because JPEG would show transparency as black.
+// buildThumbnail draws a transparent image on white, because JPEG would show transparency as black.
 func buildThumbnail(source image.Image) image.Image {
 	size := source.Bounds().Size()
 	longestSide := max(size.X, size.Y, thumbnailSide)
 	width, height := max(1, size.X*thumbnailSide/longestSide), max(1, size.Y*thumbnailSide/longestSide)
-	return imaging.Overlay(imaging.New(width, height, color.White), imaging.Resize(source, width, height, imaging.Box), image.Point{}, 1)
+	thumbnail := imaging.Resize(source, width, height, imaging.Box)
+	if thumbnail.Opaque() {
+		return thumbnail
+	}
+	return imaging.Overlay(imaging.New(width, height, color.White), thumbnail, image.Point{}, 1)
 }
