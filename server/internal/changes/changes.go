@@ -48,7 +48,7 @@ type change struct {
 }
 
 // Apply applies the changes in order and returns one result for each. receivedAt is when the request arrived.
-// It returns an error only for a transient failure, after which tx must be rolled back.
+// It returns an error only for a transient failure, after which tx must be rolled back. tx must come from WriteEdits.
 func (p *Processor) Apply(ctx context.Context, tx *database.Tx, batch openapi.ChangeBatch, receivedAt time.Time) ([]openapi.ChangeResult, error) {
 	appliedResults, err := readAppliedResults(ctx, tx, batch.Changes)
 	if err != nil {
@@ -156,7 +156,7 @@ func recordAppliedResults(ctx context.Context, tx *database.Tx, results []openap
 		params.ChangeIds = append(params.ChangeIds, result.ID)
 		params.Results = append(params.Results, encoded)
 	}
-	if err := tx.InsertAppliedChanges(ctx, params); err != nil {
+	if err := tx.Delayed.InsertAppliedChanges(ctx, params); err != nil {
 		return fmt.Errorf("record %d applied changes: %w", len(results), err)
 	}
 	return nil

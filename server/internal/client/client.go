@@ -73,7 +73,7 @@ func Update(ctx context.Context, tx *database.Tx, id uuid.UUID, update openapi.C
 	if err := authoriseUpdate(tx, stored, row); err != nil {
 		return err
 	}
-	err = tx.UpdateClient(ctx, queries.UpdateClientParams{
+	err = tx.Delayed.UpdateClient(ctx, queries.UpdateClientParams{
 		ID: id, Name: row.Name, Phone: row.Phone, Email: row.Email, Address: row.Address, AccessNotes: row.AccessNotes,
 		Lat: row.Lat, Lng: row.Lng, Tags: row.Tags, Notes: row.Notes, TaxExempt: row.TaxExempt, Archived: row.Archived, Now: tx.Now,
 	})

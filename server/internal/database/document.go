@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"tallyvan/internal/apperror"
 	"tallyvan/internal/jsondocument"
 )
 
@@ -62,18 +63,22 @@ func (db *DB) ReadDocument(
 // WriteDocument is Write for an action that returns a record's id, and returns that record's JSON.
 func (db *DB) WriteDocument(
 	ctx context.Context, principal Principal, recordType RecordType, action func(*Tx) (uuid.UUID, error),
-) (document jsondocument.Document, err error) {
-	err = db.Write(ctx, principal, func(tx *Tx) error {
+) (jsondocument.Document, error) {
+	var data []byte
+	err := db.Write(ctx, principal, func(tx *Tx) error {
 		id, err := action(tx)
 		if err != nil {
 			return err
 		}
 		// This runs the commit's trigger now, so that the JSON is built once. No write may follow it.
 		tx.pipeline.delayStatement("SET CONSTRAINTS store_changed_documents IMMEDIATE")
-		document, err = queryDocument(ctx, tx.pipeline, recordType.buildCommittedQuery(), recordType, id)
-		return err
+		tx.finalQuery = &finalQuery{"SELECT require_document((" + recordType.buildCommittedQuery() + "))", id, &data}
+		return nil
 	})
-	return document, err
+	if getSQLState(err) == documentMissingCode {
+		err = apperror.NewNotFound(recordType.Name)
+	}
+	return jsondocument.New(data), err
 }
 
 func queryDocument(ctx context.Context, statements *pipeline, query string, recordType RecordType, id uuid.UUID) (jsondocument.Document, error) {

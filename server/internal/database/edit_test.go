@@ -1,6 +1,7 @@
 package database_test
 
 import (
+	"errors"
 	"testing"
 
 	"github.com/google/uuid"
@@ -8,6 +9,7 @@ import (
 
 	"tallyvan/internal/database"
 	"tallyvan/internal/dbtest"
+	"tallyvan/internal/queries"
 )
 
 func TestFailedEditIsUndoneAlone(t *testing.T) {
@@ -38,7 +40,7 @@ func TestFailedEditIsUndoneAlone(t *testing.T) {
 			db := dbtest.GetSharedDB(t)
 			organisation := dbtest.CreateOrganisation(t, db)
 
-			err := db.Write(t.Context(), organisation.Owner.Principal, func(tx *database.Tx) error {
+			err := db.WriteEdits(t.Context(), organisation.Owner.Principal, func(tx *database.Tx) error {
 				insertClient := func() error { return execute(t, tx, insertClientSQL) }
 				require.NoError(t, tx.RunEdit(t.Context(), tx.Now, insertClient))
 				editErr := tx.RunEdit(t.Context(), tx.Now, func() error { return failingEdit(tx) })
@@ -49,6 +51,44 @@ func TestFailedEditIsUndoneAlone(t *testing.T) {
 
 			require.NoError(t, err)
 			require.Equal(t, 2, countClients(organisation))
+		})
+	}
+}
+
+func TestFailureAmongDelayedWritesUndoesOnlyItsEdit(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		clientName string
+		editErr    error
+	}{
+		"the write fails":                {clientName: "NUL \x00"},
+		"the edit fails after its write": {clientName: "Refused", editErr: errAction},
+	} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			db := dbtest.GetSharedDB(t)
+			organisation := dbtest.CreateOrganisation(t, db)
+			clientIDs := []uuid.UUID{organisation.CreateClient(), organisation.CreateClient(), organisation.CreateClient()}
+			organisation.Exec("UPDATE clients SET name = 'Unchanged'")
+			var failingEditErr error
+
+			err := db.WriteEdits(t.Context(), organisation.Owner.Principal, func(tx *database.Tx) error {
+				renameClient := func(id uuid.UUID, name string, editErr error) error {
+					return tx.RunEdit(t.Context(), tx.Now, func() error {
+						params := queries.UpdateClientParams{ID: id, Name: name, Tags: []string{}, Now: tx.Now}
+						return errors.Join(tx.Delayed.UpdateClient(t.Context(), params), editErr)
+					})
+				}
+				firstErr := renameClient(clientIDs[0], "First", nil)
+				failingEditErr = renameClient(clientIDs[1], testCase.clientName, testCase.editErr)
+				return errors.Join(firstErr, renameClient(clientIDs[2], "Third", nil))
+			})
+
+			require.NoError(t, err)
+			require.Error(t, failingEditErr)
+			require.False(t, database.IsTransient(failingEditErr), failingEditErr)
+			require.Equal(t, []string{"First", "Third", "Unchanged"},
+				dbtest.QueryValue[[]string](organisation, "SELECT array_agg(name ORDER BY name) FROM clients"))
 		})
 	}
 }

@@ -12,10 +12,11 @@ import (
 	"tallyvan/internal/apperror"
 )
 
-// The SQLSTATE values that begin_member_transaction raises.
+// The SQLSTATE values that begin_member_transaction and require_document raise.
 const (
-	memberInactiveCode = "TV001"
-	tokenRevokedCode   = "TV002"
+	memberInactiveCode  = "TV001"
+	tokenRevokedCode    = "TV002"
+	documentMissingCode = "TV003"
 )
 
 var errSavepointLost = errors.New("the savepoint could not be released or rolled back")

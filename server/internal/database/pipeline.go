@@ -16,6 +16,22 @@ type pipeline struct {
 	connection *pgx.Conn
 	// delayed holds the statements until PostgreSQL has confirmed all of them.
 	delayed []delayedStatement
+	// confirmedCount is the number of delayed statements that PostgreSQL has confirmed.
+	confirmedCount int
+	// hasDelayedFailure is true once a delayed statement has failed.
+	hasDelayedFailure bool
+}
+
+// delayingPipeline is a pipeline that also delays Exec, whose command tag is therefore empty.
+type delayingPipeline struct{ *pipeline }
+
+// Exec implements queries.DBTX.
+func (p delayingPipeline) Exec(ctx context.Context, sql string, arguments ...any) (pgconn.CommandTag, error) {
+	if !canBatch(arguments) {
+		return p.pipeline.Exec(ctx, sql, arguments...)
+	}
+	p.delayStatement(sql, arguments...)
+	return pgconn.CommandTag{}, nil
 }
 
 type delayedStatement struct {
@@ -38,18 +54,28 @@ func (p *pipeline) buildDelayedBatch() *pgx.Batch {
 	for _, statement := range p.delayed {
 		batch.Queue(statement.sql, statement.arguments...)
 	}
-	batch.QueuedQueries[batch.Len()-1].Exec(func(pgconn.CommandTag) error {
-		p.delayed = nil
-		return nil
-	})
+	if batch.Len() > 0 {
+		batch.QueuedQueries[batch.Len()-1].Exec(func(pgconn.CommandTag) error {
+			p.confirmedCount += len(p.delayed)
+			p.delayed = nil
+			return nil
+		})
+	}
 	return batch
+}
+
+// sendBatch sends a batch that buildDelayedBatch began.
+func (p *pipeline) sendBatch(ctx context.Context, batch *pgx.Batch) error {
+	err := p.connection.SendBatch(ctx, batch).Close()
+	p.hasDelayedFailure = len(p.delayed) > 0
+	return err
 }
 
 func (p *pipeline) sendDelayed(ctx context.Context) error {
 	if len(p.delayed) == 0 {
 		return nil
 	}
-	return p.connection.SendBatch(ctx, p.buildDelayedBatch()).Close()
+	return p.sendBatch(ctx, p.buildDelayedBatch())
 }
 
 // Exec implements queries.DBTX.
@@ -65,7 +91,7 @@ func (p *pipeline) Exec(ctx context.Context, sql string, arguments ...any) (tag 
 		tag = result
 		return nil
 	})
-	err = p.connection.SendBatch(ctx, batch).Close()
+	err = p.sendBatch(ctx, batch)
 	return tag, err
 }
 
@@ -93,20 +119,25 @@ func (p *pipeline) QueryRow(ctx context.Context, sql string, arguments ...any) p
 			scanErr = row.Scan(targets...)
 			return nil
 		})
-		batchErr := p.connection.SendBatch(ctx, batch).Close()
+		batchErr := p.sendBatch(ctx, batch)
 		return cmp.Or(scanErr, batchErr)
 	})
 }
 
-// canJoinDelayed admits only the types whose every value can be encoded, because pgx closes the connection when it fails
-// to encode an argument of a batch. A text without arguments may hold several statements, which a batch refuses.
 func (p *pipeline) canJoinDelayed(arguments []any) bool {
+	return len(p.delayed) > 0 && canBatch(arguments)
+}
+
+// canBatch admits only the types whose every value can be encoded, because pgx closes the connection when it fails
+// to encode an argument of a batch. A text without arguments may hold several statements, which a batch refuses.
+func canBatch(arguments []any) bool {
 	for _, argument := range arguments {
 		switch argument.(type) {
-		case uuid.UUID, *uuid.UUID, string, *string, time.Time, *time.Time, bool, *float64, []byte:
+		case uuid.UUID, *uuid.UUID, string, *string, time.Time, *time.Time, bool, *float64, []byte,
+			[]uuid.UUID, []string, [][]byte:
 		default:
 			return false
 		}
 	}
-	return len(p.delayed) > 0 && len(arguments) > 0
+	return len(arguments) > 0
 }

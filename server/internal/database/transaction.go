@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tallyvan/internal/apperror"
@@ -47,6 +48,23 @@ func (db *DB) Read(ctx context.Context, principal Principal, action func(*Tx) er
 // then announces the changed records. action must not make a network call or open another transaction.
 func (db *DB) Write(ctx context.Context, principal Principal, action func(*Tx) error) error {
 	return db.run(ctx, transactionOptions{principal: principal, takesLock: true}, action)
+}
+
+// WriteEdits is Write for an action that calls RunEdit. The failure of a delayed write arrives after its edit has
+// returned, so action then runs once more, in a new transaction that delays no write.
+func (db *DB) WriteEdits(ctx context.Context, principal Principal, action func(*Tx) error) error {
+	var statements *pipeline
+	err := db.Write(ctx, principal, func(tx *Tx) error {
+		statements = tx.pipeline
+		return action(tx)
+	})
+	if statements == nil || !statements.hasDelayedFailure {
+		return err
+	}
+	return db.Write(ctx, principal, func(tx *Tx) error {
+		tx.Delayed = tx.Queries
+		return action(tx)
+	})
 }
 
 // ReadAsSystem is Read with access to every row of one organisation.
@@ -95,6 +113,7 @@ func (db *DB) begin(ctx context.Context, connection *pgx.Conn, options transacti
 	statements := &pipeline{connection: connection}
 	tx := &Tx{
 		Queries:    queries.New(statements),
+		Delayed:    queries.New(delayingPipeline{statements}),
 		OrgID:      principal.OrgID,
 		MemberID:   principal.MemberID,
 		Now:        db.Now(),
@@ -128,25 +147,30 @@ func (db *DB) begin(ctx context.Context, connection *pgx.Conn, options transacti
 	return tx, nil
 }
 
-// commit sends COMMIT and the notifications in one round trip. NOTIFY inside the transaction would hold a
-// cluster-wide lock while the commit is flushed.
+// commit sends the delayed statements, COMMIT and the notifications in one round trip. NOTIFY inside the transaction
+// would hold a cluster-wide lock while the commit is flushed.
 func (db *DB) commit(ctx context.Context, tx *Tx) error {
 	if !tx.isOpen() {
 		return fmt.Errorf("commit after a failed statement: %w", pgx.ErrTxCommitRollback)
 	}
-	batch := &pgx.Batch{}
-	batch.Queue("COMMIT")
+	batch := tx.pipeline.buildDelayedBatch()
+	if query := tx.finalQuery; query != nil {
+		batch.Queue(query.sql, query.argument).QueryRow(func(row pgx.Row) error { return row.Scan(query.target) })
+	}
+	isCommitted := false
+	batch.Queue("COMMIT").Exec(func(pgconn.CommandTag) error {
+		isCommitted = true
+		return nil
+	})
 	queueNotifications(batch, tx)
 
 	// A caller that disconnects now must not interrupt the notifications of a committed write.
-	results := tx.pipeline.connection.SendBatch(context.WithoutCancel(ctx), batch)
-	_, commitErr := results.Exec()
-	notifyErr := results.Close()
-	if commitErr != nil {
-		return fmt.Errorf("commit: %w", commitErr)
+	err := tx.pipeline.sendBatch(context.WithoutCancel(ctx), batch)
+	if !isCommitted {
+		return fmt.Errorf("commit: %w", err)
 	}
-	if notifyErr != nil {
-		db.logger.ErrorContext(ctx, "notify after commit failed", "org_id", tx.OrgID, "error", notifyErr)
+	if err != nil {
+		db.logger.ErrorContext(ctx, "notify after commit failed", "org_id", tx.OrgID, "error", err)
 	}
 	return nil
 }

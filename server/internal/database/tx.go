@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -25,7 +26,10 @@ const (
 // Tx is an open transaction. Every generated query is a method of it.
 type Tx struct {
 	*queries.Queries
-	OrgID uuid.UUID
+	// Delayed saves the round trip of an :exec query whose failure needs no handling. It sends the query with the next
+	// statement or the commit, and a failure then ends the transaction.
+	Delayed *queries.Queries
+	OrgID   uuid.UUID
 	// MemberID is uuid.Nil when Role is RoleSystem.
 	MemberID uuid.UUID
 	Role     string
@@ -37,7 +41,15 @@ type Tx struct {
 	isSystem              bool
 	hasEditSavepoint      bool
 	syncedAt              *time.Time
+	finalQuery            *finalQuery
 	disconnectedMemberIDs []uuid.UUID
+}
+
+// finalQuery is a query for one value that runs in the round trip of the commit, and prevents the commit when it fails.
+type finalQuery struct {
+	sql      string
+	argument any
+	target   any
 }
 
 // Conn returns the transaction's connection, for statements that sqlc cannot express.
@@ -100,15 +112,25 @@ func (tx *Tx) RunInSavepoint(ctx context.Context, action func() error) error {
 
 // RunEdit is RunInSavepoint for an edit that a user made at editedAt, which becomes the edit time of the changed fields.
 // To save round trips, its savepoint is sent with action's first statement, and released by the next edit or by the
-// commit. RunEdit must therefore not run in a savepoint.
+// commit. RunEdit must therefore not run in a savepoint. tx must come from WriteEdits.
 func (tx *Tx) RunEdit(ctx context.Context, editedAt time.Time, action func() error) error {
+	statements := tx.pipeline
+	confirmedCount, savepointStart := statements.confirmedCount, len(statements.delayed)
 	if tx.hasEditSavepoint {
-		tx.pipeline.delayStatement("RELEASE edit")
+		statements.delayStatement("RELEASE edit")
 	}
-	tx.pipeline.delayStatement("SAVEPOINT edit")
-	tx.pipeline.delayStatement("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
+	statements.delayStatement("SAVEPOINT edit")
+	savepointEnd := len(statements.delayed)
+	statements.delayStatement("SELECT set_config('app.edited_at', $1::timestamptz::text, true)", editedAt)
+
+	err := action()
+	if err == nil && statements.confirmedCount == confirmedCount {
+		// The edit has only delayed writes, which no rollback can follow.
+		statements.delayed = slices.Delete(statements.delayed, savepointStart, savepointEnd)
+		return nil
+	}
 	tx.hasEditSavepoint = true
-	if err := action(); err != nil {
+	if err != nil {
 		return tx.finishSavepoint(ctx, "ROLLBACK TO edit", err)
 	}
 	return nil

@@ -122,7 +122,11 @@ func saveRow(ctx context.Context, tx *database.Tx, stored, row queries.Job, line
 	if err := validateChangedReferences(ctx, tx, stored, row); err != nil {
 		return err
 	}
-	err := tx.UpdateJob(ctx, queries.UpdateJobParams{
+	statements := tx.Delayed
+	if row.ClientID != stored.ClientID {
+		statements = tx.Queries // A foreign key may refuse the new client.
+	}
+	err := statements.UpdateJob(ctx, queries.UpdateJobParams{
 		ID: row.ID, ClientID: row.ClientID, AssigneeID: row.AssigneeID, Title: row.Title, Description: row.Description,
 		ServiceType: row.ServiceType, Address: row.Address, AccessNotes: row.AccessNotes, Lat: row.Lat, Lng: row.Lng,
 		StartAt: row.StartAt, EndAt: row.EndAt, Status: row.Status, StartedAt: row.StartedAt, CompletedAt: row.CompletedAt,

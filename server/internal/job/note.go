@@ -27,7 +27,7 @@ func AddNote(ctx context.Context, tx *database.Tx, jobID uuid.UUID, input openap
 	if params.Body == "" {
 		return uuid.Nil, apperror.NewValidation("body", "Note is required.")
 	}
-	if err := tx.InsertJobNote(ctx, params); err != nil {
+	if err := tx.Delayed.InsertJobNote(ctx, params); err != nil {
 		return uuid.Nil, fmt.Errorf("insert note for job %s: %w", jobID, err)
 	}
 	return params.ID, nil
