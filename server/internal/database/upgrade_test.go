@@ -21,7 +21,9 @@ import (
 )
 
 // createFirstReleaseDB returns a database with the schema of version 1.0.
-func createFirstReleaseDB(t *testing.T) *database.DB {
+func createFirstReleaseDB(t *testing.T) *database.DB { return createDBAt(t, "0115_backup.up.sql") }
+
+func createDBAt(t *testing.T, lastFileName string) *database.DB {
 	db := createEmptyDB(t)
 	riverMigrator, err := rivermigrate.New(riverpgxv5.New(db.Pool()), &rivermigrate.Config{Logger: slog.New(slog.DiscardHandler)})
 	require.NoError(t, err)
@@ -30,7 +32,7 @@ func createFirstReleaseDB(t *testing.T) *database.DB {
 	fileNames, err := fs.Glob(migrations.Files, "*.sql")
 	require.NoError(t, err)
 	files := fstest.MapFS{}
-	for _, fileName := range fileNames[:slices.Index(fileNames, "0115_backup.up.sql")+1] {
+	for _, fileName := range fileNames[:slices.Index(fileNames, lastFileName)+1] {
 		content, err := migrations.Files.ReadFile(fileName)
 		require.NoError(t, err)
 		files[fileName] = &fstest.MapFile{Data: content}
@@ -66,6 +68,23 @@ func TestUpgradeStoresTheDocumentsOfExistingRecords(t *testing.T) {
 
 	require.Equal(t, 3, dbtest.QueryValue[int](organisation, "SELECT count(*) FROM stored_documents"))
 	organisation.VerifyStoredDocuments()
+}
+
+func TestUpgradeFromSecondReleaseKeepsDocumentsAndStoresLaterWrites(t *testing.T) {
+	t.Parallel()
+	db := createDBAt(t, "0123_resync_series_visits.up.sql")
+	organisation := dbtest.CreateOrganisation(t, db)
+	organisation.CreateJob(organisation.CreateClient(), organisation.Technician)
+	earlierPage := readSyncPage(t, db, organisation.Technician, "")
+
+	require.NoError(t, db.Migrate(t.Context()))
+
+	require.Equal(t, earlierPage.Jobs, readSyncPage(t, db, organisation.Technician, "").Jobs)
+	organisation.Exec("UPDATE jobs SET title = 'After the upgrade'")
+	page := readSyncPage(t, db, organisation.Technician, earlierPage.Cursor)
+	require.Empty(t, page.Clients)
+	require.Len(t, page.Jobs, 1)
+	require.Contains(t, string(page.Jobs[0].RawMessage), "After the upgrade")
 }
 
 func TestSchemaIsOutdatedUntilTheDocumentsAreStored(t *testing.T) {
