@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useWindow } from '../Context';
 import { useBottomInset } from '../Hooks';
 import { createStyles, FAB_SIZE, RADIUS, SPACING } from '../Themes';
+import BlockingFlashList from './BlockingFlashList';
 import Divider from './Divider';
 import ListCell from './ListCell';
 import SectionHeading from './SectionHeading';
@@ -96,7 +96,7 @@ const GroupedList = ({
   };
 
   return (
-    <FlashList
+    <BlockingFlashList
       ref={listRef}
       data={entries}
       renderItem={renderEntry}
