@@ -1,4 +1,4 @@
 openapi: 3.0.3
 info:
   title: Tallyvan API
-  version: 1.1.0
+  version: 1.2.0
