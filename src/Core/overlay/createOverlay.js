@@ -21,7 +21,7 @@ const updateWithReuse = (recordMap, records, removedIds, previousMap) => {
 
 /**
  * Returns an applyChanges that remembers its last call. A queue that only grew is not applied again from its start,
- * so a save costs the same after a day offline, and whatever equals the last result keeps its identity.
+ * which keeps a save short after a day offline, and whatever equals the last result keeps its identity.
  */
 export const createOverlay = () => {
   let last = { result: EMPTY_COLLECTIONS };
